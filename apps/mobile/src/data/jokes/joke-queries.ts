@@ -1,0 +1,68 @@
+import type { Joke, JokeStatus } from '@setlight/schema';
+import { and, eq, inArray, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/data/database/database';
+import { jokes, jokeTexts, jokeTopics, setListItems } from '@/data/database/tables';
+import { normalizeSearchText } from '@/lib/search-text';
+
+export interface JokeSummary extends Pick<Joke, 'id' | 'title' | 'status' | 'durationSec'> {
+  notesPreview: string;
+}
+
+export interface JokeFilter {
+  searchText?: string;
+  status?: JokeStatus;
+  /** Omits the jokes of this set list, which leaves its available jokes. */
+  excludedSetListId?: string;
+}
+
+function buildFilterConditions({ orm }: Database, filter: JokeFilter): SQL[] {
+  const conditions = [isNull(jokes.deletedAt)];
+  if (filter.status) conditions.push(eq(jokes.status, filter.status));
+
+  const searchText = normalizeSearchText(filter.searchText ?? '').trim();
+  if (searchText) {
+    // Unlike LIKE, instr treats % and _ literally.
+    const containsSearchText = sql`instr(${jokeTexts.searchText}, ${searchText}) > 0`;
+    conditions.push(inArray(jokes.id, orm.select({ id: jokeTexts.jokeId }).from(jokeTexts).where(containsSearchText)));
+  }
+
+  if (filter.excludedSetListId) {
+    const isInSetList = eq(setListItems.setListId, filter.excludedSetListId);
+    conditions.push(
+      notInArray(jokes.id, orm.select({ id: setListItems.jokeId }).from(setListItems).where(isInSetList)),
+    );
+  }
+  return conditions;
+}
+
+/** Lists the live jokes that match `filter`, in the user's order. */
+export function listJokes(database: Database, filter: JokeFilter = {}): JokeSummary[] {
+  return database.orm
+    .select({
+      id: jokes.id,
+      title: jokes.title,
+      status: jokes.status,
+      durationSec: jokes.durationSec,
+      notesPreview: jokes.notesPreview,
+    })
+    .from(jokes)
+    .where(and(...buildFilterConditions(database, filter)))
+    .orderBy(jokes.sortIndex)
+    .all();
+}
+
+/** Returns the joke, live or deleted, or null if it is purged or never existed. */
+export function findJoke({ orm }: Database, id: string): Joke | null {
+  const row = orm
+    .select({ joke: jokes, notes: jokeTexts.notes })
+    .from(jokes)
+    .innerJoin(jokeTexts, eq(jokeTexts.jokeId, jokes.id))
+    .where(eq(jokes.id, id))
+    .get();
+  if (!row) return null;
+
+  const topicRows = orm.select().from(jokeTopics).where(eq(jokeTopics.jokeId, id)).orderBy(jokeTopics.position).all();
+  const { notesPreview, ...columns } = row.joke;
+  return { ...columns, notes: row.notes, topics: topicRows.map((topicRow) => topicRow.name) };
+}

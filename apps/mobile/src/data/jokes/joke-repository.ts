@@ -1,0 +1,51 @@
+import { jokeInputSchema, type Joke, type JokeInput } from '@setlight/schema';
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '@/data/database/database';
+import { insertRows } from '@/data/database/insert-rows';
+import { moveSortedRecord, renumberSortIndexes, reserveFirstSortIndexes } from '@/data/database/sort-indexes';
+import { jokes, jokeTexts, jokeTopics } from '@/data/database/tables';
+import { createRecordTimestamps, getCurrentTimestamp } from '@/data/database/timestamps';
+import { runWrite } from '@/data/database/transaction';
+import { updateRecord } from '@/data/database/update-record';
+import { removeJokeFromAllSetLists } from '@/data/set-lists/set-list-item-repository';
+import type { MoveRequest } from '@/lib/ordering';
+
+import { buildNotesPreview, buildTextRow, buildTopicRows, insertJokeRows } from './joke-rows';
+
+/** Inserts the joke first in the user's order. */
+export function createJoke(database: Database, input: JokeInput): Joke {
+  const joke = {
+    ...jokeInputSchema.parse(input),
+    ...createRecordTimestamps(),
+    id: database.createUuid(),
+    sortIndex: 0,
+  };
+  runWrite(database, () => {
+    reserveFirstSortIndexes(database, jokes, 1);
+    insertJokeRows(database, [joke]);
+  });
+  return joke;
+}
+
+export function updateJoke(database: Database, id: string, input: JokeInput): void {
+  const { title, notes, status, durationSec, topics } = jokeInputSchema.parse(input);
+  runWrite(database, () => {
+    updateRecord(database, jokes, id, { title, status, durationSec, notesPreview: buildNotesPreview(notes) });
+    database.orm.update(jokeTexts).set(buildTextRow({ id, title, notes })).where(eq(jokeTexts.jokeId, id)).run();
+    database.orm.delete(jokeTopics).where(eq(jokeTopics.jokeId, id)).run();
+    insertRows(database, jokeTopics, buildTopicRows({ id, topics }));
+  });
+}
+
+export function moveJoke(database: Database, request: MoveRequest): void {
+  runWrite(database, () => moveSortedRecord(database, jokes, request));
+}
+
+export function deleteJoke(database: Database, id: string): void {
+  runWrite(database, () => {
+    removeJokeFromAllSetLists(database, id);
+    updateRecord(database, jokes, id, { deletedAt: getCurrentTimestamp() });
+    renumberSortIndexes(database, jokes);
+  });
+}

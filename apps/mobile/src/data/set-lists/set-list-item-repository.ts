@@ -1,0 +1,66 @@
+import { and, eq } from 'drizzle-orm';
+import clamp from 'lodash/clamp';
+
+import type { Database } from '@/data/database/database';
+import { setListItems, setLists } from '@/data/database/tables';
+import { runWrite } from '@/data/database/transaction';
+import { updateRecord } from '@/data/database/update-record';
+import { moveItem, type MoveRequest } from '@/lib/ordering';
+
+import { listSetListItems } from './set-list-queries';
+
+export interface SetListItemKey {
+  setListId: string;
+  jokeId: string;
+}
+
+/** Ends every change to a set list's items: numbers them 0..n-1 and advances the set list's `updatedAt`. */
+function saveItemOrder(
+  database: Database,
+  setListId: string,
+  items: readonly { id: string; position: number }[],
+): void {
+  items.forEach((item, position) => {
+    if (item.position === position) return;
+    database.orm.update(setListItems).set({ position }).where(eq(setListItems.id, item.id)).run();
+  });
+  updateRecord(database, setLists, setListId);
+}
+
+/** Inserts the joke at `position`, or last. Does nothing if the set list already has the joke. */
+export function addJokeToSetList(
+  database: Database,
+  { setListId, jokeId, position }: SetListItemKey & { position?: number },
+): void {
+  const items = listSetListItems(database, setListId);
+  if (items.some((item) => item.jokeId === jokeId)) return;
+
+  const index = clamp(position ?? items.length, 0, items.length);
+  const newItem = { id: database.createUuid(), setListId, jokeId, position: index };
+  runWrite(database, () => {
+    database.orm.insert(setListItems).values(newItem).run();
+    saveItemOrder(database, setListId, [...items.slice(0, index), newItem, ...items.slice(index)]);
+  });
+}
+
+/** `request` holds item ids, not joke ids. */
+export function moveSetListItem(database: Database, setListId: string, request: MoveRequest): void {
+  const reorderedItems = moveItem(listSetListItems(database, setListId), request);
+  runWrite(database, () => saveItemOrder(database, setListId, reorderedItems));
+}
+
+export function removeJokeFromSetList(database: Database, { setListId, jokeId }: SetListItemKey): void {
+  runWrite(database, () => {
+    database.orm
+      .delete(setListItems)
+      .where(and(eq(setListItems.setListId, setListId), eq(setListItems.jokeId, jokeId)))
+      .run();
+    saveItemOrder(database, setListId, listSetListItems(database, setListId));
+  });
+}
+
+/** Includes deleted set lists, so that no item refers to a deleted joke. */
+export function removeJokeFromAllSetLists(database: Database, jokeId: string): void {
+  const items = database.orm.select().from(setListItems).where(eq(setListItems.jokeId, jokeId)).all();
+  runWrite(database, () => items.forEach((item) => removeJokeFromSetList(database, item)));
+}

@@ -1,0 +1,34 @@
+import type { Joke, SetList, SetListItem } from '@setlight/schema';
+import { eq, isNull } from 'drizzle-orm';
+
+import type { Database } from '@/data/database/database';
+import { jokes, setListItems, setLists } from '@/data/database/tables';
+
+export type SetListItemSummary = Omit<SetListItem, 'setListId'> & Pick<Joke, 'title' | 'status' | 'durationSec'>;
+
+/** Lists the live set lists in the user's order. */
+export function listSetLists(database: Database): SetList[] {
+  return database.orm.select().from(setLists).where(isNull(setLists.deletedAt)).orderBy(setLists.sortIndex).all();
+}
+
+/** Returns the set list, live or deleted, or null if it is purged or never existed. */
+export function findSetList(database: Database, id: string): SetList | null {
+  return database.orm.select().from(setLists).where(eq(setLists.id, id)).get() ?? null;
+}
+
+export function listSetListItems(database: Database, setListId: string): SetListItemSummary[] {
+  return database.orm
+    .select({
+      id: setListItems.id,
+      jokeId: setListItems.jokeId,
+      position: setListItems.position,
+      title: jokes.title,
+      status: jokes.status,
+      durationSec: jokes.durationSec,
+    })
+    .from(setListItems)
+    .innerJoin(jokes, eq(jokes.id, setListItems.jokeId))
+    .where(eq(setListItems.setListId, setListId))
+    .orderBy(setListItems.position)
+    .all();
+}

@@ -1,0 +1,28 @@
+import { observable, syncState, when } from '@legendapp/state';
+import { observablePersistAsyncStorage } from '@legendapp/state/persist-plugins/async-storage';
+import { syncObservable } from '@legendapp/state/sync';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { AppearancePreference } from '@/constants/theme';
+
+export interface Preferences {
+  appearance: AppearancePreference;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  appearance: 'system',
+};
+
+export const preferences$ = observable<Preferences>({ ...DEFAULT_PREFERENCES });
+
+syncObservable(preferences$, {
+  persist: { name: 'preferences', plugin: observablePersistAsyncStorage({ AsyncStorage }) },
+});
+
+export async function waitForPreferences(): Promise<void> {
+  await when(syncState(preferences$).isPersistLoaded);
+}
+
+export function updatePreferences(changes: Partial<Preferences>): void {
+  preferences$.assign(changes);
+}

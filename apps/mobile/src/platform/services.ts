@@ -1,0 +1,27 @@
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import type { ComponentType } from 'react';
+
+import type { AppearancePreference, ColorScheme } from '@/constants/theme';
+
+export type SqliteOrm = BaseSQLiteDatabase<'sync', unknown>;
+
+export interface SystemSettings {
+  /** Opens this app's page in the system settings. */
+  openAppSettings: () => Promise<void>;
+  /** Makes native controls, such as the keyboard and pickers, follow the app's appearance. */
+  setAppearance: (appearance: AppearancePreference) => void;
+}
+
+export interface DateTimeInputProps {
+  value: Date;
+  colorScheme: ColorScheme;
+  onChange: (value: Date) => void;
+}
+
+/** Everything that runs only on a device. The entry point passes an implementation to `App`. */
+export interface PlatformServices {
+  openDatabase: () => Promise<SqliteOrm>;
+  createUuid: () => string;
+  systemSettings: SystemSettings;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+}
