@@ -1,0 +1,1 @@
+export { JokesScreen as default } from '@/components/jokes/jokes-screen';

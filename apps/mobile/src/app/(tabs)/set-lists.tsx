@@ -1,0 +1,1 @@
+export { SetListsScreen as default } from '@/components/set-lists/set-lists-screen';

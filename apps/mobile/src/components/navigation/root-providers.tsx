@@ -1,0 +1,30 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { SheetHost } from '@/components/ui/sheet-host';
+import { ToastHost } from '@/components/ui/toast-host';
+import { createQueryClient } from '@/hooks/database/query-client';
+
+import { AppearanceProvider } from './appearance-provider';
+import { StartupLoader } from './startup-loader';
+
+export function RootProviders({ children }: { children: ReactNode }): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <AppearanceProvider>
+            <ToastHost>
+              <StartupLoader>
+                <SheetHost>{children}</SheetHost>
+              </StartupLoader>
+            </ToastHost>
+          </AppearanceProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

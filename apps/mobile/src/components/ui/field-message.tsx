@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { countCharacters, formatInteger } from '@/lib/text';
+
+import { AppText } from './app-text';
+
+const COUNTER_THRESHOLD_RATIO = 0.9;
+
+interface FieldMessageProps {
+  errorMessage?: string;
+  text?: string;
+  /** Adds a counter once `text` is near this limit. The input itself accepts more, so that nothing is cut. */
+  characterLimit?: number;
+}
+
+export function FieldMessage({ errorMessage, text = '', characterLimit = Infinity }: FieldMessageProps): ReactNode {
+  const characterCount = countCharacters(text);
+  const isCounterVisible = characterCount >= characterLimit * COUNTER_THRESHOLD_RATIO;
+  if (!errorMessage && !isCounterVisible) return null;
+
+  return (
+    <View style={styles.row}>
+      <AppText role="alert" variant="secondary" color="error" style={styles.message}>
+        {errorMessage}
+      </AppText>
+      {isCounterVisible && (
+        <AppText variant="secondary" color={characterCount > characterLimit ? 'error' : 'foregroundMuted'} isTabular>
+          {`${formatInteger(characterCount)} / ${formatInteger(characterLimit)}`}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  message: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import type { FlatList } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list';
+
+import { playDragFeedback } from '@/hooks/ui/haptics';
+import type { MoveRequest } from '@/lib/ordering';
+
+import { DragHandle } from './drag-handle';
+import { SortableRow } from './sortable-row';
+
+const DRAGGED_ROW_ANIMATIONS = { opacity: 1, transform: [{ scale: 1.03 }] };
+const DRAG_ACTIVATION_DISTANCE = 4;
+
+interface SortableListProps<T> extends Omit<ReorderableListProps<T>, 'data' | 'renderItem' | 'onReorder'> {
+  ref?: Ref<FlatList<T>>;
+  items: T[];
+  /** Names an item in the accessible label of its drag handle. */
+  getItemLabel: (item: T) => string;
+  /** Must include `dragHandle` in the row. */
+  renderItem: (item: T, dragHandle: ReactNode, index: number) => ReactNode;
+  onMove: (request: MoveRequest) => void;
+}
+
+/** A virtualized list whose rows are reordered by their drag handles or by screen-reader actions. */
+export function SortableList<T extends { id: string }>({
+  items,
+  getItemLabel,
+  renderItem,
+  onMove,
+  ...listProps
+}: SortableListProps<T>): ReactNode {
+  // Activates on vertical movement only, which leaves horizontal swipes to the rows and the navigator.
+  const [panGesture] = useState(() =>
+    Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
+  );
+
+  function moveByIndex(fromIndex: number, toIndex: number): void {
+    const item = items[fromIndex];
+    const targetItem = items[toIndex];
+    if (!item || !targetItem || item === targetItem) return;
+    playDragFeedback();
+    onMove({ id: item.id, targetId: targetItem.id });
+  }
+
+  return (
+    <ReorderableList
+      keyboardShouldPersistTaps="handled"
+      {...listProps}
+      data={items}
+      keyExtractor={(item) => item.id}
+      // @ts-expect-error -- The list takes a Gesture.Pan() builder, whose type gesture-handler 3 renamed.
+      panGesture={panGesture}
+      cellAnimations={DRAGGED_ROW_ANIMATIONS}
+      onReorder={({ from, to }) => moveByIndex(from, to)}
+      renderItem={({ item, index }) => {
+        const dragHandle = (
+          <DragHandle itemLabel={getItemLabel(item)} index={index} itemCount={items.length} onMove={moveByIndex} />
+        );
+        return <SortableRow>{renderItem(item, dragHandle, index)}</SortableRow>;
+      }}
+    />
+  );
+}

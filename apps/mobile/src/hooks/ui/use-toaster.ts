@@ -1,0 +1,20 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/hooks/platform/use-required-context';
+
+export interface ToastContent {
+  message: string;
+  tone?: 'info' | 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+export interface Toaster {
+  /** Replaces the visible toast, and announces the message to screen readers. */
+  displayToast: (content: ToastContent) => void;
+}
+
+export const ToasterContext = createContext<Toaster | null>(null);
+
+export function useToaster(): Toaster {
+  return useRequiredContext(ToasterContext, 'ToasterContext');
+}

@@ -1,0 +1,23 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { format } from 'node:util';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+// expo-router's testing library replaces Reanimated with this module.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+// React retries a render that throws, so a broken component is visible only through console.error.
+const consoleErrors: string[] = [];
+console.error = (...values) => consoleErrors.push(format(...values));
+
+afterEach(() => {
+  const messages = consoleErrors.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected console.error:\n${messages.join('\n')}`);
+});
+
+const printWarning = console.warn;
+console.warn = (...values) => {
+  // react-native-toast-notifications uses SafeAreaView.
+  if (!format(...values).startsWith('SafeAreaView has been deprecated')) printWarning(...values);
+};
