@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <link rel="icon" href="data:," />
+    <title>Setlight preview</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* Native inputs have no focus ring or frame, and a multiline one grows with its text. */
+      input,
+      textarea,
+      select {
+        outline: none;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      select {
+        padding: 0 12px;
+        border: 0;
+        background: transparent;
+        font-size: 16px !important;
+      }
+      option {
+        background: Canvas;
+        color: CanvasText;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
