@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { countCharacters, formatInteger } from '@/lib/text';
+import { countCharacters, formatCount, formatInteger } from '@/lib/text';
 
 import { AppText } from './app-text';
 
@@ -11,7 +11,7 @@ const COUNTER_THRESHOLD_RATIO = 0.9;
 interface FieldMessageProps {
   errorMessage?: string;
   text?: string;
-  /** Adds a counter once `text` is near this limit. The input itself accepts more, so that nothing is cut. */
+  /** Adds a counter near this limit and a message over it. The input accepts more, so that nothing is cut. */
   characterLimit?: number;
 }
 
@@ -20,13 +20,15 @@ export function FieldMessage({ errorMessage, text = '', characterLimit = Infinit
   const isCounterVisible = characterCount >= characterLimit * COUNTER_THRESHOLD_RATIO;
   if (!errorMessage && !isCounterVisible) return null;
 
+  const excessCount = characterCount - characterLimit;
+  const isOverLimit = excessCount > 0;
   return (
     <View style={styles.row}>
       <AppText role="alert" variant="secondary" color="error" style={styles.message}>
-        {errorMessage}
+        {errorMessage ?? (isOverLimit && `Too long by ${formatCount(excessCount, 'character')}.`)}
       </AppText>
       {isCounterVisible && (
-        <AppText variant="secondary" color={characterCount > characterLimit ? 'error' : 'foregroundMuted'} isTabular>
+        <AppText variant="secondary" color={isOverLimit ? 'error' : 'foregroundMuted'} isTabular>
           {`${formatInteger(characterCount)} / ${formatInteger(characterLimit)}`}
         </AppText>
       )}

@@ -1,8 +1,8 @@
 import type { Joke, JokeStatus } from '@setlight/schema';
-import { and, eq, inArray, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
-import { jokes, jokeTexts, jokeTopics, setListItems } from '@/data/database/tables';
+import { jokes, jokeTexts, jokeTopics, setListItems, setLists } from '@/data/database/tables';
 import { normalizeSearchText } from '@/lib/search-text';
 
 export interface JokeSummary extends Pick<Joke, 'id' | 'title' | 'status' | 'durationSec'> {
@@ -15,6 +15,8 @@ export interface JokeFilter {
   /** Omits the jokes of this set list, which leaves its available jokes. */
   excludedSetListId?: string;
 }
+
+export type JokeCounts = Record<JokeStatus | 'all', number>;
 
 function buildFilterConditions({ orm }: Database, filter: JokeFilter): SQL[] {
   const conditions = [isNull(jokes.deletedAt)];
@@ -50,6 +52,33 @@ export function listJokes(database: Database, filter: JokeFilter = {}): JokeSumm
     .where(and(...buildFilterConditions(database, filter)))
     .orderBy(jokes.sortIndex)
     .all();
+}
+
+export function countJokesByStatus(database: Database, filter: Omit<JokeFilter, 'status'> = {}): JokeCounts {
+  const rows = database.orm
+    .select({ status: jokes.status, jokeCount: count() })
+    .from(jokes)
+    .where(and(...buildFilterConditions(database, filter)))
+    .groupBy(jokes.status)
+    .all();
+
+  const counts = { all: 0, solid: 0, working: 0 };
+  for (const { status, jokeCount } of rows) {
+    counts[status] = jokeCount;
+    counts.all += jokeCount;
+  }
+  return counts;
+}
+
+/** Deleted set lists are not counted. */
+export function countSetListsWithJoke({ orm }: Database, jokeId: string): number {
+  const row = orm
+    .select({ setListCount: count() })
+    .from(setListItems)
+    .innerJoin(setLists, eq(setLists.id, setListItems.setListId))
+    .where(and(eq(setListItems.jokeId, jokeId), isNull(setLists.deletedAt)))
+    .get();
+  return row?.setListCount ?? 0;
 }
 
 /** Returns the joke, live or deleted, or null if it is purged or never existed. */

@@ -38,6 +38,11 @@ export function updateJoke(database: Database, id: string, input: JokeInput): vo
   });
 }
 
+export function setJokeDuration(database: Database, { id, durationSec }: Pick<Joke, 'id' | 'durationSec'>): void {
+  const changes = { durationSec: jokeInputSchema.shape.durationSec.parse(durationSec) };
+  runWrite(database, () => updateRecord(database, jokes, id, changes));
+}
+
 export function moveJoke(database: Database, request: MoveRequest): void {
   runWrite(database, () => moveSortedRecord(database, jokes, request));
 }

@@ -1,0 +1,62 @@
+import { MAX_JOKE_DURATION_SEC } from '@setlight/schema';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { DurationSheet } from '@/components/ui/duration-sheet';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
+import { useOpenSheet } from '@/hooks/ui/use-sheet';
+import { createStylesHook } from '@/hooks/ui/use-theme';
+import { formatDuration } from '@/lib/duration';
+
+interface JokeDurationButtonProps {
+  durationSec: number;
+  onChange: (durationSec: number) => void;
+}
+
+export function JokeDurationButton({ durationSec, onChange }: JokeDurationButtonProps): ReactNode {
+  const styles = useStyles();
+  const openSheet = useOpenSheet();
+  const isTimed = durationSec > 0;
+  const label = isTimed ? formatDuration(durationSec) : 'untimed';
+
+  function openDurationSheet(): void {
+    openSheet(
+      <DurationSheet
+        title="How long does it run?"
+        initialSec={durationSec}
+        maxSec={MAX_JOKE_DURATION_SEC}
+        onConfirm={onChange}
+      />,
+    );
+  }
+
+  return (
+    <Touchable aria-label={`Duration, ${label}`} onPress={openDurationSheet} style={styles.button}>
+      <Icon icon={Timer} size={18} />
+      <AppText
+        variant={isTimed ? 'bodyStrong' : 'secondaryStrong'}
+        color={isTimed ? 'foreground' : 'foregroundMuted'}
+        isTabular
+      >
+        {label}
+      </AppText>
+      <Icon icon={ChevronDown} size={16} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.capsule,
+    backgroundColor: colors.controlFill,
+  },
+}));

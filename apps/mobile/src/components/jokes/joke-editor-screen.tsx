@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RestoredDraftNotice } from '@/components/drafts/restored-draft-notice';
+import { useUnsavedChangesDialog } from '@/components/drafts/unsaved-changes-dialog';
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { StackHeader } from '@/components/navigation/stack-header';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+import { Separator } from '@/components/ui/separator';
+import { SPACING } from '@/constants/theme';
+import { useJokeForm } from '@/hooks/jokes/use-joke-form';
+import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
+
+import { DeleteJokeButton } from './delete-joke-button';
+import { JokeAttributeFields } from './joke-attribute-fields';
+import { JokeNotesField } from './joke-notes-field';
+import { JokeTitleField } from './joke-title-field';
+
+/** `jokeId` is null for a new joke. */
+export function JokeEditorScreen({ jokeId }: { jokeId: string | null }): ReactNode {
+  const { goBack } = useScreenNavigation();
+  const editor = useJokeForm(jokeId, useUnsavedChangesDialog());
+  const { control, setFocus } = editor.form;
+
+  if (editor.isMissing) return <NotFoundScreen title="This bit isn’t here" />;
+  return (
+    <Screen>
+      <StackHeader>
+        {jokeId !== null && editor.hasRecord && (
+          <DeleteJokeButton jokeId={jokeId} onDeleted={() => editor.discardAndLeave(goBack)} />
+        )}
+        <Button label="Save" isCompact onPress={() => editor.saveAndLeave(goBack)} />
+      </StackHeader>
+      <ScreenScrollView>
+        <View style={styles.summary}>
+          {editor.isDraftRestored && <RestoredDraftNotice />}
+          <JokeTitleField control={control} autoFocus={jokeId === null} onSubmit={() => setFocus('notes')} />
+          <JokeAttributeFields control={control} />
+        </View>
+        <Separator />
+        <JokeNotesField control={control} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.sm },
+});

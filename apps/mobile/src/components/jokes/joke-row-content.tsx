@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { SPACING } from '@/constants/theme';
+import type { JokeSummary } from '@/data/jokes/joke-queries';
+import { formatDuration } from '@/lib/duration';
+
+import { JOKE_STATUS_COLORS, JOKE_STATUS_LABELS } from './joke-status';
+
+/** Fills the free width of a parent with `flexDirection: 'row'`. */
+export function JokeRowContent({ joke }: { joke: JokeSummary }): ReactNode {
+  return (
+    <View style={styles.content}>
+      <View style={styles.line}>
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
+          {joke.title}
+        </AppText>
+        <AppText variant="bodyMedium" color={joke.durationSec > 0 ? 'foreground' : 'foregroundMuted'} isTabular>
+          {formatDuration(joke.durationSec)}
+        </AppText>
+      </View>
+      <View style={styles.line}>
+        <AppText variant="secondary" color="foregroundMuted" numberOfLines={1} style={styles.text}>
+          {joke.notesPreview}
+        </AppText>
+        <Badge label={JOKE_STATUS_LABELS[joke.status]} color={JOKE_STATUS_COLORS[joke.status]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: SPACING.xxs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});
