@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast-host';
@@ -14,17 +15,19 @@ export function RootProviders({ children }: { children: ReactNode }): ReactNode 
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <AppearanceProvider>
-            <ToastHost>
-              <StartupLoader>
-                <SheetHost>{children}</SheetHost>
-              </StartupLoader>
-            </ToastHost>
-          </AppearanceProvider>
-        </QueryClientProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <AppearanceProvider>
+              <ToastHost>
+                <StartupLoader>
+                  <SheetHost>{children}</SheetHost>
+                </StartupLoader>
+              </ToastHost>
+            </AppearanceProvider>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
