@@ -33,7 +33,7 @@ const DARK_COLORS: Colors = {
   background: '#000000',
   surface: '#17181B',
   surfaceActive: '#2E3135',
-  surfaceElevated: '#2C2C2D',
+  surfaceElevated: '#242426',
   controlFill: '#C8D0E81F',
   selectedSegment: '#45484E',
   tabBar: '#1C1D20',
