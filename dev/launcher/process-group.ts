@@ -1,0 +1,24 @@
+import type { ChildProcess } from 'node:child_process';
+
+const runningProcesses = new Set<ChildProcess>();
+let isStopping = false;
+
+/** Stops every supervised process, and exits once the last one has. */
+export function stopAllProcesses(): void {
+  isStopping = true;
+  if (runningProcesses.size === 0) process.exit();
+  runningProcesses.forEach((childProcess) => childProcess.kill());
+}
+
+/** When `childProcess` exits, the others are stopped too. */
+export function superviseProcess(name: string, childProcess: ChildProcess): void {
+  runningProcesses.add(childProcess);
+  childProcess.once('exit', (exitCode) => {
+    runningProcesses.delete(childProcess);
+    if (!isStopping && exitCode) {
+      console.error(`${name} exited with code ${exitCode}`);
+      process.exitCode = exitCode;
+    }
+    stopAllProcesses();
+  });
+}
