@@ -5,10 +5,11 @@ import type { ReactNode } from 'react';
 
 import { App } from '@/root';
 
+import { loadDocumentFiles } from './browser-files';
 import { previewServices } from './preview-services';
 
 function PreviewApp(): ReactNode {
   return <App services={previewServices} />;
 }
 
-registerRootComponent(PreviewApp);
+void loadDocumentFiles().then(() => registerRootComponent(PreviewApp));

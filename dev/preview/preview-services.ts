@@ -2,11 +2,19 @@ import type { PlatformServices } from '@/platform/services';
 
 import { openBrowserDatabase } from './browser-database';
 import { BrowserDateTimeInput } from './browser-date-time-input';
+import { browserDocumentPicker, cacheFiles, documentFiles } from './browser-files';
+import { browserMailComposer, browserPrinter, browserShareSheet } from './browser-sharing';
 import { browserSystemSettings } from './browser-system-settings';
 
 export const previewServices: PlatformServices = {
   openDatabase: openBrowserDatabase,
   createUuid: () => crypto.randomUUID(),
+  documentFiles,
+  cacheFiles,
+  documentPicker: browserDocumentPicker,
+  shareSheet: browserShareSheet,
+  mailComposer: browserMailComposer,
+  printer: browserPrinter,
   systemSettings: browserSystemSettings,
   DateTimeInput: BrowserDateTimeInput,
 };

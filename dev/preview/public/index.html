@@ -36,6 +36,21 @@
         background: Canvas;
         color: CanvasText;
       }
+      /* The stand-ins for the mail composer, the share sheet and the print dialog. */
+      dialog {
+        width: 640px;
+        font-family: sans-serif;
+      }
+      dialog > * {
+        display: block;
+        margin: 12px 0;
+        white-space: pre-wrap;
+      }
+      dialog iframe {
+        width: 100%;
+        height: 60vh;
+        background: white;
+      }
     </style>
   </head>
   <body>

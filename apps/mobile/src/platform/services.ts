@@ -3,6 +3,9 @@ import type { ComponentType } from 'react';
 
 import type { AppearancePreference, ColorScheme } from '@/constants/theme';
 
+import type { DocumentPicker, FileStore } from './files';
+import type { MailComposer, Printer, ShareSheet } from './sharing';
+
 export type SqliteOrm = BaseSQLiteDatabase<'sync', unknown>;
 
 export interface SystemSettings {
@@ -22,6 +25,13 @@ export interface DateTimeInputProps {
 export interface PlatformServices {
   openDatabase: () => Promise<SqliteOrm>;
   createUuid: () => string;
+  documentFiles: FileStore;
+  /** The system may delete these files while the app is not running. */
+  cacheFiles: FileStore;
+  documentPicker: DocumentPicker;
+  shareSheet: ShareSheet;
+  mailComposer: MailComposer;
+  printer: Printer;
   systemSettings: SystemSettings;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }
