@@ -1,5 +1,6 @@
 import type { PlatformServices } from '@/platform/services';
 
+import { browserBackupServices } from './browser-backup-services';
 import { openBrowserDatabase } from './browser-database';
 import { BrowserDateTimeInput } from './browser-date-time-input';
 import { browserDocumentPicker, cacheFiles, documentFiles } from './browser-files';
@@ -7,6 +8,7 @@ import { browserMailComposer, browserPrinter, browserShareSheet } from './browse
 import { browserSystemSettings } from './browser-system-settings';
 
 export const previewServices: PlatformServices = {
+  ...browserBackupServices,
   openDatabase: openBrowserDatabase,
   createUuid: () => crypto.randomUUID(),
   documentFiles,

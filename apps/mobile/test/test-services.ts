@@ -1,10 +1,12 @@
 import type { Database } from '@/data/database/database';
 
+import { createBackupTestServices } from './backup-test-services';
 import { FakeDateTimeInput } from '../../../dev/fakes/fake-date-time-input';
 import { createMemoryFileStore } from '../../../dev/fakes/memory-file-store';
 
 export function createTestServices(database: Database) {
   return {
+    ...createBackupTestServices(),
     openDatabase: jest.fn(async () => database.orm),
     createUuid: database.createUuid,
     documentFiles: createMemoryFileStore('file:///documents/'),

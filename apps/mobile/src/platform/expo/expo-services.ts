@@ -5,6 +5,7 @@ import type { PlatformServices } from '../services';
 import { openDatabase } from './database';
 import { DateTimeInput } from './date-time-input';
 import { documentPicker } from './document-picker';
+import { expoBackupServices } from './expo-backup-services';
 import { createFileStore } from './file-store';
 import { mailComposer } from './mail-composer';
 import { printer } from './printer';
@@ -12,6 +13,7 @@ import { shareSheet } from './share-sheet';
 import { systemSettings } from './system-settings';
 
 export const expoServices: PlatformServices = {
+  ...expoBackupServices,
   openDatabase,
   createUuid: randomUUID,
   documentFiles: createFileStore(Paths.document),

@@ -1,0 +1,18 @@
+import type { BackupServices } from '@/platform/backup-services';
+
+const TOKEN_KEY = 'backupToken';
+
+export const browserBackupServices: BackupServices = {
+  tokenStore: {
+    readToken: async () => localStorage.getItem(TOKEN_KEY),
+    writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  networkMonitor: {
+    isOffline: async () => !navigator.onLine,
+    subscribeToReconnect: (listener) => {
+      window.addEventListener('online', listener);
+      return () => window.removeEventListener('online', listener);
+    },
+  },
+};
