@@ -1,16 +1,24 @@
 import type { ReactNode } from 'react';
 
-import { StackHeader } from '@/components/navigation/stack-header';
-import { Screen } from '@/components/ui/screen';
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { QueryContent } from '@/components/ui/query-content';
+import { useActivePerformance } from '@/hooks/stage/use-active-performance';
+import { useStageShow } from '@/hooks/stage/use-stage-show';
 
 import { StageTheme } from './stage-theme';
+import { TimerStage } from './timer-stage';
 
-export function StageScreen(): ReactNode {
+/** An active performance takes precedence over `showId`, so a link to another show cannot replace it. */
+export function StageScreen({ showId }: { showId: string }): ReactNode {
+  const performance = useActivePerformance();
+  const showQuery = useStageShow(performance?.showId ?? showId);
   return (
     <StageTheme>
-      <Screen isFullWidth>
-        <StackHeader title="Timer" />
-      </Screen>
+      <QueryContent query={showQuery}>
+        {(show) =>
+          show?.deletedAt === null ? <TimerStage show={show} /> : <NotFoundScreen title="This show is gone" />
+        }
+      </QueryContent>
     </StageTheme>
   );
 }

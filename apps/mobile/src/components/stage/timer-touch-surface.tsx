@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+
+import { playCommitFeedback } from '@/hooks/ui/haptics';
+import { useDoubleTapGuard } from '@/hooks/ui/use-double-tap-guard';
+import { createStylesHook } from '@/hooks/ui/use-theme';
+
+import { StopProgressRing } from './stop-progress-ring';
+
+const MAX_TAP_DURATION_MS = 350;
+const RING_DURATION_MS = 650;
+const STOP_ACTION = { name: 'stop', label: 'Stop timer' };
+
+interface TimerTouchSurfaceProps {
+  /** Names what a tap does. */
+  label: string;
+  canStop: boolean;
+  onTap: () => void;
+  /** For a long press, `stoppedAtMs` is when the touch began: the press is not part of the performance. */
+  onStop: (stoppedAtMs: number) => void;
+  children: ReactNode;
+}
+
+/** A window-sized button behind `children`. A long press that is released before its ring fills does nothing. */
+export function TimerTouchSurface({ label, canStop, onTap, onStop, children }: TimerTouchSurfaceProps): ReactNode {
+  const styles = useStyles();
+  const runGuarded = useDoubleTapGuard();
+  const [longPressStartMs, setLongPressStartMs] = useState<number | null>(null);
+
+  const completeLongPress = useEffectEvent((stoppedAtMs: number) => {
+    setLongPressStartMs(null);
+    playCommitFeedback();
+    onStop(stoppedAtMs);
+  });
+
+  useEffect(() => {
+    if (longPressStartMs === null) return undefined;
+    const timeout = setTimeout(() => completeLongPress(longPressStartMs), RING_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [longPressStartMs]);
+
+  function beginLongPress(): void {
+    setLongPressStartMs(Date.now() - MAX_TAP_DURATION_MS);
+  }
+
+  function handleAccessibilityAction(event: AccessibilityActionEvent): void {
+    if (event.nativeEvent.actionName === STOP_ACTION.name) onStop(Date.now());
+  }
+
+  return (
+    <View style={styles.container}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        accessibilityActions={canStop ? [STOP_ACTION] : []}
+        onAccessibilityAction={handleAccessibilityAction}
+        delayLongPress={MAX_TAP_DURATION_MS}
+        onPress={() => runGuarded(onTap)}
+        onLongPress={canStop ? beginLongPress : undefined}
+        onPressOut={() => setLongPressStartMs(null)}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+      />
+      {children}
+      {longPressStartMs !== null && <StopProgressRing durationMs={RING_DURATION_MS} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { flex: 1 },
+  pressed: { backgroundColor: colors.surface },
+}));
