@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { countCharacters, formatCount, formatInteger } from '@/lib/text';
@@ -13,9 +13,15 @@ interface FieldMessageProps {
   text?: string;
   /** Adds a counter near this limit and a message over it. The input accepts more, so that nothing is cut. */
   characterLimit?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function FieldMessage({ errorMessage, text = '', characterLimit = Infinity }: FieldMessageProps): ReactNode {
+export function FieldMessage({
+  errorMessage,
+  text = '',
+  characterLimit = Infinity,
+  style,
+}: FieldMessageProps): ReactNode {
   const characterCount = countCharacters(text);
   const isCounterVisible = characterCount >= characterLimit * COUNTER_THRESHOLD_RATIO;
   if (!errorMessage && !isCounterVisible) return null;
@@ -23,7 +29,7 @@ export function FieldMessage({ errorMessage, text = '', characterLimit = Infinit
   const excessCount = characterCount - characterLimit;
   const isOverLimit = excessCount > 0;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <AppText role="alert" variant="secondary" color="error" style={styles.message}>
         {errorMessage ?? (isOverLimit && `Too long by ${formatCount(excessCount, 'character')}.`)}
       </AppText>

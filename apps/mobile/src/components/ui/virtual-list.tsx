@@ -23,6 +23,7 @@ export function VirtualList<T extends { id: string }>({ scrollResetKey, ...props
       ref={listRef}
       keyExtractor={(item) => item.id}
       recycleItems
+      showImmediately
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={styles.list}
