@@ -38,6 +38,12 @@ export interface EditSession<TValues extends FormValues> {
   isDraftRestored: boolean;
 }
 
+/** Returns the fields of `values` that differ in `otherValues`. */
+function pickDifferingValues(values: FormValues, otherValues: FormValues): FormValues {
+  return pickBy(values, (value, name) => !isEqual(value, otherValues[name]));
+}
+
+/** Starts from the record's current values, overlaid with the fields that its draft has edited. */
 export function startEditSession<TValues extends FormValues>(
   database: Database,
   { adapter, recordId, emptyValues }: EditSessionOptions<TValues>,
@@ -45,14 +51,14 @@ export function startEditSession<TValues extends FormValues>(
   const draftKey = { recordType: adapter.recordType, recordId };
   const draft = findDraft(database, draftKey);
   const recordValues = recordId === null ? null : adapter.findValues(database, recordId);
-  const defaultValues = recordValues ?? emptyValues;
+  const currentValues = recordValues ?? { ...emptyValues, ...draft?.baseValues };
+  const session = { adapter, draftKey, hasRecord: recordValues !== null, isDraftRestored: draft !== null };
+  if (!draft) return { ...session, baseValues: currentValues, initialValues: currentValues };
+
   return {
-    adapter,
-    draftKey,
-    baseValues: { ...defaultValues, ...draft?.baseValues },
-    initialValues: { ...defaultValues, ...draft?.values },
-    hasRecord: recordValues !== null,
-    isDraftRestored: draft !== null,
+    ...session,
+    baseValues: { ...currentValues, ...pickDifferingValues(draft.baseValues, draft.values) },
+    initialValues: { ...currentValues, ...pickDifferingValues(draft.values, draft.baseValues) },
   };
 }
 
@@ -81,8 +87,7 @@ export function commitEditSession<TValues extends FormValues>(
     const recordValues = recordId === null ? null : adapter.findValues(database, recordId);
     if (recordId === null || recordValues === null) return adapter.createRecord(database, values).id;
 
-    const editedValues = pickBy(values, (value, name) => !isEqual(value, baseValues[name]));
-    const mergedValues = { ...recordValues, ...editedValues };
+    const mergedValues = { ...recordValues, ...pickDifferingValues(values, baseValues) };
     if (!isEqual(mergedValues, recordValues)) adapter.updateRecord(database, recordId, mergedValues);
     return recordId;
   });
