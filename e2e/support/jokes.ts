@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { fillField, getControl, pickDuration, tapControl } from './controls';
 
+// The editor writes its draft at most this often.
+const DRAFT_WRITE_INTERVAL_MS = 500;
+
 interface JokeFields {
   title: string;
   /** m:ss */
@@ -22,4 +25,11 @@ export async function addJoke(page: Page, { title, duration, status, notes }: Jo
   }
   await tapControl(page, 'Save');
   await getControl(page, 'Jokes', 'heading').waitFor();
+}
+
+/** Starts on the Jokes tab, and ends in the editor of a new joke whose `notes` are stored as a draft. */
+export async function typeJokeDraft(page: Page, notes: string) {
+  await tapControl(page, 'New joke');
+  await fillField(page, 'Notes', notes);
+  await page.waitForTimeout(DRAFT_WRITE_INTERVAL_MS);
 }

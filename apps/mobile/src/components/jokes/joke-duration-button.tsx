@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { createStylesHook } from '@/hooks/ui/use-theme';
-import { formatDuration } from '@/lib/duration';
+import { formatJokeDuration } from '@/lib/joke-duration';
 
 interface JokeDurationButtonProps {
   durationSec: number;
@@ -21,7 +21,7 @@ export function JokeDurationButton({ durationSec, onChange }: JokeDurationButton
   const styles = useStyles();
   const openSheet = useOpenSheet();
   const isTimed = durationSec > 0;
-  const label = isTimed ? formatDuration(durationSec) : 'untimed';
+  const label = isTimed ? formatJokeDuration(durationSec) : 'untimed';
 
   function openDurationSheet(): void {
     openSheet(

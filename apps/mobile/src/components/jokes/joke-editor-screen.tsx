@@ -16,6 +16,7 @@ import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { DeleteJokeButton } from './delete-joke-button';
 import { JokeAttributeFields } from './joke-attribute-fields';
 import { JokeNotesField } from './joke-notes-field';
+import { JokeNotesMessage } from './joke-notes-message';
 import { JokeTitleField } from './joke-title-field';
 
 /** `jokeId` is null for a new joke. */
@@ -42,6 +43,7 @@ export function JokeEditorScreen({ jokeId }: { jokeId: string | null }): ReactNo
         <Separator />
         <JokeNotesField control={control} />
       </ScreenScrollView>
+      <JokeNotesMessage control={control} />
     </Screen>
   );
 }

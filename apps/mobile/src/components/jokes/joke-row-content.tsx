@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
-import { formatDuration } from '@/lib/duration';
+import { formatJokeDuration } from '@/lib/joke-duration';
 
 import { JOKE_STATUS_COLORS, JOKE_STATUS_LABELS } from './joke-status';
 
@@ -18,7 +18,7 @@ export function JokeRowContent({ joke }: { joke: JokeSummary }): ReactNode {
           {joke.title}
         </AppText>
         <AppText variant="bodyMedium" color={joke.durationSec > 0 ? 'foreground' : 'foregroundMuted'} isTabular>
-          {formatDuration(joke.durationSec)}
+          {formatJokeDuration(joke.durationSec)}
         </AppText>
       </View>
       <View style={styles.line}>

@@ -5,7 +5,7 @@ import { Separator } from '@/components/ui/separator';
 import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
-import { formatDuration } from '@/lib/duration';
+import { formatJokeDuration } from '@/lib/joke-duration';
 
 import { JokeRowContent } from './joke-row-content';
 import { JOKE_STATUS_LABELS } from './joke-status';
@@ -16,7 +16,7 @@ export function JokeRow({ joke, onPress }: { joke: JokeSummary; onPress: () => v
   return (
     <View>
       <Touchable
-        aria-label={`${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatDuration(joke.durationSec)}`}
+        aria-label={`${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatJokeDuration(joke.durationSec)}`}
         accessibilityHint={joke.notesPreview}
         onPress={onPress}
         style={styles.row}

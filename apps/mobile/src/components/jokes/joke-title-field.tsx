@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppTextInput } from '@/components/ui/app-text-input';
 import { FieldMessage } from '@/components/ui/field-message';
-import { MIN_TOUCH_TARGET } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 
 interface JokeTitleFieldProps {
   control: Control<JokeInput>;
@@ -27,6 +27,8 @@ export function JokeTitleField({ control, autoFocus, onSubmit }: JokeTitleFieldP
         onChangeText={onChange}
         onBlur={onBlur}
         autoFocus={autoFocus}
+        multiline
+        scrollEnabled={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={onSubmit}
@@ -38,5 +40,5 @@ export function JokeTitleField({ control, autoFocus, onSubmit }: JokeTitleFieldP
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: MIN_TOUCH_TARGET },
+  input: { minHeight: MIN_TOUCH_TARGET, paddingVertical: SPACING.xs },
 });

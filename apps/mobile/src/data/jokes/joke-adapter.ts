@@ -13,9 +13,9 @@ const MAX_DERIVED_TITLE_LENGTH = 80;
 
 export const EMPTY_JOKE_INPUT: JokeInput = { title: '', notes: '', status: 'working', durationSec: 0, topics: [] };
 
-/** Returns the trimmed title or, if it is blank, the first line of the notes. */
+/** Returns the title as one trimmed line or, if it is blank, the first line of the notes. */
 function resolveTitle({ title, notes }: JokeInput): string {
-  return title.trim() || truncateText(getFirstLine(notes), MAX_DERIVED_TITLE_LENGTH);
+  return title.replace(/[\r\n]+/g, ' ').trim() || truncateText(getFirstLine(notes), MAX_DERIVED_TITLE_LENGTH);
 }
 
 function findJokeInput(database: Database, id: string): JokeInput | null {

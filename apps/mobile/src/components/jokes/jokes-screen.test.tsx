@@ -1,0 +1,93 @@
+import { buildJokeInput } from '@test/builders';
+import { advanceTime, createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { listJokes } from '@/data/jokes/joke-queries';
+import { createJoke } from '@/data/jokes/joke-repository';
+
+async function renderLibrary() {
+  const testContext = await createTestContext();
+  const { database } = testContext;
+  createJoke(database, buildJokeInput({ title: 'Camping', status: 'solid' }));
+  createJoke(database, buildJokeInput({ title: 'Banking', status: 'working' }));
+  createJoke(database, buildJokeInput({ title: 'Airport', status: 'solid', durationSec: 150, notes: 'TSA\nYogurt' }));
+  await renderApp(testContext);
+  return testContext;
+}
+
+function getListedTitles() {
+  return screen.queryAllByText(/^(Airport|Banking|Camping)$/).map((element) => element.props.children);
+}
+
+it('starts with the empty state', async () => {
+  await renderApp(await createTestContext());
+
+  expect(screen.getByText('No bits yet. Add your first joke.')).toBeOnTheScreen();
+});
+
+it('summarizes a joke in its row', async () => {
+  await renderLibrary();
+
+  expect(screen.getByRole('button', { name: 'Airport, Solid, 2:30' })).toHaveTextContent('Airport2:30TSASolid');
+});
+
+it('opens a joke from its row', async () => {
+  await renderLibrary();
+
+  await pressControl(/^Airport/);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Airport');
+});
+
+it('opens one editor for a double tap on the add button', async () => {
+  await renderLibrary();
+  const addButton = screen.getByRole('button', { name: 'New joke' });
+
+  await fireEvent.press(addButton);
+  await fireEvent.press(addButton);
+  await advanceTime(500);
+
+  expect(screen.getAllByLabelText('Title', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+it('filters by status', async () => {
+  await renderLibrary();
+
+  await pressControl('Solid 2', 'radio');
+
+  expect(getListedTitles()).toEqual(['Airport', 'Camping']);
+});
+
+it.each([
+  [199, ['Airport', 'Banking', 'Camping']],
+  [200, ['Airport']],
+])('%i ms after typing stops, lists %j', async (elapsedMs, expectedTitles) => {
+  await renderLibrary();
+
+  await fireEvent.changeText(screen.getByLabelText('Search bits'), 'tsa');
+  await advanceTime(elapsedMs);
+
+  expect(getListedTitles()).toEqual(expectedTitles);
+});
+
+it.each(['Show all bits', 'Clear search'])('ends a search with no results on "%s"', async (buttonName) => {
+  await renderLibrary();
+  await enterText('Search bits', 'zebra');
+
+  await pressControl(buttonName);
+
+  expect(getListedTitles()).toEqual(['Airport', 'Banking', 'Camping']);
+});
+
+it('reorders a filtered list by a screen-reader action', async () => {
+  const { database } = await renderLibrary();
+  await pressControl('Solid 2', 'radio');
+  await pressControl('Reorder');
+
+  await fireEvent(screen.getByLabelText('Reorder Camping'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+  await advanceTime(500);
+
+  expect(listJokes(database).map((joke) => joke.title)).toEqual(['Camping', 'Airport', 'Banking']);
+});

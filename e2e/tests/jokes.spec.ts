@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, getControl, restartApp, tapControl } from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import { addJoke, typeJokeDraft } from '../support/jokes';
+import { dragByTouch, getCenter } from '../support/touch';
+
+function getJokeRows(page: Page) {
+  return getControl(page, /, (Solid|Working), \d+:\d\d$/);
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+});
+
+test('acceptance 1: lists a new joke with its status and duration', async ({ page }) => {
+  await addJoke(page, { title: 'Airport bit', status: 'Working', duration: '2:30' });
+
+  await expect(getJokeRows(page)).toHaveText([/Airport bit.*2:30.*Working/]);
+});
+
+test('acceptance 7: searches the notes, ignoring case', async ({ page }) => {
+  await addJoke(page, { title: 'Airport bit', notes: 'TSA took my yogurt.' });
+  await addJoke(page, { title: 'Camping', notes: 'I paid to be locked out.' });
+
+  await fillField(page, 'Search bits', 'tsa');
+
+  await expect(getJokeRows(page)).toHaveText([/^Airport bit/]);
+});
+
+test('keeps a dragged joke at its new index after a restart', async ({ page }) => {
+  for (const title of ['C', 'B', 'A']) await addJoke(page, { title });
+  await tapControl(page, 'Reorder');
+  const startPoint = await getCenter(getControl(page, 'Reorder C'));
+  const endPoint = await getCenter(getControl(page, 'Reorder A'));
+
+  await dragByTouch(page, startPoint, endPoint);
+  await expect(getControl(page, 'Reorder C')).toHaveAttribute('aria-valuetext', '1 of 3');
+  await restartApp(page);
+
+  await expect(getJokeRows(page)).toHaveText([/^C/, /^A/, /^B/]);
+});
+
+test('offers unsaved text back after a restart', async ({ page }) => {
+  await typeJokeDraft(page, 'Half a premise');
+
+  await restartApp(page);
+  await tapControl(page, 'Half a premise, Unsaved bit');
+
+  await expect(getControl(page, 'Notes', 'textbox')).toHaveValue('Half a premise');
+});
