@@ -1,6 +1,7 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
@@ -12,10 +13,11 @@ interface DragHandleProps {
   itemLabel: string;
   index: number;
   itemCount: number;
+  isTouchActive: SharedValue<boolean>;
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 
-export function DragHandle({ itemLabel, index, itemCount, onMove }: DragHandleProps): ReactNode {
+export function DragHandle({ itemLabel, index, itemCount, isTouchActive, onMove }: DragHandleProps): ReactNode {
   const startDrag = useReorderableDrag();
   const actions = [
     { name: 'moveUp', label: 'Move up', toIndex: index - 1 },
@@ -25,6 +27,8 @@ export function DragHandle({ itemLabel, index, itemCount, onMove }: DragHandlePr
   ].filter(({ toIndex }) => toIndex >= 0 && toIndex < itemCount && toIndex !== index);
 
   function handlePressIn(): void {
+    // A short tap can end before this runs, and the list never ends a drag that starts after its touch.
+    if (!isTouchActive.get()) return;
     playDragFeedback();
     startDrag();
   }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import type { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list';
 
 import { playDragFeedback } from '@/hooks/ui/haptics';
@@ -10,7 +11,8 @@ import { DragHandle } from './drag-handle';
 import { SortableRow } from './sortable-row';
 
 const DRAGGED_ROW_ANIMATIONS = { opacity: 1, transform: [{ scale: 1.03 }] };
-const DRAG_ACTIVATION_DISTANCE = 4;
+// The pan cancels taps and swipes when it activates, so it needs as much movement as a scroll does.
+const DRAG_ACTIVATION_DISTANCE = 10;
 
 interface SortableListProps<T> extends Omit<ReorderableListProps<T>, 'data' | 'renderItem' | 'onReorder'> {
   ref?: Ref<FlatList<T>>;
@@ -30,9 +32,14 @@ export function SortableList<T extends { id: string }>({
   onMove,
   ...listProps
 }: SortableListProps<T>): ReactNode {
+  const isTouchActive = useSharedValue(false);
   // Activates on vertical movement only, which leaves horizontal swipes to the rows and the navigator.
   const [panGesture] = useState(() =>
-    Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
+    Gesture.Pan()
+      .activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+      .onTouchesDown(() => isTouchActive.set(true))
+      .onTouchesUp(() => isTouchActive.set(false))
+      .onTouchesCancelled(() => isTouchActive.set(false)),
   );
 
   function moveByIndex(fromIndex: number, toIndex: number): void {
@@ -55,7 +62,13 @@ export function SortableList<T extends { id: string }>({
       onReorder={({ from, to }) => moveByIndex(from, to)}
       renderItem={({ item, index }) => {
         const dragHandle = (
-          <DragHandle itemLabel={getItemLabel(item)} index={index} itemCount={items.length} onMove={moveByIndex} />
+          <DragHandle
+            itemLabel={getItemLabel(item)}
+            index={index}
+            itemCount={items.length}
+            isTouchActive={isTouchActive}
+            onMove={moveByIndex}
+          />
         );
         return <SortableRow>{renderItem(item, dragHandle, index)}</SortableRow>;
       }}
