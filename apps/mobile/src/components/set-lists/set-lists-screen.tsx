@@ -1,15 +1,90 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
 
 import { TabHeader } from '@/components/navigation/tab-header';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
+import { SortableList } from '@/components/ui/sortable-list';
+import { VirtualList } from '@/components/ui/virtual-list';
+import type { SetListSummary } from '@/data/set-lists/set-list-queries';
+import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
+import { useCreateSetList, useMoveSetList, useSetListSummaries } from '@/hooks/set-lists/use-set-lists';
+import { useScrollBottomPadding } from '@/hooks/ui/use-scroll-bottom-padding';
+
+import { SetListCard } from './set-list-card';
+
+const ESTIMATED_CARD_HEIGHT = 116;
 
 export function SetListsScreen(): ReactNode {
+  const [isReordering, setIsReordering] = useState(false);
+  const { pushScreen } = useScreenNavigation();
+  const paddingBottom = useScrollBottomPadding();
+  const setListsQuery = useSetListSummaries();
+  const createMutation = useCreateSetList();
+  const moveSetList = useMoveSetList();
+  const setListCount = setListsQuery.data?.length ?? 0;
+
+  function openSetList({ id }: { id: string }): void {
+    setIsReordering(false);
+    pushScreen(`/set-lists/${id}`);
+  }
+
+  function createSetList(): void {
+    createMutation.mutate(undefined, { onSuccess: openSetList });
+  }
+
+  function renderSetLists(setLists: SetListSummary[]): ReactNode {
+    if (setLists.length === 0) {
+      return (
+        <EmptyState
+          icon={ListOrdered}
+          title="Build your first set list."
+          message="Put your bits in order and see how long they run."
+        >
+          <Button label="Build a set list" onPress={createSetList} />
+        </EmptyState>
+      );
+    }
+    if (isReordering) {
+      return (
+        <SortableList
+          items={setLists}
+          getItemLabel={(setList) => setList.name}
+          renderItem={(setList, dragHandle) => (
+            <SetListCard setList={setList} dragHandle={dragHandle} onOpen={openSetList} />
+          )}
+          onMove={moveSetList}
+          contentContainerStyle={{ paddingBottom }}
+        />
+      );
+    }
+    return (
+      <VirtualList
+        data={setLists}
+        estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+        renderItem={({ item }) => <SetListCard setList={item} onOpen={openSetList} />}
+      />
+    );
+  }
+
   return (
     <Screen>
-      <TabHeader title="Set Lists" />
-      <EmptyState icon={ListOrdered} title="Build your first set list." />
+      <TabHeader title="Set Lists">
+        {(isReordering || setListCount > 1) && (
+          <Button
+            label={isReordering ? 'Done' : 'Reorder'}
+            variant={isReordering ? 'primary' : 'secondary'}
+            isCompact
+            onPress={() => setIsReordering(!isReordering)}
+          />
+        )}
+        <IconButton icon={Plus} label="New set list" variant="primary" onPress={createSetList} />
+      </TabHeader>
+      <QueryContent query={setListsQuery}>{renderSetLists}</QueryContent>
     </Screen>
   );
 }

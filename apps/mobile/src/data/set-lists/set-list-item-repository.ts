@@ -5,16 +5,18 @@ import type { Database } from '@/data/database/database';
 import { setListItems, setLists } from '@/data/database/tables';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
+import { findJoke } from '@/data/jokes/joke-queries';
+import { syncUpcomingShows } from '@/data/shows/performed-joke-sync';
 import { moveItem, type MoveRequest } from '@/lib/ordering';
 
 import { listSetListItems } from './set-list-queries';
 
-export interface SetListItemKey {
+interface SetListItemKey {
   setListId: string;
   jokeId: string;
 }
 
-/** Ends every change to a set list's items: numbers them 0..n-1 and advances the set list's `updatedAt`. */
+/** Ends every change to a set list's items: numbers them 0..n-1, advances `updatedAt` and updates upcoming shows. */
 function saveItemOrder(
   database: Database,
   setListId: string,
@@ -25,15 +27,16 @@ function saveItemOrder(
     database.orm.update(setListItems).set({ position }).where(eq(setListItems.id, item.id)).run();
   });
   updateRecord(database, setLists, setListId);
+  syncUpcomingShows(database, setListId);
 }
 
-/** Inserts the joke at `position`, or last. Does nothing if the set list already has the joke. */
+/** Inserts the joke at `position`, or last. Does nothing if the joke is deleted or already in the set list. */
 export function addJokeToSetList(
   database: Database,
   { setListId, jokeId, position }: SetListItemKey & { position?: number },
 ): void {
   const items = listSetListItems(database, setListId);
-  if (items.some((item) => item.jokeId === jokeId)) return;
+  if (items.some((item) => item.jokeId === jokeId) || findJoke(database, jokeId)?.deletedAt) return;
 
   const index = clamp(position ?? items.length, 0, items.length);
   const newItem = { id: database.createUuid(), setListId, jokeId, position: index };

@@ -1,14 +1,38 @@
 import type { Joke, SetList, SetListItem } from '@setlight/schema';
-import { eq, isNull } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { jokes, setListItems, setLists } from '@/data/database/tables';
 
 export type SetListItemSummary = Omit<SetListItem, 'setListId'> & Pick<Joke, 'title' | 'status' | 'durationSec'>;
 
+export interface SetListSummary extends SetList {
+  jokes: Pick<Joke, 'id' | 'title' | 'status' | 'durationSec'>[];
+}
+
 /** Lists the live set lists in the user's order. */
 export function listSetLists(database: Database): SetList[] {
   return database.orm.select().from(setLists).where(isNull(setLists.deletedAt)).orderBy(setLists.sortIndex).all();
+}
+
+/** Lists the live set lists with their jokes. SQLite aggregates the jokes, which is faster than reading a row for each. */
+export function listSetListSummaries(database: Database): SetListSummary[] {
+  const jokeJson = sql`json_object('id', ${jokes.id}, 'title', ${jokes.title}, 'status', ${jokes.status}, 'durationSec', ${jokes.durationSec})`;
+  const rows = database.orm
+    .select({
+      setListId: setListItems.setListId,
+      jokesJson: sql<string>`json_group_array(${jokeJson} order by ${setListItems.position})`,
+    })
+    .from(setListItems)
+    .innerJoin(jokes, eq(jokes.id, setListItems.jokeId))
+    .groupBy(setListItems.setListId)
+    .all();
+  const jsonBySetListId = new Map(rows.map((row) => [row.setListId, row.jokesJson]));
+
+  return listSetLists(database).map((setList) => ({
+    ...setList,
+    jokes: JSON.parse(jsonBySetListId.get(setList.id) ?? '[]'),
+  }));
 }
 
 /** Returns the set list, live or deleted, or null if it is purged or never existed. */

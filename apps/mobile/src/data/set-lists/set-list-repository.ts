@@ -8,8 +8,9 @@ import { createRecordTimestamps, getCurrentTimestamp } from '@/data/database/tim
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
 import type { MoveRequest } from '@/lib/ordering';
+import { getDefaultSetListName } from '@/lib/set-list-name';
 
-import { findSetList } from './set-list-queries';
+import { findSetList, listSetLists } from './set-list-queries';
 
 /** Inserts the set list first in the user's order, with `jokeIds` as its items. */
 export function createSetList(database: Database, input: SetListInput, jokeIds: readonly string[] = []): SetList {
@@ -23,6 +24,11 @@ export function createSetList(database: Database, input: SetListInput, jokeIds: 
     insertRows(database, setListItems, items);
   });
   return setList;
+}
+
+export function createEmptySetList(database: Database): SetList {
+  const name = getDefaultSetListName(listSetLists(database).map((setList) => setList.name));
+  return createSetList(database, { name, lengthMode: 'auto', manualLengthSec: null, targetLengthSec: null });
 }
 
 export function updateSetList(database: Database, id: string, changes: Partial<SetListInput>): void {

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { LinearTransition } from 'react-native-reanimated';
+
+import { SortableList } from '@/components/ui/sortable-list';
+import type { SetListItemSummary } from '@/data/set-lists/set-list-queries';
+import type { DropTarget } from '@/hooks/set-lists/use-drop-target';
+import { useMoveSetListItem, useRemoveSetListItem } from '@/hooks/set-lists/use-set-list-items';
+import { useScrollBottomPadding } from '@/hooks/ui/use-scroll-bottom-padding';
+import { addStartTimes } from '@/lib/set-length';
+
+import { DropTargetRow, ROW_SHIFT_DURATION_MS } from './drop-gap';
+import { SetItemRow } from './set-item-row';
+
+const ROW_TRANSITION = LinearTransition.duration(ROW_SHIFT_DURATION_MS);
+
+interface SetItemListProps {
+  setListId: string;
+  items: SetListItemSummary[];
+  /** Present when jokes can be dragged into the list. */
+  dropTarget?: DropTarget;
+}
+
+export function SetItemList({ setListId, items, dropTarget }: SetItemListProps): ReactNode {
+  const moveItem = useMoveSetListItem(setListId);
+  const removeItem = useRemoveSetListItem(setListId);
+  const paddingBottom = useScrollBottomPadding();
+
+  return (
+    <SortableList
+      ref={dropTarget?.listRef}
+      items={addStartTimes(items)}
+      getItemLabel={(item) => item.title}
+      itemLayoutAnimation={ROW_TRANSITION}
+      contentContainerStyle={{ paddingBottom: dropTarget?.paddingBottom ?? paddingBottom }}
+      onScroll={dropTarget?.handleScroll}
+      onMove={moveItem}
+      renderItem={(item, dragHandle, index) => {
+        const row = <SetItemRow item={item} index={index} dragHandle={dragHandle} onRemove={removeItem} />;
+        if (!dropTarget) return row;
+        return (
+          <DropTargetRow dropTarget={dropTarget} itemId={item.id} index={index}>
+            {row}
+          </DropTargetRow>
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import type { LengthMode, SetList } from '@setlight/schema';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { SegmentedControl, type SelectOption } from '@/components/ui/segmented-control';
+import { TextButton } from '@/components/ui/text-button';
+import { GUTTER, SPACING } from '@/constants/theme';
+import type { SetListItemSummary } from '@/data/set-lists/set-list-queries';
+import { useEditorLayout } from '@/hooks/set-lists/use-editor-layout';
+import { formatDuration } from '@/lib/duration';
+import { calculateSetLengthSec, formatItemCounts } from '@/lib/set-length';
+
+import { SetLengthValue } from './set-length-value';
+import { SetTimeline } from './set-timeline';
+import { useLengthSheets } from './use-length-sheets';
+
+const LENGTH_MODE_OPTIONS: SelectOption<LengthMode>[] = [
+  { value: 'auto', label: 'Auto' },
+  { value: 'manual', label: 'Manual' },
+];
+
+interface SetLengthCardProps {
+  setList: SetList;
+  items: SetListItemSummary[];
+}
+
+export function SetLengthCard({ setList, items }: SetLengthCardProps): ReactNode {
+  const { lengthMode, targetLengthSec } = setList;
+  const lengthSec = calculateSetLengthSec(setList, items);
+  const { isSideBySide, isCompactHeight } = useEditorLayout();
+  const { selectLengthMode, editManualLength, editTargetLength } = useLengthSheets(setList, lengthSec);
+
+  const lengthValue = (
+    <SetLengthValue
+      setList={setList}
+      lengthSec={lengthSec}
+      isCompact={isCompactHeight}
+      onEditManualLength={editManualLength}
+    />
+  );
+  const modeControl = (
+    <SegmentedControl
+      label="Length mode"
+      options={LENGTH_MODE_OPTIONS}
+      value={lengthMode}
+      onChange={selectLengthMode}
+    />
+  );
+  const timeline = <SetTimeline items={items} targetLengthSec={targetLengthSec} isAnimated />;
+  const itemCounts = (
+    <AppText variant="secondary" color="foregroundMuted" style={styles.counts}>
+      {formatItemCounts(items)}
+    </AppText>
+  );
+  const targetLabel = targetLengthSec === null ? 'Set a target' : `Target ${formatDuration(targetLengthSec)}`;
+  const targetButton = <TextButton label={targetLabel} onPress={editTargetLength} />;
+
+  if (isSideBySide && isCompactHeight) {
+    return (
+      <Card style={[styles.card, styles.row, styles.singleRowCard]}>
+        {lengthValue}
+        <View style={styles.flexible}>
+          {timeline}
+          {itemCounts}
+        </View>
+        {targetButton}
+        {modeControl}
+      </Card>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.row, styles.lengthRow]}>
+        {lengthValue}
+        {modeControl}
+      </View>
+      {timeline}
+      <View style={styles.row}>
+        {itemCounts}
+        {targetButton}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: GUTTER, marginBottom: SPACING.sm, paddingTop: SPACING.md, paddingBottom: 0 },
+  singleRowCard: { columnGap: SPACING.lg, paddingTop: 6, paddingBottom: 6, paddingRight: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  lengthRow: { marginBottom: SPACING.sm },
+  counts: { flexShrink: 1 },
+  flexible: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { StackHeader } from '@/components/navigation/stack-header';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen } from '@/components/ui/screen';
+import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
+import { useDeleteSetList, useSetList } from '@/hooks/set-lists/use-set-lists';
+
+import { SetListEditor } from './set-list-editor';
+
+export function SetListEditorScreen({ setListId }: { setListId: string }): ReactNode {
+  const { goBack } = useScreenNavigation();
+  const setListQuery = useSetList(setListId);
+  const deleteMutation = useDeleteSetList();
+  const isMissing = setListQuery.data === null || Boolean(setListQuery.data?.deletedAt);
+
+  function deleteSetList(): void {
+    deleteMutation.mutate(setListId, { onSuccess: goBack });
+  }
+
+  // A set list that was deleted here stays visible during the closing transition.
+  if (isMissing && !deleteMutation.isSuccess) return <NotFoundScreen title="This set list is gone" />;
+
+  return (
+    <Screen isFullWidth>
+      {!setListQuery.data && <StackHeader />}
+      <QueryContent query={setListQuery}>
+        {(setList) => setList && <SetListEditor setList={setList} onDelete={deleteSetList} />}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { MAX_SET_LIST_NAME_LENGTH, type SetList } from '@setlight/schema';
+import { usePreventRemove } from 'expo-router';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { StackHeader } from '@/components/navigation/stack-header';
+import { AppTextInput } from '@/components/ui/app-text-input';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { FieldMessage } from '@/components/ui/field-message';
+import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import { useSetListName } from '@/hooks/set-lists/use-set-list-name';
+import { useOpenSheet } from '@/hooks/ui/use-sheet';
+import { isDefaultSetListName } from '@/lib/set-list-name';
+
+import { SetListActions } from './set-list-actions';
+
+interface SetListHeaderProps {
+  setList: SetList;
+  /** Puts the name between the buttons instead of below them. */
+  isNameInline: boolean;
+  onNameFocusChange: (isFocused: boolean) => void;
+  onDelete: () => void;
+}
+
+export function SetListHeader({ setList, isNameInline, onNameFocusChange, onDelete }: SetListHeaderProps): ReactNode {
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const { text, previousName, errorMessage, hasUnsavedText, changeText, finishEditing } = useSetListName(setList);
+  const openSheet = useOpenSheet();
+
+  const allowRemoval = usePreventRemove(hasUnsavedText, ({ repeat }) => confirmLeaving(repeat));
+
+  function discardTextAndRun(action: () => void): void {
+    allowRemoval();
+    action();
+  }
+
+  function confirmLeaving(navigate: () => void): void {
+    openSheet(
+      <ConfirmDialog
+        title="Discard the new name?"
+        message={`It isn’t saved, so this set list is still called “${setList.name}”.`}
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => discardTextAndRun(navigate)}
+      />,
+    );
+  }
+
+  function handleBlur(): void {
+    finishEditing();
+    onNameFocusChange(false);
+  }
+
+  const nameInput = (
+    <AppTextInput
+      ref={inputRef}
+      aria-label="Set list name"
+      variant="screenTitle"
+      value={text}
+      placeholder={previousName}
+      selectTextOnFocus={isDefaultSetListName(text)}
+      enterKeyHint="done"
+      onChangeText={changeText}
+      onFocus={() => onNameFocusChange(true)}
+      onBlur={handleBlur}
+      style={styles.input}
+    />
+  );
+
+  return (
+    <>
+      <StackHeader title={isNameInline && nameInput}>
+        <SetListActions
+          name={setList.name}
+          onRename={() => inputRef.current?.focus()}
+          onDelete={() => discardTextAndRun(onDelete)}
+        />
+      </StackHeader>
+      <View style={styles.field}>
+        {!isNameInline && nameInput}
+        <FieldMessage errorMessage={errorMessage} text={text.trim()} characterLimit={MAX_SET_LIST_NAME_LENGTH} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
+  input: { minHeight: MIN_TOUCH_TARGET },
+});

@@ -1,0 +1,38 @@
+import { MAX_JOKE_DURATION_SEC } from '@setlight/schema';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { DurationSheet } from '@/components/ui/duration-sheet';
+import { Touchable } from '@/components/ui/touchable';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import { useSetJokeDuration } from '@/hooks/jokes/use-joke-mutations';
+import { useOpenSheet } from '@/hooks/ui/use-sheet';
+
+/** Flags a joke that has no duration, and opens its duration picker. */
+export function UntimedButton({ jokeId, title }: { jokeId: string; title: string }): ReactNode {
+  const openSheet = useOpenSheet();
+  const { mutate: setJokeDuration } = useSetJokeDuration();
+
+  function openDurationSheet(): void {
+    openSheet(
+      <DurationSheet
+        title="How long does it run?"
+        message={title}
+        initialSec={0}
+        maxSec={MAX_JOKE_DURATION_SEC}
+        onConfirm={(durationSec) => setJokeDuration({ id: jokeId, durationSec })}
+      />,
+    );
+  }
+
+  return (
+    <Touchable aria-label={`Untimed, set a duration for ${title}`} onPress={openDurationSheet} style={styles.button}>
+      <Badge label="untimed" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, paddingLeft: SPACING.sm },
+});

@@ -1,0 +1,27 @@
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 700;
+const MIN_REGULAR_HEIGHT = 700;
+
+interface EditorLayout {
+  isSideBySide: boolean;
+  isCompactHeight: boolean;
+  keyboardHeight: number;
+  /** The keyboard leaves too little height for both the length card and the search results. */
+  isConstrainedByKeyboard: boolean;
+}
+
+export function useEditorLayout(): EditorLayout {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+
+  return {
+    isSideBySide: width - insets.left - insets.right >= MIN_SIDE_BY_SIDE_WIDTH,
+    isCompactHeight: height < MIN_REGULAR_HEIGHT,
+    keyboardHeight,
+    isConstrainedByKeyboard: keyboardHeight > 0 && height - keyboardHeight < MIN_REGULAR_HEIGHT,
+  };
+}

@@ -1,0 +1,35 @@
+import type { SetList, SetListInput } from '@setlight/schema';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { findSetList, listSetListSummaries, type SetListSummary } from '@/data/set-lists/set-list-queries';
+import { createEmptySetList, deleteSetList, moveSetList, updateSetList } from '@/data/set-lists/set-list-repository';
+import { useDatabaseMutation, type DatabaseMutation } from '@/hooks/database/use-database-mutation';
+import { useDatabaseQuery } from '@/hooks/database/use-database-query';
+import { useMoveMutation } from '@/hooks/database/use-move-mutation';
+import type { MoveRequest } from '@/lib/ordering';
+
+const SUMMARIES_KEY = ['setListSummaries'];
+
+export function useSetListSummaries(): UseQueryResult<SetListSummary[]> {
+  return useDatabaseQuery(SUMMARIES_KEY, listSetListSummaries);
+}
+
+export function useSetList(id: string): UseQueryResult<SetList | null> {
+  return useDatabaseQuery(['setList', id], (database) => findSetList(database, id));
+}
+
+export function useCreateSetList(): DatabaseMutation<void, SetList> {
+  return useDatabaseMutation(createEmptySetList);
+}
+
+export function useUpdateSetList(id: string): DatabaseMutation<Partial<SetListInput>> {
+  return useDatabaseMutation((database, changes) => updateSetList(database, id, changes));
+}
+
+export function useMoveSetList(): (request: MoveRequest) => void {
+  return useMoveMutation(SUMMARIES_KEY, moveSetList);
+}
+
+export function useDeleteSetList(): DatabaseMutation<string> {
+  return useDatabaseMutation(deleteSetList);
+}

@@ -1,0 +1,39 @@
+import sumBy from 'lodash/sumBy';
+
+import { addStartTimes } from './set-length';
+
+const UNTIMED_WIDTH_RATIO = 0.025;
+// Keeps the target tick clear of the end of the track.
+const TARGET_MARGIN_RATIO = 0.05;
+
+interface TimelineLayout<T> {
+  segments: { item: T; leftPercent: number; widthPercent: number }[];
+  targetPercent: number | null;
+}
+
+/** Positions `items` and the target on a track that is long enough for both. */
+export function calculateTimelineLayout<T extends { durationSec: number }>(
+  items: readonly T[],
+  targetLengthSec: number | null,
+): TimelineLayout<T> {
+  const targetSec = targetLengthSec ?? 0;
+  const spanSec = Math.max(sumBy(items, 'durationSec'), targetSec, 1);
+  const untimedWidth = spanSec * UNTIMED_WIDTH_RATIO;
+  const intervals = addStartTimes(items.map((item) => ({ item, durationSec: item.durationSec || untimedWidth })));
+
+  // An untimed item has a width but no duration, so it shifts the target as it shifts the items after it.
+  const untimedItemsBeforeTarget = addStartTimes(items).filter(
+    (item) => item.durationSec === 0 && item.startSec <= targetSec,
+  );
+  const targetOffset = targetSec + untimedItemsBeforeTarget.length * untimedWidth;
+  const trackWidth = Math.max(spanSec, sumBy(intervals, 'durationSec'), targetOffset / (1 - TARGET_MARGIN_RATIO));
+
+  return {
+    segments: intervals.map(({ item, startSec, durationSec }) => ({
+      item,
+      leftPercent: (100 * startSec) / trackWidth,
+      widthPercent: (100 * durationSec) / trackWidth,
+    })),
+    targetPercent: targetLengthSec === null ? null : (100 * targetOffset) / trackWidth,
+  };
+}

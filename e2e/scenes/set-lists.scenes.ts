@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, getControl, pickDuration, tapControl } from '../support/controls';
+import { defineScene } from '../support/scenes';
+import { getAvailableJoke, getSetItem, openSetList, SHORT_HOLD_DURATION_MS } from '../support/set-lists';
+import { getCenter, startTouch } from '../support/touch';
+import type { ViewportName } from '../support/viewports';
+
+const TYPICAL_URL = '/set-lists?sample=typical';
+const EXTREME_URL = '/set-lists?sample=extreme';
+const PHONES: ViewportName[] = ['phone', 'smallPhone'];
+
+function defineEditorScene(name: string, viewportNames: ViewportName[], arrange: (page: Page) => Promise<unknown>) {
+  defineScene(`set-list-${name}`, {
+    url: TYPICAL_URL,
+    viewportNames,
+    arrange: async (page) => {
+      await openSetList(page, 'Club ten');
+      await arrange(page);
+    },
+  });
+}
+
+defineScene('set-lists', { url: TYPICAL_URL });
+defineScene('set-lists-empty', { url: '/set-lists' });
+defineScene('set-lists-extreme', { url: EXTREME_URL });
+defineScene('set-lists-reorder', {
+  url: TYPICAL_URL,
+  viewportNames: PHONES,
+  arrange: (page) => tapControl(page, 'Reorder'),
+});
+
+defineScene('set-list-editor', { url: TYPICAL_URL, arrange: (page) => openSetList(page, 'Club ten') });
+defineScene('set-list-extreme', { url: EXTREME_URL, arrange: (page) => openSetList(page, 'The special') });
+defineScene('set-list-new', { url: '/set-lists', arrange: (page) => tapControl(page, 'New set list') });
+
+defineEditorScene('available', PHONES, (page) => tapControl(page, 'Available 7', 'radio'));
+defineEditorScene('no-results', ['phoneLandscape', 'tablet'], (page) => fillField(page, 'Search bits', 'zebra'));
+defineEditorScene('target', PHONES, (page) => tapControl(page, 'Target 10:00'));
+defineEditorScene('name-error', PHONES, (page) => fillField(page, 'Set list name', ''));
+defineEditorScene('menu', PHONES, (page) => tapControl(page, 'More actions'));
+
+defineEditorScene('delete', PHONES, async (page) => {
+  await tapControl(page, 'More actions');
+  await tapControl(page, 'Delete set list');
+});
+
+defineEditorScene('manual', PHONES, async (page) => {
+  await tapControl(page, 'Manual', 'radio');
+  await pickDuration(page, '10:30');
+});
+
+defineEditorScene('insertion', ['tabletLandscape'], async (page) => {
+  const touch = await startTouch(page, await getCenter(getAvailableJoke(page, 'Air fryer people')));
+  await touch.moveTo({ x: 700, y: 480 });
+});
+
+defineEditorScene('reorder', ['phone'], async (page) => {
+  const { x, y } = await getCenter(getControl(page, 'Reorder Self-checkout'));
+  const touch = await startTouch(page, { x, y });
+  await touch.moveTo({ x, y: y - 90 });
+});
+
+defineEditorScene('swipe', ['phone'], async (page) => {
+  const { x, y } = await getCenter(getSetItem(page, 'Self-checkout'));
+  const touch = await startTouch(page, { x, y }, SHORT_HOLD_DURATION_MS);
+  await touch.moveTo({ x: x - 130, y });
+});
