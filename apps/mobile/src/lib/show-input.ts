@@ -1,4 +1,5 @@
-import { showInputSchema } from '@setlight/schema';
+import { showInputSchema, type ShowInput } from '@setlight/schema';
+import dayjs from 'dayjs';
 import * as z from 'zod';
 
 const { venueName, city, state } = showInputSchema.shape;
@@ -9,3 +10,15 @@ export const trimmedShowInputSchema = showInputSchema.extend({
   city: z.string().trim().pipe(city),
   state: z.string().trim().pipe(state),
 });
+
+/** The input of a new show, dated at the current minute. It has the venue and set list of `sourceShow`, if any. */
+export function buildNewShowInput(sourceShow?: ShowInput): ShowInput {
+  return {
+    performedAt: dayjs().startOf('minute').toISOString(),
+    venueName: sourceShow?.venueName ?? '',
+    city: sourceShow?.city ?? '',
+    state: sourceShow?.state ?? '',
+    setListId: sourceShow?.setListId ?? null,
+    notes: '',
+  };
+}

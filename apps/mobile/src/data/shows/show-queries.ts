@@ -3,13 +3,21 @@ import { and, desc, eq, isNull, max, sql } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { setLists, shows } from '@/data/database/tables';
+import { findSetList } from '@/data/set-lists/set-list-queries';
 import { normalizeSearchText } from '@/lib/search-text';
 import type { Venue } from '@/lib/venue';
 
-export interface ShowSummary
-  extends Venue, Pick<Show, 'id' | 'performedAt' | 'setListId' | 'durationSec' | 'audioUri'> {
+import { listPerformedJokes, type PerformedJokeSummary } from './performed-joke-queries';
+
+export interface SetListLink extends Pick<Show, 'setListId'> {
   /** Null if the show has no set list, or if its set list is deleted or purged. */
   setListName: string | null;
+}
+
+export type ShowSummary = Venue & SetListLink & Pick<Show, 'id' | 'performedAt' | 'durationSec' | 'audioUri'>;
+
+export interface ShowDetail extends Show, SetListLink {
+  performedJokes: PerformedJokeSummary[];
 }
 
 /** Returns the show, live or deleted, or null if it is purged or never existed. */
@@ -19,6 +27,16 @@ export function findShow(database: Database, id: string): Show | null {
 
   const { venueKey, ...show } = row;
   return show;
+}
+
+/** Returns null unless the show is live. */
+export function findShowDetail(database: Database, id: string): ShowDetail | null {
+  const show = findShow(database, id);
+  if (!show || show.deletedAt) return null;
+
+  const setList = show.setListId === null ? null : findSetList(database, show.setListId);
+  const setListName = setList && !setList.deletedAt ? setList.name : null;
+  return { ...show, setListName, performedJokes: listPerformedJokes(database, id) };
 }
 
 /** Lists the live shows whose venue name and city contain every word of `searchText`, newest first. */

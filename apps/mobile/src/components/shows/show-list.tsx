@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { VirtualList } from '@/components/ui/virtual-list';
+import { GUTTER, SPACING } from '@/constants/theme';
+import type { ShowSummary } from '@/data/shows/show-queries';
+import { formatMonth } from '@/lib/dates';
+import { formatShowTotals, groupShowsByMonth, type ShowMonth } from '@/lib/show-months';
+
+import { SectionHeading } from './section-heading';
+import { ShowRow } from './show-row';
+
+const ESTIMATED_ROW_HEIGHT = 78;
+
+type ListEntry =
+  | { type: 'month'; id: string; month: ShowMonth<ShowSummary> }
+  | { type: 'show'; id: string; show: ShowSummary };
+
+function buildListEntries(shows: ShowSummary[]): ListEntry[] {
+  return groupShowsByMonth(shows).flatMap((month): ListEntry[] => [
+    { type: 'month', id: month.startsAt, month },
+    ...month.shows.map((show): ListEntry => ({ type: 'show', id: show.id, show })),
+  ]);
+}
+
+interface ShowListProps {
+  /** Newest first. */
+  shows: ShowSummary[];
+  onOpenShow: (showId: string) => void;
+}
+
+export function ShowList({ shows, onOpenShow }: ShowListProps): ReactNode {
+  function renderEntry({ item }: { item: ListEntry }): ReactNode {
+    if (item.type === 'show') return <ShowRow show={item.show} onPress={() => onOpenShow(item.id)} />;
+    return (
+      <SectionHeading title={formatMonth(item.month.startsAt)} summary={formatShowTotals(item.month.shows)} style={styles.monthHeading} />
+    );
+  }
+
+  return (
+    <VirtualList
+      data={buildListEntries(shows)}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      getItemType={(entry) => entry.type}
+      renderItem={renderEntry}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  monthHeading: { paddingTop: SPACING.lg, paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { StackHeader } from '@/components/navigation/stack-header';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen } from '@/components/ui/screen';
+import type { ShowDetail } from '@/data/shows/show-queries';
+import { useShowDetail } from '@/hooks/shows/use-show-queries';
+
+interface ShowLoaderProps {
+  showId: string;
+  children: (show: ShowDetail) => ReactNode;
+}
+
+/** Renders the loading, failure and not-found screens of a show, and `children` once it is loaded. */
+export function ShowLoader({ showId, children }: ShowLoaderProps): ReactNode {
+  const showQuery = useShowDetail(showId);
+
+  if (showQuery.data) return children(showQuery.data);
+  if (showQuery.data === null) return <NotFoundScreen title="This show isn’t here" />;
+  return (
+    <Screen>
+      <StackHeader />
+      <QueryContent query={showQuery}>{() => null}</QueryContent>
+    </Screen>
+  );
+}
