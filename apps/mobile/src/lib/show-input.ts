@@ -12,7 +12,7 @@ export const trimmedShowInputSchema = showInputSchema.extend({
 });
 
 /** The input of a new show, dated at the current minute. It has the venue and set list of `sourceShow`, if any. */
-export function buildNewShowInput(sourceShow?: ShowInput): ShowInput {
+export function buildNewShowInput(sourceShow: ShowInput | null): ShowInput {
   return {
     performedAt: dayjs().startOf('minute').toISOString(),
     venueName: sourceShow?.venueName ?? '',

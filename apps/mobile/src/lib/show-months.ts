@@ -12,7 +12,9 @@ export interface ShowMonth<TShow> {
 }
 
 /** `shows` must be sorted newest first, which allows one date calculation per month instead of one per show. */
-export function groupShowsByMonth<TShow extends Pick<Show, 'performedAt'>>(shows: readonly TShow[]): ShowMonth<TShow>[] {
+export function groupShowsByMonth<TShow extends Pick<Show, 'performedAt'>>(
+  shows: readonly TShow[],
+): ShowMonth<TShow>[] {
   const months: ShowMonth<TShow>[] = [];
   for (const show of shows) {
     const month = months.at(-1);

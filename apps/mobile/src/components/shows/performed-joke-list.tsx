@@ -21,7 +21,12 @@ export function PerformedJokeList({ show }: { show: ShowDetail }): ReactNode {
         <AppText color="foregroundMuted" style={styles.emptyMessage}>
           No bits in this show yet. Pick a set list to keep track of what this room heard.
         </AppText>
-        <Button label="Pick a set list" variant="secondary" isCompact onPress={() => pushScreen(`/shows/${show.id}/edit`)} />
+        <Button
+          label="Pick a set list"
+          variant="secondary"
+          isCompact
+          onPress={() => pushScreen(`/shows/${show.id}/edit`)}
+        />
       </Card>
     );
   }
@@ -30,7 +35,11 @@ export function PerformedJokeList({ show }: { show: ShowDetail }): ReactNode {
     <View>
       <SectionHeading title="The set" summary={formatCount(show.performedJokes.length, 'bit')} />
       {show.performedJokes.map((performedJoke) => (
-        <PerformedJokeRow key={performedJoke.id} performedJoke={performedJoke} onOpenJoke={() => pushScreen(`/jokes/${performedJoke.jokeId}`)} />
+        <PerformedJokeRow
+          key={performedJoke.id}
+          performedJoke={performedJoke}
+          onOpenJoke={() => pushScreen(`/jokes/${performedJoke.jokeId}`)}
+        />
       ))}
     </View>
   );

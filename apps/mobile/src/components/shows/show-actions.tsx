@@ -20,7 +20,11 @@ export function ShowActions({ show }: { show: Show }): ReactNode {
     <View style={styles.row}>
       <RoundButton icon={Timer} label="Time it" onPress={() => pushScreen(`/stage?mode=timer&showId=${show.id}`)} />
       <RoundButton icon={NotebookPen} label="Notes" onPress={() => pushScreen(`/shows/${show.id}/edit?focus=notes`)} />
-      <RoundButton icon={CopyPlus} label="Same again" onPress={() => pushScreen(`/shows/new?sourceShowId=${show.id}`)} />
+      <RoundButton
+        icon={CopyPlus}
+        label="Same again"
+        onPress={() => pushScreen(`/shows/new?sourceShowId=${show.id}`)}
+      />
     </View>
   );
 }

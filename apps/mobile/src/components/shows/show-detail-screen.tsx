@@ -22,7 +22,12 @@ export function ShowDetailScreen({ showId }: { showId: string }): ReactNode {
         <Screen>
           <StackHeader>
             <IconButtonGroup>
-              <IconButton icon={Pencil} label="Edit show" variant="plain" onPress={() => pushScreen(`/shows/${showId}/edit`)} />
+              <IconButton
+                icon={Pencil}
+                label="Edit show"
+                variant="plain"
+                onPress={() => pushScreen(`/shows/${showId}/edit`)}
+              />
               <ShowMenuButton show={show} />
             </IconButtonGroup>
           </StackHeader>

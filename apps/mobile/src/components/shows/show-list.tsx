@@ -13,8 +13,7 @@ import { ShowRow } from './show-row';
 const ESTIMATED_ROW_HEIGHT = 78;
 
 type ListEntry =
-  | { type: 'month'; id: string; month: ShowMonth<ShowSummary> }
-  | { type: 'show'; id: string; show: ShowSummary };
+  { type: 'month'; id: string; month: ShowMonth<ShowSummary> } | { type: 'show'; id: string; show: ShowSummary };
 
 function buildListEntries(shows: ShowSummary[]): ListEntry[] {
   return groupShowsByMonth(shows).flatMap((month): ListEntry[] => [
@@ -33,7 +32,11 @@ export function ShowList({ shows, onOpenShow }: ShowListProps): ReactNode {
   function renderEntry({ item }: { item: ListEntry }): ReactNode {
     if (item.type === 'show') return <ShowRow show={item.show} onPress={() => onOpenShow(item.id)} />;
     return (
-      <SectionHeading title={formatMonth(item.month.startsAt)} summary={formatShowTotals(item.month.shows)} style={styles.monthHeading} />
+      <SectionHeading
+        title={formatMonth(item.month.startsAt)}
+        summary={formatShowTotals(item.month.shows)}
+        style={styles.monthHeading}
+      />
     );
   }
 

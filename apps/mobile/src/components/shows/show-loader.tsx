@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
@@ -15,9 +16,11 @@ interface ShowLoaderProps {
 /** Renders the loading, failure and not-found screens of a show, and `children` once it is loaded. */
 export function ShowLoader({ showId, children }: ShowLoaderProps): ReactNode {
   const showQuery = useShowDetail(showId);
+  const isFocused = useIsFocused();
 
   if (showQuery.data) return children(showQuery.data);
-  if (showQuery.data === null) return <NotFoundScreen title="This show isn’t here" />;
+  // A screen that is closing after it deleted its show is no longer focused.
+  if (showQuery.data === null && isFocused) return <NotFoundScreen title="This show isn’t here" />;
   return (
     <Screen>
       <StackHeader />

@@ -33,7 +33,12 @@ export function ShowMenuButton({ show }: { show: ShowDetail }): ReactNode {
     openSheet(
       <MenuSheet title={show.venueName} message={formatDateTime(show.performedAt)}>
         {show.setListName !== null && (
-          <MenuItem icon={ListOrdered} label="Open set list" description={show.setListName} onPress={() => pushScreen(`/set-lists/${show.setListId}`)} />
+          <MenuItem
+            icon={ListOrdered}
+            label="Open set list"
+            description={show.setListName}
+            onPress={() => pushScreen(`/set-lists/${show.setListId}`)}
+          />
         )}
         <MenuItem icon={Trash} label="Delete show" isDestructive onPress={confirmDeletion} />
       </MenuSheet>,

@@ -21,7 +21,12 @@ export function ShowNotesCard({ notes }: { notes: string }): ReactNode {
         {isExpanded ? notes : collapsedNotes}
       </AppText>
       {collapsedNotes !== notes && (
-        <TextButton label={isExpanded ? 'Read less' : 'Read more'} aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle} />
+        <TextButton
+          label={isExpanded ? 'Read less' : 'Read more'}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        />
       )}
     </Card>
   );

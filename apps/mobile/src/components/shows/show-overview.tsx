@@ -22,7 +22,9 @@ export function ShowOverview({ show }: { show: ShowDetail }): ReactNode {
         {[formatLocation(show), formatDateTime(show.performedAt)].filter(Boolean).join(' · ')}
       </AppText>
       <View style={styles.badges}>
-        {setListLabel !== null && <Badge label={setListLabel} color={show.setListName === null ? 'foregroundMuted' : 'link'} />}
+        {setListLabel !== null && (
+          <Badge label={setListLabel} color={show.setListName === null ? 'foregroundMuted' : 'link'} />
+        )}
         <ShowStatusBadge show={show} />
       </View>
     </View>

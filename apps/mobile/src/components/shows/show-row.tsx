@@ -59,7 +59,13 @@ export function ShowRow({ show, onPress }: ShowRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.md,
+  },
   lines: { flex: 1, gap: SPACING.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   // With large text, the time and the badge wrap below instead of narrowing this text further.

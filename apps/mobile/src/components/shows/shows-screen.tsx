@@ -37,11 +37,20 @@ export function ShowsScreen(): ReactNode {
           if (isEmpty && result.searchText === '') return <NoShowsState onCreate={openNewShow} />;
           return (
             <>
-              <SearchInput label="Search venues and cities" searchText={searchText} onSearch={setSearchText} style={styles.search} />
+              <SearchInput
+                label="Search venues and cities"
+                searchText={searchText}
+                onSearch={setSearchText}
+                style={styles.search}
+              />
               {isEmpty ? (
                 <NoMatchesState onClearSearch={() => setSearchText('')} />
               ) : (
-                <ShowList key={result.searchText} shows={result.shows} onOpenShow={(id) => pushScreen(`/shows/${id}`)} />
+                <ShowList
+                  key={result.searchText}
+                  shows={result.shows}
+                  onOpenShow={(id) => pushScreen(`/shows/${id}`)}
+                />
               )}
             </>
           );
@@ -53,7 +62,11 @@ export function ShowsScreen(): ReactNode {
 
 function NoShowsState({ onCreate }: { onCreate: () => void }): ReactNode {
   return (
-    <EmptyState icon={MicVocal} title="Log your first show." message="Keep track of every room you play, the set you did and how long you ran.">
+    <EmptyState
+      icon={MicVocal}
+      title="Log your first show."
+      message="Keep track of every room you play, the set you did and how long you ran."
+    >
       <Button label="Log a show" icon={Plus} onPress={onCreate} />
     </EmptyState>
   );

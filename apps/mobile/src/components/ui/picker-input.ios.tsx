@@ -12,7 +12,11 @@ import { Touchable } from './touchable';
 export function PickerInput(props: PickerInputProps): ReactNode {
   const openSheet = useOpenSheet();
   return (
-    <Touchable aria-label={props.label} aria-valuetext={getSelectedLabel(props)} onPress={() => openSheet(<PickerSheet {...props} />)}>
+    <Touchable
+      aria-label={props.label}
+      aria-valuetext={getSelectedLabel(props)}
+      onPress={() => openSheet(<PickerSheet {...props} />)}
+    >
       <PickerValue options={props.options} value={props.value} />
     </Touchable>
   );
@@ -24,7 +28,7 @@ function PickerSheet({ label, options, value, onChange }: PickerInputProps): Rea
 
   function handleConfirm(): void {
     closeSheet();
-    onChange(selectedValue);
+    if (selectedValue !== value) onChange(selectedValue);
   }
 
   return (

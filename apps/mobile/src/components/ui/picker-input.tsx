@@ -9,7 +9,13 @@ export function PickerInput({ label, options, value, onChange }: PickerInputProp
   return (
     <View>
       <PickerValue options={options} value={value} />
-      <Picker accessibilityLabel={label} prompt={label} selectedValue={value} onValueChange={(newValue) => onChange(newValue)} style={styles.picker}>
+      <Picker
+        accessibilityLabel={label}
+        prompt={label}
+        selectedValue={value}
+        onValueChange={(newValue) => onChange(newValue)}
+        style={styles.picker}
+      >
         {options.map((option) => (
           <Picker.Item key={option.value} label={option.label} value={option.value} />
         ))}

@@ -1,12 +1,17 @@
+import type { SetList } from '@setlight/schema';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { listSetLists } from '@/data/set-lists/set-list-queries';
 import { findShowDetail, listShows, listVenues, type ShowDetail, type ShowSummary } from '@/data/shows/show-queries';
 import { useDatabaseQuery } from '@/hooks/database/use-database-query';
 import type { Venue } from '@/lib/venue';
 
 /** The result carries its own `searchText`, because the previous result stays on screen while the next one loads. */
 export function useShows(searchText: string): UseQueryResult<{ shows: ShowSummary[]; searchText: string }> {
-  return useDatabaseQuery(['shows', searchText], (database) => ({ shows: listShows(database, searchText), searchText }));
+  return useDatabaseQuery(['shows', searchText], (database) => ({
+    shows: listShows(database, searchText),
+    searchText,
+  }));
 }
 
 export function useShowDetail(showId: string): UseQueryResult<ShowDetail | null> {
@@ -15,4 +20,8 @@ export function useShowDetail(showId: string): UseQueryResult<ShowDetail | null>
 
 export function useVenues(): UseQueryResult<Venue[]> {
   return useDatabaseQuery(['venues'], listVenues);
+}
+
+export function useLinkableSetLists(): UseQueryResult<SetList[]> {
+  return useDatabaseQuery(['linkableSetLists'], listSetLists);
 }

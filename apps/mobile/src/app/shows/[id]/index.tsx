@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ShowDetailScreen } from '@/components/shows/show-detail-screen';
+
+export default function ShowRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ShowDetailScreen key={id} showId={id} />;
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RestoredDraftNotice } from '@/components/drafts/restored-draft-notice';
+import { useUnsavedChangesDialog } from '@/components/drafts/unsaved-changes-dialog';
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { StackHeader } from '@/components/navigation/stack-header';
+import { Button } from '@/components/ui/button';
+import { ControlledTextField } from '@/components/ui/controlled-text-field';
+import { Screen } from '@/components/ui/screen';
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+import { SPACING } from '@/constants/theme';
+import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
+import { useShowForm, type ShowFormOptions } from '@/hooks/shows/use-show-form';
+
+import { LocationFields } from './location-fields';
+import { SetListField } from './set-list-field';
+import { ShowDateField } from './show-date-field';
+import { VenueField } from './venue-field';
+
+interface ShowEditorScreenProps extends ShowFormOptions {
+  autoFocusField?: 'venueName' | 'notes';
+}
+
+export function ShowEditorScreen({ showId, sourceShowId, autoFocusField }: ShowEditorScreenProps): ReactNode {
+  const { replaceScreen, goBack } = useScreenNavigation();
+  const editor = useShowForm({ showId, sourceShowId }, useUnsavedChangesDialog());
+  const { control } = editor.form;
+  const isNew = showId === null;
+
+  function openShow(id: string): void {
+    replaceScreen(`/shows/${id}`);
+  }
+
+  // The show replaces the editor first, so that closing the timer returns to the show.
+  function openTimer(id: string): void {
+    openShow(id);
+    router.push(`/stage?mode=timer&showId=${id}`);
+  }
+
+  if (editor.isMissing) return <NotFoundScreen title="This show isn’t here" />;
+  return (
+    <Screen>
+      <StackHeader title={isNew ? 'New show' : 'Edit show'}>
+        <Button label="Save" isCompact onPress={() => editor.saveAndLeave(editor.hasRecord ? goBack : openShow)} />
+      </StackHeader>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        {editor.isDraftRestored && <RestoredDraftNotice />}
+        <VenueField form={editor.form} autoFocus={autoFocusField === 'venueName'} />
+        <LocationFields control={control} />
+        <ShowDateField control={control} />
+        <SetListField control={control} />
+        <ControlledTextField
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="The room, the crowd, what to try next time"
+          autoFocus={autoFocusField === 'notes'}
+          multiline
+          scrollEnabled={false}
+          style={styles.notes}
+        />
+        {isNew && (
+          <Button label="Time it" icon={Timer} variant="secondary" onPress={() => editor.saveAndLeave(openTimer)} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.sm },
+  notes: { minHeight: 132 },
+});

@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, getControl, tapControl } from '../support/controls';
+import { defineScene } from '../support/scenes';
+
+const TYPICAL_URL = '/shows?sample=typical';
+const EXTREME_URL = '/shows?sample=extreme';
+const TYPICAL_SHOW = /10:12/;
+const EXTREME_SHOW = /3:01:40/;
+
+function tapInOrder(...names: (string | RegExp)[]) {
+  return async (page: Page) => {
+    for (const name of names) await tapControl(page, name);
+  };
+}
+
+defineScene('shows', { url: TYPICAL_URL });
+defineScene('shows-extreme', { url: EXTREME_URL });
+defineScene('shows-empty', { url: '/shows' });
+defineScene('shows-no-matches', {
+  url: TYPICAL_URL,
+  arrange: async (page) => {
+    await fillField(page, 'Search venues and cities', 'Carnegie');
+    await getControl(page, 'See all shows').waitFor();
+  },
+});
+
+defineScene('show-detail', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW) });
+defineScene('show-detail-extreme', { url: EXTREME_URL, arrange: tapInOrder(EXTREME_SHOW) });
+defineScene('show-detail-empty', {
+  url: TYPICAL_URL,
+  arrange: tapInOrder('New show', 'Laugh Cellar, Red Deer', 'Save'),
+});
+defineScene('show-menu', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'More') });
+defineScene('show-delete', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'More', 'Delete show') });
+
+defineScene('show-editor-new', { url: TYPICAL_URL, arrange: tapInOrder('New show') });
+defineScene('show-editor', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'Edit show') });
+defineScene('show-editor-extreme', { url: EXTREME_URL, arrange: tapInOrder(EXTREME_SHOW, 'Edit show') });
+defineScene('show-editor-invalid', { url: '/shows', arrange: tapInOrder('New show', 'Save') });
