@@ -25,10 +25,12 @@ function buildListEntries(shows: ShowSummary[]): ListEntry[] {
 interface ShowListProps {
   /** Newest first. */
   shows: ShowSummary[];
+  /** The list scrolls to the top when this changes. */
+  searchText: string;
   onOpenShow: (showId: string) => void;
 }
 
-export function ShowList({ shows, onOpenShow }: ShowListProps): ReactNode {
+export function ShowList({ shows, searchText, onOpenShow }: ShowListProps): ReactNode {
   function renderEntry({ item }: { item: ListEntry }): ReactNode {
     if (item.type === 'show') return <ShowRow show={item.show} onPress={() => onOpenShow(item.id)} />;
     return (
@@ -46,6 +48,7 @@ export function ShowList({ shows, onOpenShow }: ShowListProps): ReactNode {
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
+      scrollResetKey={searchText}
     />
   );
 }

@@ -47,7 +47,7 @@ export function ShowsScreen(): ReactNode {
                 <NoMatchesState onClearSearch={() => setSearchText('')} />
               ) : (
                 <ShowList
-                  key={result.searchText}
+                  searchText={result.searchText}
                   shows={result.shows}
                   onOpenShow={(id) => pushScreen(`/shows/${id}`)}
                 />

@@ -2,7 +2,7 @@ import type { ShowInput } from '@setlight/schema';
 import { useState } from 'react';
 
 import { findShow } from '@/data/shows/show-queries';
-import { showRecordAdapter } from '@/data/shows/show-record-adapter';
+import { showAdapter } from '@/data/shows/show-adapter';
 import { useDatabase } from '@/hooks/database/use-database';
 import { useDraftForm, type DraftForm, type LeaveBlockedHandler } from '@/hooks/drafts/use-draft-form';
 import { buildNewShowInput } from '@/lib/show-input';
@@ -20,5 +20,5 @@ export function useShowForm(
 ): DraftForm<ShowInput> {
   const database = useDatabase();
   const [emptyValues] = useState(() => buildNewShowInput(sourceShowId ? findShow(database, sourceShowId) : null));
-  return useDraftForm({ adapter: showRecordAdapter, recordId: showId, emptyValues, onLeaveBlocked });
+  return useDraftForm({ adapter: showAdapter, recordId: showId, emptyValues, onLeaveBlocked });
 }

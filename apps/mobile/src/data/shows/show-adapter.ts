@@ -6,7 +6,7 @@ import { trimmedShowInputSchema } from '@/lib/show-input';
 import { findShow } from './show-queries';
 import { createShow, updateShow } from './show-repository';
 
-export const showRecordAdapter: RecordAdapter<ShowInput> = {
+export const showAdapter: RecordAdapter<ShowInput> = {
   recordType: 'show',
   formSchema: trimmedShowInputSchema.required(),
   getDraftLabel: (values) => values.venueName,
