@@ -27,6 +27,7 @@ export function LocationFields({ control }: { control: Control<ShowInput> }): Re
   const columnStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale };
 
   function selectOption(value: string): void {
+    if (value === selectedValue) return;
     setIsCustomSelected(value === CUSTOM_OPTION_VALUE);
     setState(value === CUSTOM_OPTION_VALUE ? '' : value);
   }

@@ -107,6 +107,15 @@ describe('location', () => {
     expect(listShows(testContext.database)).toMatchObject([{ state: 'Scotland' }]);
   });
 
+  it('keeps typed text if "Other…" is selected again', async () => {
+    const show = createShow(testContext.database, buildShowInput({ state: 'Scotland' }));
+    await renderApp(testContext, `/shows/${show.id}/edit`);
+
+    await selectPickerOption('State or province', 'Other…');
+
+    expect(screen.getByLabelText('Region or country')).toHaveDisplayValue('Scotland');
+  });
+
   it('replaces typed text with a selected state', async () => {
     const show = createShow(testContext.database, buildShowInput({ state: 'Scotland' }));
     await renderApp(testContext, `/shows/${show.id}/edit`);

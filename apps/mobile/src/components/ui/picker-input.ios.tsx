@@ -28,7 +28,7 @@ function PickerSheet({ label, options, value, onChange }: PickerInputProps): Rea
 
   function handleConfirm(): void {
     closeSheet();
-    if (selectedValue !== value) onChange(selectedValue);
+    onChange(selectedValue);
   }
 
   return (
