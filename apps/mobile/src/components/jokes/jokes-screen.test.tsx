@@ -79,6 +79,17 @@ it.each(['Show all bits', 'Clear search'])('ends a search with no results on "%s
   expect(getListedTitles()).toEqual(['Airport', 'Banking', 'Camping']);
 });
 
+it('lists a new joke that the previous filter would hide', async () => {
+  await renderLibrary();
+  await pressControl('Solid 2', 'radio');
+  await pressControl('New joke');
+  await enterText('Title', 'Dentist');
+
+  await pressControl('Save');
+
+  expect(screen.getByRole('button', { name: 'Dentist, Working, 0:00' })).toBeOnTheScreen();
+});
+
 it('reorders a filtered list by a screen-reader action', async () => {
   const { database } = await renderLibrary();
   await pressControl('Solid 2', 'radio');

@@ -17,10 +17,13 @@ export function JokesScreen(): ReactNode {
   const { pushScreen } = useScreenNavigation();
   const countsQuery = useJokeCounts({});
   const [isReordering, setIsReordering] = useState(false);
+  const [libraryKey, setLibraryKey] = useState(0);
   const jokeCount = countsQuery.data?.all ?? 0;
 
   function openNewJoke(): void {
     setIsReordering(false);
+    // Remounting clears the filter and the scroll offset, either of which could hide the new joke.
+    setLibraryKey(libraryKey + 1);
     pushScreen('/jokes/new');
   }
 
@@ -44,7 +47,7 @@ export function JokesScreen(): ReactNode {
         <IconButton icon={Plus} label="New joke" variant="primary" onPress={openNewJoke} />
       </TabHeader>
       <QueryContent query={countsQuery}>
-        {(counts) => (counts.all === 0 ? emptyState : <JokeLibrary isReordering={isReordering} />)}
+        {(counts) => (counts.all === 0 ? emptyState : <JokeLibrary key={libraryKey} isReordering={isReordering} />)}
       </QueryContent>
     </Screen>
   );
