@@ -37,4 +37,10 @@ defineScene('show-delete', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW,
 defineScene('show-editor-new', { url: TYPICAL_URL, arrange: tapInOrder('New show') });
 defineScene('show-editor', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'Edit show') });
 defineScene('show-editor-extreme', { url: EXTREME_URL, arrange: tapInOrder(EXTREME_SHOW, 'Edit show') });
-defineScene('show-editor-invalid', { url: '/shows', arrange: tapInOrder('New show', 'Save') });
+defineScene('show-editor-invalid', {
+  url: '/shows/new',
+  arrange: async (page) => {
+    await fillField(page, 'City', 'Red Deer '.repeat(10));
+    await tapControl(page, 'Save');
+  },
+});

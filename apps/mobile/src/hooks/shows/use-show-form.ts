@@ -1,8 +1,8 @@
 import type { ShowInput } from '@setlight/schema';
 import { useState } from 'react';
 
-import { findShow } from '@/data/shows/show-queries';
 import { showAdapter } from '@/data/shows/show-adapter';
+import { findShow } from '@/data/shows/show-queries';
 import { useDatabase } from '@/hooks/database/use-database';
 import { useDraftForm, type DraftForm, type LeaveBlockedHandler } from '@/hooks/drafts/use-draft-form';
 import { buildNewShowInput } from '@/lib/show-input';
