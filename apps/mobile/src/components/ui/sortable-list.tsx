@@ -32,6 +32,7 @@ export function SortableList<T extends { id: string }>({
   onMove,
   ...listProps
 }: SortableListProps<T>): ReactNode {
+  const draggedIndex = useSharedValue<number | null>(null);
   const isTouchActive = useSharedValue(false);
   // Activates on vertical movement only, which leaves horizontal swipes to the rows and the navigator.
   const [panGesture] = useState(() =>
@@ -41,6 +42,16 @@ export function SortableList<T extends { id: string }>({
       .onTouchesUp(() => isTouchActive.set(false))
       .onTouchesCancelled(() => isTouchActive.set(false)),
   );
+
+  function handleDragStart({ index }: { index: number }): void {
+    'worklet';
+    draggedIndex.set(index);
+  }
+
+  function handleDragEnd(): void {
+    'worklet';
+    draggedIndex.set(null);
+  }
 
   function moveByIndex(fromIndex: number, toIndex: number): void {
     const item = items[fromIndex];
@@ -59,6 +70,8 @@ export function SortableList<T extends { id: string }>({
       // @ts-expect-error -- The list takes a Gesture.Pan() builder, whose type gesture-handler 3 renamed.
       panGesture={panGesture}
       cellAnimations={DRAGGED_ROW_ANIMATIONS}
+      onDragStart={handleDragStart}
+      onDragEnd={handleDragEnd}
       onReorder={({ from, to }) => moveByIndex(from, to)}
       renderItem={({ item, index }) => {
         const dragHandle = (
@@ -70,7 +83,11 @@ export function SortableList<T extends { id: string }>({
             onMove={moveByIndex}
           />
         );
-        return <SortableRow>{renderItem(item, dragHandle, index)}</SortableRow>;
+        return (
+          <SortableRow index={index} draggedIndex={draggedIndex}>
+            {renderItem(item, dragHandle, index)}
+          </SortableRow>
+        );
       }}
     />
   );

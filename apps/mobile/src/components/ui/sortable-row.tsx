@@ -1,30 +1,28 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
-import { useReorderableDragEnd, useReorderableDragStart } from 'react-native-reorderable-list';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 
 const FADE_TIMING = { duration: 150 };
 
-/** Fades in an elevated surface behind the row while it is dragged, without re-rendering it. */
-export function SortableRow({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  const opacity = useSharedValue(0);
+interface SortableRowProps {
+  index: number;
+  draggedIndex: SharedValue<number | null>;
+  children: ReactNode;
+}
 
-  useReorderableDragStart(() => {
-    'worklet';
-    opacity.set(withTiming(1, FADE_TIMING));
-  });
-  useReorderableDragEnd(() => {
-    'worklet';
-    opacity.set(withTiming(0, FADE_TIMING));
-  });
+/** Fades in an elevated surface behind the row while it is dragged, without re-rendering it. */
+export function SortableRow({ index, draggedIndex, children }: SortableRowProps): ReactNode {
+  const styles = useStyles();
+  const opacityStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(draggedIndex.get() === index ? 1 : 0, FADE_TIMING),
+  }));
 
   return (
     <View>
-      <Animated.View style={[styles.elevatedSurface, { opacity }]} />
+      <Animated.View style={[styles.elevatedSurface, opacityStyle]} />
       {children}
     </View>
   );
