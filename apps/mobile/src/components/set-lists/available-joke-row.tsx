@@ -11,7 +11,7 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
 import type { JokeDrag } from '@/hooks/set-lists/use-joke-drag';
 import { playSelectionFeedback } from '@/hooks/ui/haptics';
-import { formatDuration } from '@/lib/duration';
+import { formatJokeDuration } from '@/lib/joke-duration';
 
 import { JokeDragSource } from './joke-drag-source';
 
@@ -29,7 +29,7 @@ export function AvailableJokeRow({ joke, drag, onAdd }: AvailableJokeRowProps): 
 
   const button = (
     <Touchable
-      aria-label={`Add ${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatDuration(joke.durationSec)}`}
+      aria-label={`Add ${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatJokeDuration(joke.durationSec)}`}
       onPress={handlePress}
       style={styles.row}
     >

@@ -10,6 +10,7 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import type { SetListItemSummary } from '@/data/set-lists/set-list-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { formatDuration } from '@/lib/duration';
+import { formatJokeDuration } from '@/lib/joke-duration';
 
 import { UntimedButton } from './untimed-button';
 
@@ -25,7 +26,7 @@ export function SetItemRow({ item, index, dragHandle, onRemove }: SetItemRowProp
   const isTimed = item.durationSec > 0;
   const statusLabel = JOKE_STATUS_LABELS[item.status];
   const startText = formatDuration(item.startSec);
-  const durationText = isTimed ? formatDuration(item.durationSec) : 'untimed';
+  const durationText = isTimed ? formatJokeDuration(item.durationSec) : 'untimed';
 
   return (
     <>
