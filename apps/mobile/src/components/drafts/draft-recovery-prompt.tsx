@@ -21,7 +21,7 @@ const ROW_CONTENT = {
 
 function getEditorHref({ recordType, recordId }: Draft): Href {
   if (recordType === 'joke') return recordId === null ? '/jokes/new' : `/jokes/${recordId}`;
-  return (recordId === null ? '/shows/new' : `/shows/${recordId}/edit`) as Href;
+  return recordId === null ? '/shows/new' : `/shows/${recordId}/edit`;
 }
 
 function DraftRecoverySheet({ drafts }: { drafts: Draft[] }): ReactNode {

@@ -16,7 +16,7 @@ function UnsavedChangesDialog({ onSave, onDiscard }: UnsavedChangesActions): Rea
   return (
     <Sheet
       title="Save your changes?"
-      message="If you discard them, they’re gone for good."
+      message="Discarding them can’t be undone."
       footer={
         <>
           <Button label="Save" onPress={() => closeAndRun(onSave)} />
