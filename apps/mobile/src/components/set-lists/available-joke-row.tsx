@@ -18,7 +18,7 @@ import { JokeDragSource } from './joke-drag-source';
 interface AvailableJokeRowProps {
   joke: JokeSummary;
   drag?: JokeDrag;
-  onAdd: (joke: JokeSummary) => void;
+  onAdd: (joke: JokeSummary, position?: number) => void;
 }
 
 export function AvailableJokeRow({ joke, drag, onAdd }: AvailableJokeRowProps): ReactNode {
@@ -30,6 +30,8 @@ export function AvailableJokeRow({ joke, drag, onAdd }: AvailableJokeRowProps): 
   const button = (
     <Touchable
       aria-label={`Add ${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatJokeDuration(joke.durationSec)}`}
+      accessibilityActions={[{ name: 'addFirst', label: 'Add to the top of the set' }]}
+      onAccessibilityAction={() => onAdd(joke, 0)}
       onPress={handlePress}
       style={styles.row}
     >

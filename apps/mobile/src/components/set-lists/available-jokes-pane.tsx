@@ -12,6 +12,7 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
 import { useJokeList } from '@/hooks/jokes/use-joke-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
+import { useEditorLayout } from '@/hooks/set-lists/use-editor-layout';
 import type { JokeDrag } from '@/hooks/set-lists/use-joke-drag';
 import { useAddSetListItem } from '@/hooks/set-lists/use-set-list-items';
 
@@ -19,7 +20,7 @@ import { AvailableJokeRow } from './available-joke-row';
 import { PaneMessage } from './pane-message';
 
 // The status filter moves to its own line where the search input would be narrower.
-const MIN_SEARCH_WIDTH = 130;
+const MIN_SEARCH_WIDTH = 120;
 
 interface AvailableJokesPaneProps {
   setListId: string;
@@ -35,6 +36,7 @@ export function AvailableJokesPane({ setListId, isSetEmpty, drag }: AvailableJok
   const jokesQuery = useJokeList(filter);
   const addItem = useAddSetListItem(setListId);
   const { pushScreen } = useScreenNavigation();
+  const { isConstrainedByKeyboard } = useEditorLayout();
 
   function clearFilter(): void {
     setSearchText('');
@@ -75,7 +77,9 @@ export function AvailableJokesPane({ setListId, isSetEmpty, drag }: AvailableJok
     <>
       <View style={styles.controls}>
         <SearchInput label="Search bits" searchText={searchText} onSearch={setSearchText} style={styles.search} />
-        <JokeStatusFilter status={status} onChange={setStatus} style={styles.statusFilter} />
+        {!isConstrainedByKeyboard && (
+          <JokeStatusFilter status={status} onChange={setStatus} style={styles.statusFilter} />
+        )}
       </View>
       <QueryContent query={jokesQuery}>{renderJokes}</QueryContent>
     </>

@@ -110,6 +110,15 @@ describe('the available jokes', () => {
     expect(getSetTitles()).toEqual(['Airport', 'Banking', 'Camping', 'Dog DNA']);
   });
 
+  it('adds a joke at the top by a screen-reader action', async () => {
+    setWindowSize(1194, 834);
+    await renderEditor();
+
+    await performAccessibilityAction(/^Add Dentist/, 'addFirst');
+
+    expect(getSetTitles()).toEqual(['Dentist', 'Airport', 'Banking', 'Camping']);
+  });
+
   it('clears a filter that matches nothing', async () => {
     await renderEditor();
     await pressControl('Available 3', 'radio');

@@ -59,7 +59,7 @@ export function SetListHeader({ setList, isNameInline, onNameFocusChange, onDele
       variant="screenTitle"
       value={text}
       placeholder={previousName}
-      selectTextOnFocus={isDefaultSetListName(text)}
+      selectTextOnFocus={isDefaultSetListName(previousName)}
       enterKeyHint="done"
       onChangeText={changeText}
       onFocus={() => onNameFocusChange(true)}

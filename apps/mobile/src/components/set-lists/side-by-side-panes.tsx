@@ -11,7 +11,7 @@ import { useAddSetListItem } from '@/hooks/set-lists/use-set-list-items';
 
 import { AvailableJokesPane } from './available-jokes-pane';
 import { DropGapIndicator } from './drop-gap';
-import { JokeDragPreview } from './joke-drag-preview';
+import { JokeDragOverlay } from './joke-drag-overlay';
 import { PaneMessage } from './pane-message';
 import { SetItemList } from './set-item-list';
 
@@ -26,7 +26,7 @@ export function SideBySidePanes({ setListId, items, hasHeadings }: SideBySidePan
   const containerRef = useAnimatedRef<Animated.View>();
   const addItem = useAddSetListItem(setListId);
   const dropTarget = useDropTarget(items.map((item) => item.id));
-  const { drag, previewJoke } = useJokeDrag({ containerRef, dropTarget, onDrop: addItem });
+  const drag = useJokeDrag({ containerRef, dropTarget, onDrop: addItem });
 
   return (
     <>
@@ -52,7 +52,7 @@ export function SideBySidePanes({ setListId, items, hasHeadings }: SideBySidePan
             <SetItemList setListId={setListId} items={items} dropTarget={dropTarget} />
           )}
         </View>
-        {previewJoke && <JokeDragPreview joke={previewJoke} drag={drag} dropTarget={dropTarget} />}
+        <JokeDragOverlay drag={drag} dropTarget={dropTarget} />
       </Animated.View>
     </>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { measure, useSharedValue, withTiming, type AnimatedRef, type SharedValue } from 'react-native-reanimated';
@@ -37,24 +36,19 @@ interface JokeDragOptions {
   onDrop: (joke: JokeSummary, index: number) => void;
 }
 
-export function useJokeDrag({ containerRef, dropTarget, onDrop }: JokeDragOptions): {
-  drag: JokeDrag;
-  previewJoke: JokeSummary | null;
-} {
+export function useJokeDrag({ containerRef, dropTarget, onDrop }: JokeDragOptions): JokeDrag {
   const { gapIndex, getDropIndex } = dropTarget;
-  const [previewJoke, setPreviewJoke] = useState<JokeSummary | null>(null);
   const activeJoke = useSharedValue<JokeSummary | null>(null);
   const touchPoint = useSharedValue({ x: 0, y: 0 });
   const touchOffset = useSharedValue({ x: 0, y: 0 });
   const previewOpacity = useSharedValue(0);
 
-  function displayPreview(joke: JokeSummary): void {
+  function handleDragStart(): void {
     Keyboard.dismiss();
     playDragFeedback();
-    setPreviewJoke(joke);
   }
 
-  function dropJoke(joke: JokeSummary, index: number): void {
+  function handleDrop(joke: JokeSummary, index: number): void {
     playDragFeedback();
     onDrop(joke, index);
   }
@@ -72,23 +66,19 @@ export function useJokeDrag({ containerRef, dropTarget, onDrop }: JokeDragOption
     touchOffset.set({ x: event.x, y: event.y });
     activeJoke.set(joke);
     previewOpacity.set(withTiming(1, FADE_TIMING));
-    scheduleOnRN(displayPreview, joke);
+    scheduleOnRN(handleDragStart);
   }
 
   function endDrag({ canceled }: { canceled: boolean }): void {
     'worklet';
     const joke = activeJoke.get();
     const index = getDropIndex(touchPoint.get());
-    if (joke && index !== null && !canceled) scheduleOnRN(dropJoke, joke, index);
+    if (joke && index !== null && !canceled) scheduleOnRN(handleDrop, joke, index);
 
     activeJoke.set(null);
     gapIndex.set(null);
-    previewOpacity.set(
-      withTiming(0, FADE_TIMING, (isFinished) => {
-        if (isFinished) scheduleOnRN(setPreviewJoke, null);
-      }),
-    );
+    previewOpacity.set(withTiming(0, FADE_TIMING));
   }
 
-  return { drag: { activeJoke, touchPoint, touchOffset, previewOpacity, startDrag, updateDrag, endDrag }, previewJoke };
+  return { activeJoke, touchPoint, touchOffset, previewOpacity, startDrag, updateDrag, endDrag };
 }

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import Animated, { useAnimatedStyle, useFrameCallback } from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
+import Animated, { useAnimatedReaction, useAnimatedStyle, useFrameCallback } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { JokeRowContent } from '@/components/jokes/joke-row-content';
 import { FLOATING_SHADOW, GUTTER, RADIUS, SPACING } from '@/constants/theme';
@@ -8,14 +9,28 @@ import type { DropTarget } from '@/hooks/set-lists/use-drop-target';
 import type { JokeDrag } from '@/hooks/set-lists/use-joke-drag';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 
-interface JokeDragPreviewProps {
-  joke: JokeSummary;
+interface JokeDragOverlayProps {
   drag: JokeDrag;
   dropTarget: DropTarget;
 }
 
-/** The copy of a row that follows the touch. It is mounted only during a drag. */
-export function JokeDragPreview({ joke, drag, dropTarget }: JokeDragPreviewProps): ReactNode {
+/** Mounts the preview during a drag. The state is held here, so that a drag re-renders neither pane. */
+export function JokeDragOverlay({ drag, dropTarget }: JokeDragOverlayProps): ReactNode {
+  const { activeJoke, previewOpacity } = drag;
+  const [joke, setJoke] = useState<JokeSummary | null>(null);
+
+  useAnimatedReaction(
+    () => ({ currentJoke: activeJoke.get(), isVisible: previewOpacity.get() > 0 }),
+    ({ currentJoke, isVisible }, previous) => {
+      if (currentJoke && !previous?.currentJoke) scheduleOnRN(setJoke, currentJoke);
+      if (!currentJoke && !isVisible && previous) scheduleOnRN(setJoke, null);
+    },
+  );
+
+  return joke && <JokeDragPreview joke={joke} drag={drag} dropTarget={dropTarget} />;
+}
+
+function JokeDragPreview({ joke, drag, dropTarget }: JokeDragOverlayProps & { joke: JokeSummary }): ReactNode {
   const styles = useStyles();
   const { activeJoke, touchPoint, touchOffset, previewOpacity } = drag;
   const { gapIndex, getDropIndex, applyAutoScroll } = dropTarget;
