@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser-layout-events';
 
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';

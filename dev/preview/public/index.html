@@ -51,6 +51,11 @@
         height: 60vh;
         background: white;
       }
+      /* The toast containers' SafeAreaView: a phone pads it only where it overlaps an unsafe area. */
+      [style*='justify-content: flex-end; flex-direction: column'] > div,
+      [style*='flex-direction: column-reverse'] > div {
+        padding: 0 !important;
+      }
     </style>
   </head>
   <body>

@@ -4,12 +4,13 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { ColorScheme } from '@/constants/theme';
 import { CloseSheetContext, SheetHostContext } from '@/hooks/ui/use-sheet';
-import { ColorSchemeContext } from '@/hooks/ui/use-theme';
+import { ColorSchemeContext, useActiveColorScheme } from '@/hooks/ui/use-theme';
 
 interface SheetEntry {
   id: string;
   sheet: ReactNode;
-  colorScheme: ColorScheme;
+  /** Set if the opener overrides the app's scheme, as the stage does. */
+  colorScheme?: ColorScheme;
 }
 
 /**
@@ -17,10 +18,12 @@ interface SheetEntry {
  * dismisses another, and a native modal would cover the toasts.
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const appColorScheme = useActiveColorScheme();
   const [entries, setEntries] = useState<SheetEntry[]>([]);
 
-  function pushSheet(sheet: ReactNode, colorScheme: ColorScheme): void {
+  function pushSheet(sheet: ReactNode, openerColorScheme: ColorScheme): void {
     Keyboard.dismiss();
+    const colorScheme = openerColorScheme === appColorScheme ? undefined : openerColorScheme;
     const newEntry = { id: uniqueId(), sheet, colorScheme };
     setEntries((currentEntries) => [...currentEntries, newEntry]);
   }
@@ -34,7 +37,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       <View aria-hidden={entries.length > 0} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {entries.map(({ id, sheet, colorScheme }, index) => (
+      {entries.map(({ id, sheet, colorScheme = appColorScheme }, index) => (
         <View key={id} aria-hidden={index < entries.length - 1} collapsable={false} style={StyleSheet.absoluteFill}>
           <ColorSchemeContext value={colorScheme}>
             <CloseSheetContext value={() => removeSheet(id)}>{sheet}</CloseSheetContext>
