@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 
+import { writeDraft } from '@/data/drafts/draft-repository';
 import { findShow } from '@/data/shows/show-queries';
 import { createShow, updateShow } from '@/data/shows/show-repository';
 
@@ -23,12 +24,13 @@ async function openTimer(savedDurationSec: number | null = null) {
 async function runTimer(savedDurationSec: number | null = null) {
   const testContext = await openTimer(savedDurationSec);
   await pressControl('Start timer');
-  for (let tickIndex = 0; tickIndex < 3; tickIndex++) await advanceTime(1_000);
+  await advanceTime(3_000);
   return testContext;
 }
 
 async function holdTimer(durationMs = 1_000) {
   const surface = screen.getByRole('button', { name: 'Pause timer' });
+  await fireEvent(surface, 'pressIn');
   await fireEvent(surface, 'longPress');
   await advanceTime(durationMs);
   await fireEvent(surface, 'pressOut');
@@ -196,6 +198,26 @@ it('reopens an unanswered confirmation after a relaunch', async () => {
   await relaunchApp(testContext);
 
   expect(await screen.findByText('Save 0:03 to this show?')).toBeOnTheScreen();
+});
+
+describe('with a draft at relaunch', () => {
+  beforeEach(async () => {
+    const testContext = await runTimer();
+    writeDraft(testContext.database, { recordType: 'joke', recordId: null, label: 'Gym', baseValues: {}, values: {} });
+    await relaunchApp(testContext);
+  });
+
+  it('does not cover the timer', () => {
+    expect(screen.queryByText('Pick up where you left off?')).toBeNull();
+  });
+
+  it('offers the draft once the performance ends', async () => {
+    await holdTimer();
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Pick up where you left off?')).toBeOnTheScreen();
+  });
 });
 
 it('reports a show that does not exist', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { playCommitFeedback } from '@/hooks/ui/haptics';
@@ -25,22 +25,23 @@ interface TimerTouchSurfaceProps {
 export function TimerTouchSurface({ label, canStop, onTap, onStop, children }: TimerTouchSurfaceProps): ReactNode {
   const styles = useStyles();
   const runGuarded = useDoubleTapGuard();
-  const [longPressStartMs, setLongPressStartMs] = useState<number | null>(null);
+  const pressedAtMsRef = useRef(0);
+  const [isLongPressing, setIsLongPressing] = useState(false);
 
-  const completeLongPress = useEffectEvent((stoppedAtMs: number) => {
-    setLongPressStartMs(null);
+  const completeLongPress = useEffectEvent(() => {
+    setIsLongPressing(false);
     playCommitFeedback();
-    onStop(stoppedAtMs);
+    onStop(pressedAtMsRef.current);
   });
 
   useEffect(() => {
-    if (longPressStartMs === null) return undefined;
-    const timeout = setTimeout(() => completeLongPress(longPressStartMs), RING_DURATION_MS);
+    if (!isLongPressing) return undefined;
+    const timeout = setTimeout(() => completeLongPress(), RING_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [longPressStartMs]);
+  }, [isLongPressing]);
 
-  function beginLongPress(): void {
-    setLongPressStartMs(Date.now() - MAX_TAP_DURATION_MS);
+  function handlePressIn(): void {
+    pressedAtMsRef.current = Date.now();
   }
 
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {
@@ -56,12 +57,13 @@ export function TimerTouchSurface({ label, canStop, onTap, onStop, children }: T
         onAccessibilityAction={handleAccessibilityAction}
         delayLongPress={MAX_TAP_DURATION_MS}
         onPress={() => runGuarded(onTap)}
-        onLongPress={canStop ? beginLongPress : undefined}
-        onPressOut={() => setLongPressStartMs(null)}
+        onPressIn={handlePressIn}
+        onLongPress={canStop ? () => setIsLongPressing(true) : undefined}
+        onPressOut={() => setIsLongPressing(false)}
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
       />
       {children}
-      {longPressStartMs !== null && <StopProgressRing durationMs={RING_DURATION_MS} />}
+      {isLongPressing && <StopProgressRing durationMs={RING_DURATION_MS} />}
     </View>
   );
 }

@@ -15,11 +15,14 @@ export function useElapsedSec(): number {
 
   useEffect(() => {
     if (!performance || getPerformanceStatus(performance) !== 'running') return undefined;
-    const nextElapsedMs = (getElapsedSec(performance, tickAtMs) + 1) * MS_PER_SECOND;
-    const delayMs = Math.min(nextElapsedMs - getElapsedMs(performance, Date.now()), MS_PER_SECOND);
-    const timeout = setTimeout(() => setTickAtMs(Date.now()), delayMs);
+    const handleTick = (): void => {
+      const nowMs = Date.now();
+      setTickAtMs(nowMs);
+      timeout = setTimeout(handleTick, MS_PER_SECOND - (getElapsedMs(performance, nowMs) % MS_PER_SECOND));
+    };
+    let timeout = setTimeout(handleTick, 0);
     return () => clearTimeout(timeout);
-  }, [performance, tickAtMs]);
+  }, [performance]);
 
   return performance ? getElapsedSec(performance, tickAtMs) : 0;
 }
