@@ -21,6 +21,7 @@ function buildMessage({ venueName, durationSec }: Show): string {
   return `It replaces the ${formatDuration(durationSec)} saved for this show at ${venueName}.`;
 }
 
+/** Not dismissible, because a stray tap on the backdrop would cancel the stop and lose its time. */
 export function SaveDurationSheet({
   show,
   durationSec,
@@ -39,7 +40,7 @@ export function SaveDurationSheet({
     <Sheet
       title={`Save ${formatDuration(durationSec)} to this show?`}
       message={buildMessage(show)}
-      onDismiss={onCancel}
+      isDismissible={false}
       footer={
         <>
           <SheetActions
