@@ -4,21 +4,22 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 
 const FONT_SIZE_PER_HEIGHT = 0.62;
 const ICON_SIZE_PER_HEIGHT = 0.5;
+const GAP_PER_HEIGHT = 0.12;
 const PADDING_PER_HEIGHT = 0.36;
 
-/** Repeats the header's status at a size that is legible from two metres, so screen readers skip it. */
+/** Large and inverted, so that a pause is recognizable from two metres. */
 export function PausedBanner({ height }: { height: number }): ReactNode {
   const styles = useStyles();
   const labelStyle = { fontSize: height * FONT_SIZE_PER_HEIGHT, lineHeight: height };
   return (
-    <View aria-hidden style={[styles.banner, { paddingHorizontal: height * PADDING_PER_HEIGHT }]}>
+    <View style={[styles.banner, { gap: height * GAP_PER_HEIGHT, paddingHorizontal: height * PADDING_PER_HEIGHT }]}>
       <Icon icon={Pause} color="background" size={height * ICON_SIZE_PER_HEIGHT} isFilled />
-      <AppText variant="digits" color="background" allowFontScaling={false} style={labelStyle}>
+      <AppText role="heading" variant="digits" color="background" allowFontScaling={false} style={labelStyle}>
         Paused
       </AppText>
     </View>
@@ -29,7 +30,6 @@ const useStyles = createStylesHook((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
     borderRadius: RADIUS.capsule,
     backgroundColor: colors.foreground,
   },

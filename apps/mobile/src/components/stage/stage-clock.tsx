@@ -6,7 +6,7 @@ import type { Size } from '@/lib/digit-layout';
 import { ElapsedDigits } from './elapsed-digits';
 import { PausedBanner } from './paused-banner';
 
-const BANNER_HEIGHT_PER_WIDTH = 0.26;
+const BANNER_HEIGHT_PER_WIDTH = 0.24;
 const BANNER_HEIGHT_PER_HEIGHT = 0.3;
 
 /** Fills the free space with the elapsed time. The digits move for the Paused banner only if it has no room. */

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
 import Timer from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
@@ -13,25 +12,28 @@ import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import type { PerformanceStatus } from '@/lib/active-performance';
 
-const STATUS_INDICATORS: Record<PerformanceStatus, { icon: LucideIcon; label: string }> = {
+const STATUS_INDICATORS: Record<PerformanceStatus, { icon: LucideIcon; label: string } | null> = {
   ready: { icon: Timer, label: 'Ready' },
   running: { icon: Timer, label: 'Timing' },
-  paused: { icon: Pause, label: 'Paused' },
+  // PausedBanner replaces the indicator.
+  paused: null,
   stopped: { icon: Square, label: 'Stopped' },
 };
 
 export function StageHeader({ status }: { status: PerformanceStatus }): ReactNode {
   const { goBack } = useScreenNavigation();
-  const { icon, label } = STATUS_INDICATORS[status];
+  const indicator = STATUS_INDICATORS[status];
   return (
     <View style={styles.header}>
       <IconButton icon={X} label="Close" onPress={goBack} />
-      <View style={styles.status}>
-        <Icon icon={icon} />
-        <AppText role="heading" variant="bodyStrong">
-          {label}
-        </AppText>
-      </View>
+      {indicator && (
+        <View style={styles.status}>
+          <Icon icon={indicator.icon} />
+          <AppText role="heading" variant="bodyStrong">
+            {indicator.label}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
