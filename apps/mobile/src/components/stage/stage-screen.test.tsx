@@ -223,5 +223,5 @@ describe('with a draft at relaunch', () => {
 it('reports a show that does not exist', async () => {
   await renderApp(await createTestContext(), '/stage?mode=timer&showId=unknown');
 
-  expect(screen.getByRole('heading', { name: 'This show is gone' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'This show isn’t here' })).toBeOnTheScreen();
 });

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { NotFoundScreen } from '@/components/navigation/not-found-screen';
-import { QueryContent } from '@/components/ui/query-content';
+import { ShowLoader } from '@/components/shows/show-loader';
 import { useActivePerformance } from '@/hooks/stage/use-active-performance';
-import { useStageShow } from '@/hooks/stage/use-stage-show';
 
 import { StageTheme } from './stage-theme';
 import { TimerStage } from './timer-stage';
@@ -11,14 +9,9 @@ import { TimerStage } from './timer-stage';
 /** An active performance takes precedence over `showId`, so a link to another show cannot replace it. */
 export function StageScreen({ showId }: { showId: string }): ReactNode {
   const performance = useActivePerformance();
-  const showQuery = useStageShow(performance?.showId ?? showId);
   return (
     <StageTheme>
-      <QueryContent query={showQuery}>
-        {(show) =>
-          show?.deletedAt === null ? <TimerStage show={show} /> : <NotFoundScreen title="This show is gone" />
-        }
-      </QueryContent>
+      <ShowLoader showId={performance?.showId ?? showId}>{(show) => <TimerStage show={show} />}</ShowLoader>
     </StageTheme>
   );
 }
