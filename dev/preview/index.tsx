@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser-gestures';
 import './browser-layout-events';
 
 import { registerRootComponent } from 'expo';
