@@ -15,8 +15,8 @@ import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 
 import { DeleteJokeButton } from './delete-joke-button';
 import { JokeAttributeFields } from './joke-attribute-fields';
-import { JokeNotesField } from './joke-notes-field';
 import { JokeNotesMessage } from './joke-notes-message';
+import { JokeTextInput } from './joke-text-input';
 import { JokeTitleField } from './joke-title-field';
 
 /** `jokeId` is null for a new joke. */
@@ -41,7 +41,15 @@ export function JokeEditorScreen({ jokeId }: { jokeId: string | null }): ReactNo
           <JokeAttributeFields control={control} />
         </View>
         <Separator />
-        <JokeNotesField control={control} />
+        <JokeTextInput
+          control={control}
+          name="notes"
+          aria-label="Notes"
+          placeholder="Premise, punchline, tags…"
+          variant="notes"
+          textAlignVertical="top"
+          style={styles.notes}
+        />
       </ScreenScrollView>
       <JokeNotesMessage control={control} />
     </Screen>
@@ -50,4 +58,6 @@ export function JokeEditorScreen({ jokeId }: { jokeId: string | null }): ReactNo
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
+  // Fills the rest of the page, so that a tap anywhere below the text focuses the input.
+  notes: { flexGrow: 1, minHeight: 160 },
 });

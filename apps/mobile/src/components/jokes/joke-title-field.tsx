@@ -1,11 +1,12 @@
 import { MAX_JOKE_TITLE_LENGTH, type JokeInput } from '@setlight/schema';
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { AppTextInput } from '@/components/ui/app-text-input';
 import { FieldMessage } from '@/components/ui/field-message';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+
+import { JokeTextInput } from './joke-text-input';
 
 interface JokeTitleFieldProps {
   control: Control<JokeInput>;
@@ -14,27 +15,23 @@ interface JokeTitleFieldProps {
 }
 
 export function JokeTitleField({ control, autoFocus, onSubmit }: JokeTitleFieldProps): ReactNode {
-  const { field, fieldState } = useController({ control, name: 'title' });
-  const { ref, value, onChange, onBlur } = field;
+  const title = useWatch({ control, name: 'title' });
+  const { errors } = useFormState({ control, name: 'title' });
   return (
     <View>
-      <AppTextInput
-        ref={ref}
+      <JokeTextInput
+        control={control}
+        name="title"
         aria-label="Title"
         placeholder="Title"
         variant="screenTitle"
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
         autoFocus={autoFocus}
-        multiline
-        scrollEnabled={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={onSubmit}
         style={styles.input}
       />
-      <FieldMessage errorMessage={fieldState.error?.message} text={value} characterLimit={MAX_JOKE_TITLE_LENGTH} />
+      <FieldMessage errorMessage={errors.title?.message} text={title} characterLimit={MAX_JOKE_TITLE_LENGTH} />
     </View>
   );
 }
