@@ -10,18 +10,22 @@ style.textContent = `
 `;
 document.head.append(style);
 
-// A mouse drag ends with a click, which would also press the dragged row.
-let pointerDownPoint = { x: 0, y: 0 };
+// A drag or a long press ends with a click, which would press the dragged row or a dialog that just opened.
+let pointerDownEvent: PointerEvent | null = null;
 
 function recordPointerDown(event: PointerEvent): void {
-  pointerDownPoint = { x: event.clientX, y: event.clientY };
+  pointerDownEvent = event;
 }
 
-function stopClickAfterDrag(event: MouseEvent): void {
+function stopClickAfterGesture(event: MouseEvent): void {
   const isKeyboardClick = event.detail === 0;
-  const distance = Math.hypot(event.clientX - pointerDownPoint.x, event.clientY - pointerDownPoint.y);
-  if (!isKeyboardClick && distance > MAX_TAP_DISTANCE) event.stopPropagation();
+  if (isKeyboardClick || !pointerDownEvent) return;
+
+  const distance = Math.hypot(event.clientX - pointerDownEvent.clientX, event.clientY - pointerDownEvent.clientY);
+  const dialog = (event.target as Element).closest('[role=dialog]');
+  const isInNewDialog = dialog !== null && !dialog.contains(pointerDownEvent.target as Node);
+  if (distance > MAX_TAP_DISTANCE || isInNewDialog) event.stopPropagation();
 }
 
 window.addEventListener('pointerdown', recordPointerDown, { capture: true });
-window.addEventListener('click', stopClickAfterDrag, { capture: true });
+window.addEventListener('click', stopClickAfterGesture, { capture: true });
