@@ -215,6 +215,16 @@ describe('the name', () => {
 
     expect(screen.getByLabelText('Set list name')).toHaveDisplayValue('x'.repeat(121));
   });
+
+  it('can be discarded on leaving', async () => {
+    await renderEditor();
+    await enterText('Set list name', 'x'.repeat(121));
+
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    expect(screen.queryByLabelText('Set list name')).not.toBeOnTheScreen();
+  });
 });
 
 it.each([

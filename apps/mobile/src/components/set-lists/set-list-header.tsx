@@ -24,17 +24,11 @@ interface SetListHeaderProps {
 
 export function SetListHeader({ setList, isNameInline, onNameFocusChange, onDelete }: SetListHeaderProps): ReactNode {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const { text, previousName, errorMessage, hasUnsavedText, changeText, finishEditing } = useSetListName(setList);
+  const { text, previousName, errorMessage, hasUnsavedText, changeText, finishEditing, discardText } =
+    useSetListName(setList);
   const openSheet = useOpenSheet();
 
-  const allowRemoval = usePreventRemove(hasUnsavedText, ({ repeat }) => confirmLeaving(repeat));
-
-  function discardTextAndRun(action: () => void): void {
-    allowRemoval();
-    action();
-  }
-
-  function confirmLeaving(navigate: () => void): void {
+  const allowRemoval = usePreventRemove(hasUnsavedText, ({ repeat }) =>
     openSheet(
       <ConfirmDialog
         title="Discard the new name?"
@@ -42,9 +36,18 @@ export function SetListHeader({ setList, isNameInline, onNameFocusChange, onDele
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive
-        onConfirm={() => discardTextAndRun(navigate)}
+        onConfirm={() => {
+          discardText();
+          repeat();
+        }}
       />,
-    );
+    ),
+  );
+
+  function handleDelete(): void {
+    discardText();
+    allowRemoval();
+    onDelete();
   }
 
   function handleBlur(): void {
@@ -71,11 +74,7 @@ export function SetListHeader({ setList, isNameInline, onNameFocusChange, onDele
   return (
     <>
       <StackHeader title={isNameInline && nameInput}>
-        <SetListActions
-          name={setList.name}
-          onRename={() => inputRef.current?.focus()}
-          onDelete={() => discardTextAndRun(onDelete)}
-        />
+        <SetListActions name={setList.name} onRename={() => inputRef.current?.focus()} onDelete={handleDelete} />
       </StackHeader>
       <View style={styles.field}>
         {!isNameInline && nameInput}

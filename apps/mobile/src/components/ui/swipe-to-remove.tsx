@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -27,15 +27,15 @@ interface SwipeToRemoveProps {
 
 /** A row that is removed by a leftward swipe or by a screen-reader action. */
 export function SwipeToRemove({ actionLabel, onRemove, children }: SwipeToRemoveProps): ReactNode {
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [swipeable, setSwipeable] = useState<SwipeableMethods | null>(null);
 
   function removeRow(): void {
-    onRemove().catch(() => swipeableRef.current?.close());
+    onRemove().catch(() => swipeable?.close());
   }
 
   return (
     <ReanimatedSwipeable
-      ref={swipeableRef}
+      ref={setSwipeable}
       rightThreshold={REMOVAL_DISTANCE}
       dragOffsetFromLeft={RIGHTWARD_ACTIVATION_DISTANCE}
       overshootRight={false}

@@ -18,6 +18,7 @@ interface SetListName {
   hasUnsavedText: boolean;
   changeText: (text: string) => void;
   finishEditing: () => void;
+  discardText: () => void;
 }
 
 function validateName(text: string): string | undefined {
@@ -28,7 +29,7 @@ function validateName(text: string): string | undefined {
 export function useSetListName(setList: SetList): SetListName {
   const [text, setText] = useState(setList.name);
   const [previousName, setPreviousName] = useState(setList.name);
-  const { mutate, isError } = useUpdateSetList(setList.id);
+  const { mutate, isError, reset } = useUpdateSetList(setList.id);
   const errorMessage = validateName(text);
   const hasUnsavedText = text.trim() !== '' && (errorMessage !== undefined || isError);
 
@@ -47,5 +48,10 @@ export function useSetListName(setList: SetList): SetListName {
     if (!errorMessage) setPreviousName(text.trim());
   }
 
-  return { text, previousName, errorMessage, hasUnsavedText, changeText, finishEditing };
+  function discardText(): void {
+    setText(setList.name);
+    reset();
+  }
+
+  return { text, previousName, errorMessage, hasUnsavedText, changeText, finishEditing, discardText };
 }
