@@ -35,7 +35,7 @@ defineScene('set-list-extreme', { url: EXTREME_URL, arrange: (page) => openSetLi
 defineScene('set-list-new', { url: '/set-lists', arrange: (page) => tapControl(page, 'New set list') });
 
 defineEditorScene('available', PHONES, (page) => tapControl(page, 'Available 7', 'radio'));
-defineEditorScene('no-results', ['phoneLandscape', 'tablet'], (page) => fillField(page, 'Search bits', 'zebra'));
+defineEditorScene('no-results', ['phoneLandscape', 'tablet'], (page) => fillField(page, 'Search', 'zebra'));
 defineEditorScene('target', PHONES, (page) => tapControl(page, 'Target 10:00'));
 defineEditorScene('name-error', PHONES, (page) => fillField(page, 'Set list name', ''));
 defineEditorScene('menu', PHONES, (page) => tapControl(page, 'More actions'));

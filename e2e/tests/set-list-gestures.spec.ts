@@ -33,7 +33,7 @@ test.describe('in a short set', () => {
   });
 
   test('inserts a dragged search result at the drop position', async ({ page }) => {
-    await fillField(page, 'Search bits', 'paid');
+    await fillField(page, 'Search', 'paid');
     await expect(getAvailableJoke(page, '.*')).toHaveCount(2);
 
     await dragAvailableJoke(page, 'Camping', await getPointAbove(page, 'Dad learns voice texting'));

@@ -25,7 +25,7 @@ it.each([
 });
 
 it('keeps an untimed segment narrow when no item is timed', () => {
-  expect(calculateLayout([0], null).segments).toMatchObject([{ widthPercent: 2.5 }]);
+  expect(calculateLayout([0], null).segments).toMatchObject([{ widthPercent: 2 }]);
 });
 
 it('ends a set that matches its target at the tick, despite untimed segments', () => {

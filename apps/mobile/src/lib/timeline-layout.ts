@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import { addStartTimes } from './set-length';
 
-const UNTIMED_WIDTH_RATIO = 0.025;
+const UNTIMED_WIDTH_RATIO = 0.02;
 // Keeps the target tick clear of the end of the track.
 const TARGET_MARGIN_RATIO = 0.05;
 

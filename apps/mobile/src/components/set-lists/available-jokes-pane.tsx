@@ -76,7 +76,7 @@ export function AvailableJokesPane({ setListId, isSetEmpty, drag }: AvailableJok
   return (
     <>
       <View style={styles.controls}>
-        <SearchInput label="Search bits" searchText={searchText} onSearch={setSearchText} style={styles.search} />
+        <SearchInput label="Search" searchText={searchText} onSearch={setSearchText} style={styles.search} />
         {!isConstrainedByKeyboard && (
           <JokeStatusFilter status={status} onChange={setStatus} style={styles.statusFilter} />
         )}

@@ -102,7 +102,7 @@ describe('the available jokes', () => {
   it('adds the tapped search result', async () => {
     setWindowSize(1194, 834);
     await renderEditor();
-    await enterText('Search bits', 'dog');
+    await enterText('Search', 'dog');
 
     await fireEvent.press(screen.getAllByLabelText(/^Add /)[1]);
     await advanceTime(500);
