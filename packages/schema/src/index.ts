@@ -1,3 +1,4 @@
+export * from './api';
 export * from './limits';
 export * from './records';
 export * from './snapshot';
