@@ -4,11 +4,18 @@ import { normalizeSearchText } from './search-text';
 
 const MAX_SUGGESTION_COUNT = 8;
 
+/** The venue name of a show that was started with no form. It is never suggested and matches no other show. */
+export const UNNAMED_VENUE_NAME = 'Unnamed venue';
+
 export type Venue = Pick<Show, 'venueName' | 'city' | 'state'>;
 
 /** Two shows are at one venue if their keys are equal. The key is also the text that show search matches. */
 export function getVenueKey({ venueName, city }: Pick<Venue, 'venueName' | 'city'>): string {
   return normalizeSearchText(`${venueName.trim()}\n${city.trim()}`);
+}
+
+export function isUnnamedVenue({ venueName }: Pick<Venue, 'venueName'>): boolean {
+  return venueName.trim().toLowerCase() === UNNAMED_VENUE_NAME.toLowerCase();
 }
 
 /** Formats as "Red Deer, AB", without the parts that are empty. */

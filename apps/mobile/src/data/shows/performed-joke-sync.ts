@@ -1,5 +1,5 @@
 import type { PerformedJoke, Show } from '@setlight/schema';
-import { and, eq, gt, isNotNull, isNull, notExists, or } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 
@@ -11,8 +11,8 @@ import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
 import { findSetList, listSetListItems } from '@/data/set-lists/set-list-queries';
 
-import { listPerformedJokes } from './performed-joke-queries';
-import { findShow } from './show-queries';
+import { hasResult, listPerformedJokes } from './performed-joke-queries';
+import { findShow, isShowPerformed } from './show-queries';
 
 type ShowLink = Pick<Show, 'id' | 'setListId'>;
 
@@ -23,7 +23,7 @@ type ShowLink = Pick<Show, 'id' | 'setListId'>;
 export function copySetListJokes(database: Database, { id: showId, setListId }: ShowLink): boolean {
   const currentJokes = listPerformedJokes(database, showId).map(({ jokeDurationSec, ...record }) => record);
   const currentIdsByJokeId = new Map(currentJokes.map((joke) => [joke.jokeId, joke.id]));
-  const keptJokes = currentJokes.filter((joke) => joke.rating !== null || joke.startSec !== null);
+  const keptJokes = currentJokes.filter(hasResult);
 
   const items = setListId === null ? [] : listSetListItems(database, setListId);
   const copiedJokes = differenceBy(items, keptJokes, 'jokeId').map(({ jokeId, title }) => {
@@ -51,18 +51,11 @@ export function syncShowWithSetList(database: Database, showId: string): void {
 
 /** Copies the set list to each of its shows that is dated in the future and unperformed. */
 export function syncUpcomingShows(database: Database, setListId: string): void {
-  const { orm } = database;
-  const hasResult = or(isNotNull(performedJokes.rating), isNotNull(performedJokes.startSec));
-  const jokesWithResult = orm
-    .select({ id: performedJokes.id })
-    .from(performedJokes)
-    .where(and(eq(performedJokes.showId, shows.id), hasResult));
-  const isUnperformed = and(isNull(shows.durationSec), isNull(shows.audioUri), notExists(jokesWithResult));
-
-  const upcomingShows = orm
+  const upcomingShows = database.orm
     .select({ id: shows.id })
     .from(shows)
-    .where(and(eq(shows.setListId, setListId), gt(shows.performedAt, getCurrentTimestamp()), isUnperformed))
-    .all();
+    .where(and(eq(shows.setListId, setListId), gt(shows.performedAt, getCurrentTimestamp())))
+    .all()
+    .filter((show) => !isShowPerformed(database, show.id));
   runWrite(database, () => upcomingShows.forEach((show) => syncShowWithSetList(database, show.id)));
 }

@@ -5,9 +5,9 @@ import type { Database } from '@/data/database/database';
 import { setLists, shows } from '@/data/database/tables';
 import { findSetList } from '@/data/set-lists/set-list-queries';
 import { normalizeSearchText } from '@/lib/search-text';
-import type { Venue } from '@/lib/venue';
+import { isUnnamedVenue, type Venue } from '@/lib/venue';
 
-import { listPerformedJokes, type PerformedJokeSummary } from './performed-joke-queries';
+import { hasResult, listPerformedJokes, type PerformedJokeSummary } from './performed-joke-queries';
 
 export interface SetListLink extends Pick<Show, 'setListId'> {
   /** Null if the show has no set list, or if its set list is deleted or purged. */
@@ -39,6 +39,13 @@ export function findShowDetail(database: Database, id: string): ShowDetail | nul
   return { ...show, setListName, performedJokes: listPerformedJokes(database, id) };
 }
 
+/** A show is performed once it has a duration, a recording, or a joke with a rating or a start time. */
+export function isShowPerformed(database: Database, id: string): boolean {
+  const show = findShow(database, id);
+  if (!show) return false;
+  return show.durationSec !== null || show.audioUri !== null || listPerformedJokes(database, id).some(hasResult);
+}
+
 /** Lists the live shows whose venue name and city contain every word of `searchText`, newest first. */
 export function listShows(database: Database, searchText = ''): ShowSummary[] {
   const searchWords = normalizeSearchText(searchText).match(/[^\s,]+/g) ?? [];
@@ -66,7 +73,7 @@ export function listShows(database: Database, searchText = ''): ShowSummary[] {
     .all();
 }
 
-/** Lists each venue of the live shows once, as its latest show spells it, most recent first. */
+/** Lists each named venue of the live shows once, as its latest show spells it, most recent first. */
 export function listVenues(database: Database): Venue[] {
   // With one max() in the select list, SQLite takes the other columns from the row that has the maximum.
   const lastPerformedAt = max(shows.performedAt);
@@ -77,5 +84,6 @@ export function listVenues(database: Database): Venue[] {
     .groupBy(shows.venueKey)
     .orderBy(desc(lastPerformedAt))
     .all()
-    .map((row) => row.venue);
+    .map((row) => row.venue)
+    .filter((venue) => !isUnnamedVenue(venue));
 }

@@ -1,0 +1,38 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '@/data/database/database';
+import { shows, waveforms } from '@/data/database/tables';
+import { runWrite } from '@/data/database/transaction';
+import { updateRecord } from '@/data/database/update-record';
+
+import { findShow } from './show-queries';
+
+export interface Recording {
+  /** Relative to the document directory. */
+  audioUri: string;
+  durationSec: number;
+  /** Evenly spaced, each in [0, 1]. Empty if no levels were measured. */
+  levels: number[];
+}
+
+/** Keeps the show's duration. Returns the previous `audioUri`, whose file the caller deletes after the commit. */
+export function detachRecording(database: Database, showId: string): string | null {
+  const previousAudioUri = findShow(database, showId)?.audioUri ?? null;
+  runWrite(database, () => {
+    updateRecord(database, shows, showId, { audioUri: null, audioDurationSec: null });
+    database.orm.delete(waveforms).where(eq(waveforms.showId, showId)).run();
+  });
+  return previousAudioUri;
+}
+
+/** Returns the `audioUri` that `recording` replaces, whose file the caller deletes after the commit. */
+export function attachRecording(database: Database, showId: string, recording: Recording): string | null {
+  const { audioUri, levels } = recording;
+  const durationSec = Math.round(recording.durationSec);
+  return runWrite(database, () => {
+    const previousAudioUri = detachRecording(database, showId);
+    updateRecord(database, shows, showId, { audioUri, audioDurationSec: durationSec, durationSec });
+    database.orm.insert(waveforms).values({ showId, levels }).run();
+    return previousAudioUri === audioUri ? null : previousAudioUri;
+  });
+}
