@@ -15,6 +15,7 @@ export const activePerformanceSchema = z.object({
 });
 
 export type ActivePerformance = z.infer<typeof activePerformanceSchema>;
+export type PerformanceMode = 'recorder' | 'timer';
 export type PerformanceStatus = 'ready' | 'running' | 'paused' | 'stopped';
 
 export function getPerformanceStatus(performance: ActivePerformance | null): PerformanceStatus {

@@ -7,10 +7,18 @@ import type { AppearancePreference } from '@/constants/theme';
 
 export interface Preferences {
   appearance: AppearancePreference;
+  /** How long before the target length the time warning starts. 0 disables it. */
+  warningOffsetSec: number;
+  isBackgroundRecordingEnabled: boolean;
+  /** The e-mail address of the last export. */
+  exportRecipient: string;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
+  warningOffsetSec: 60,
+  isBackgroundRecordingEnabled: false,
+  exportRecipient: '',
 };
 
 export const preferences$ = observable<Preferences>({ ...DEFAULT_PREFERENCES });

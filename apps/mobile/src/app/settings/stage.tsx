@@ -1,0 +1,1 @@
+export { StageSettingsScreen as default } from '@/components/stage/stage-settings-screen';
