@@ -1,16 +1,16 @@
-import { MAX_JOKE_DURATION_SEC } from '@setlight/schema';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
-import { DurationSheet } from '@/components/ui/duration-sheet';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 import { formatJokeDuration } from '@/lib/joke-duration';
+
+import { JokeDurationSheet } from './joke-duration-sheet';
 
 interface JokeDurationButtonProps {
   durationSec: number;
@@ -24,14 +24,7 @@ export function JokeDurationButton({ durationSec, onChange }: JokeDurationButton
   const label = isTimed ? formatJokeDuration(durationSec) : 'untimed';
 
   function openDurationSheet(): void {
-    openSheet(
-      <DurationSheet
-        title="How long does it run?"
-        initialSec={durationSec}
-        maxSec={MAX_JOKE_DURATION_SEC}
-        onConfirm={onChange}
-      />,
-    );
+    openSheet(<JokeDurationSheet initialSec={durationSec} onConfirm={onChange} />);
   }
 
   return (

@@ -1,3 +1,5 @@
+import Square from 'lucide-react-native/icons/square';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +8,9 @@ import { useCloseSheet } from '@/hooks/ui/use-sheet';
 import { SECONDS_PER_MINUTE } from '@/lib/duration';
 import { joinDurationFields, splitDuration } from '@/lib/duration-fields';
 
+import { Button } from './button';
 import { DurationFieldInput } from './duration-field-input';
+import { DurationStopwatch } from './duration-stopwatch';
 import { OptionButton, OptionButtonGroup } from './option-button';
 import { Sheet } from './sheet';
 import { SheetActions } from './sheet-actions';
@@ -19,6 +23,7 @@ interface DurationSheetProps {
   maxSec: number;
   /** Common values. Tapping one confirms it. */
   presetMinutes?: readonly number[];
+  hasStopwatch?: boolean;
   onConfirm: (durationSec: number) => void;
   /** Offered for a duration that is optional. */
   clearAction?: { label: string; onPress: () => void };
@@ -30,12 +35,14 @@ export function DurationSheet({
   initialSec,
   maxSec,
   presetMinutes,
+  hasStopwatch = false,
   onConfirm,
   clearAction,
 }: DurationSheetProps): ReactNode {
   const closeSheet = useCloseSheet();
   const [fields, setFields] = useState(() => splitDuration(initialSec, maxSec));
   const [isTyped, setIsTyped] = useState(false);
+  const [isStopwatchRunning, setIsStopwatchRunning] = useState(false);
   const durationSec = joinDurationFields(fields);
 
   function changeFieldText(label: string, text: string): void {
@@ -52,6 +59,29 @@ export function DurationSheet({
     closeSheet();
     clearAction?.onPress();
   }
+
+  const fieldInputs = (
+    <View>
+      <View style={styles.row}>
+        {fields.map((field) => (
+          <DurationFieldInput
+            key={field.label}
+            field={field}
+            isTyped={isTyped}
+            onChange={(text) => changeFieldText(field.label, text)}
+          />
+        ))}
+      </View>
+      <View style={styles.row}>
+        <TextButton
+          label={isTyped ? 'Pick instead' : 'Type instead'}
+          disabled={durationSec === null}
+          onPress={() => setIsTyped(!isTyped)}
+        />
+        {clearAction && <TextButton label={clearAction.label} color="error" onPress={clearDuration} />}
+      </View>
+    </View>
+  );
 
   return (
     <Sheet
@@ -71,26 +101,20 @@ export function DurationSheet({
           ))}
         </OptionButtonGroup>
       )}
-      <View>
-        <View style={styles.row}>
-          {fields.map((field) => (
-            <DurationFieldInput
-              key={field.label}
-              field={field}
-              isTyped={isTyped}
-              onChange={(text) => changeFieldText(field.label, text)}
-            />
-          ))}
-        </View>
-        <View style={styles.row}>
-          <TextButton
-            label={isTyped ? 'Pick instead' : 'Type instead'}
-            disabled={durationSec === null}
-            onPress={() => setIsTyped(!isTyped)}
-          />
-          {clearAction && <TextButton label={clearAction.label} color="error" onPress={clearDuration} />}
-        </View>
-      </View>
+      {isStopwatchRunning ? (
+        <DurationStopwatch onTick={(elapsedSec) => setFields(splitDuration(elapsedSec, maxSec))} />
+      ) : (
+        fieldInputs
+      )}
+      {hasStopwatch && (
+        <Button
+          label={isStopwatchRunning ? 'Stop' : 'Start the stopwatch'}
+          icon={isStopwatchRunning ? Square : Timer}
+          isIconFilled={isStopwatchRunning}
+          variant={isStopwatchRunning ? 'destructive' : 'secondary'}
+          onPress={() => setIsStopwatchRunning(!isStopwatchRunning)}
+        />
+      )}
     </Sheet>
   );
 }

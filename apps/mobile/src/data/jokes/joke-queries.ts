@@ -1,9 +1,10 @@
 import type { Joke, JokeStatus } from '@setlight/schema';
-import { and, count, eq, inArray, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, inArray, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { jokes, jokeTexts, jokeTopics, setListItems, setLists } from '@/data/database/tables';
 import { normalizeSearchText } from '@/lib/search-text';
+import { getTopicKey } from '@/lib/topics';
 
 export interface JokeSummary extends Pick<Joke, 'id' | 'title' | 'status' | 'durationSec'> {
   notesPreview: string;
@@ -12,6 +13,10 @@ export interface JokeSummary extends Pick<Joke, 'id' | 'title' | 'status' | 'dur
 export interface JokeFilter {
   searchText?: string;
   status?: JokeStatus;
+  /** Matched ignoring case. */
+  topic?: string;
+  /** Omits longer jokes, and untimed ones. */
+  maxDurationSec?: number;
   /** Omits the jokes of this set list, which leaves its available jokes. */
   excludedSetListId?: string;
 }
@@ -21,6 +26,12 @@ export type JokeCounts = Record<JokeStatus | 'all', number>;
 function buildFilterConditions({ orm }: Database, filter: JokeFilter): SQL[] {
   const conditions = [isNull(jokes.deletedAt)];
   if (filter.status) conditions.push(eq(jokes.status, filter.status));
+  if (filter.maxDurationSec !== undefined) conditions.push(between(jokes.durationSec, 1, filter.maxDurationSec));
+
+  if (filter.topic) {
+    const hasTopic = eq(jokeTopics.topicKey, getTopicKey(filter.topic));
+    conditions.push(inArray(jokes.id, orm.select({ id: jokeTopics.jokeId }).from(jokeTopics).where(hasTopic)));
+  }
 
   const searchText = normalizeSearchText(filter.searchText ?? '').trim();
   if (searchText) {

@@ -5,6 +5,7 @@ import { insertRows } from '@/data/database/insert-rows';
 import { jokes, jokeTexts, jokeTopics } from '@/data/database/tables';
 import { normalizeSearchText } from '@/lib/search-text';
 import { getFirstLine, truncateText } from '@/lib/text';
+import { getTopicKey } from '@/lib/topics';
 
 // One line of the widest list column.
 const MAX_NOTES_PREVIEW_LENGTH = 120;
@@ -18,7 +19,7 @@ export function buildTextRow(joke: Pick<Joke, 'id' | 'title' | 'notes'>): typeof
 }
 
 export function buildTopicRows(joke: Pick<Joke, 'id' | 'topics'>): (typeof jokeTopics.$inferInsert)[] {
-  return joke.topics.map((name, position) => ({ jokeId: joke.id, topicKey: name.toLowerCase(), name, position }));
+  return joke.topics.map((name, position) => ({ jokeId: joke.id, topicKey: getTopicKey(name), name, position }));
 }
 
 /** Inserts complete records into the three joke tables. The caller owns the transaction and the sort indexes. */

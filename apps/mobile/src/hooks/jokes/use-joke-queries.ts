@@ -8,6 +8,7 @@ import {
   type JokeFilter,
   type JokeSummary,
 } from '@/data/jokes/joke-queries';
+import { listTopics, type TopicSummary } from '@/data/jokes/topic-queries';
 import { useDatabaseQuery } from '@/hooks/database/use-database-query';
 
 export function getJokeListKey(filter: JokeFilter): QueryKey {
@@ -24,4 +25,8 @@ export function useJokeCounts(filter: Omit<JokeFilter, 'status'>): UseQueryResul
 
 export function useJokeSetListCount(jokeId: string): UseQueryResult<number> {
   return useDatabaseQuery(['jokeSetListCount', jokeId], (database) => countSetListsWithJoke(database, jokeId));
+}
+
+export function useTopics(): UseQueryResult<TopicSummary[]> {
+  return useDatabaseQuery(['topics'], listTopics);
 }
