@@ -1,0 +1,51 @@
+import { and, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/data/database/database';
+import { jokes, performedJokes, setLists, shows } from '@/data/database/tables';
+import { runWrite } from '@/data/database/transaction';
+import type { FileStore } from '@/platform/files';
+
+import type { TrashItem } from './trash-queries';
+
+type TrashItemKey = Pick<TrashItem, 'recordType' | 'id'>;
+
+/** Matches no live record: a sync can put one back while the confirmation is open. */
+function buildPurgeCondition(table: typeof jokes | typeof setLists | typeof shows, ids: string[]): SQL {
+  return sql`${isNotNull(table.deletedAt)} and ${table.id} in (select value from json_each(${JSON.stringify(ids)}))`;
+}
+
+function purgeJokes({ orm }: Database, ids: string[]): void {
+  const isPurged = buildPurgeCondition(jokes, ids);
+  // The shows' updatedAt stays, so that this copy never wins a merge against an edit on another device.
+  orm
+    .update(performedJokes)
+    .set({ title: sql`${jokes.title}` })
+    .from(jokes)
+    .where(and(isPurged, eq(jokes.id, performedJokes.jokeId), ne(jokes.title, performedJokes.title)))
+    .run();
+  orm.delete(jokes).where(isPurged).run();
+}
+
+function purgeSetLists({ orm }: Database, ids: string[]): void {
+  orm.delete(setLists).where(buildPurgeCondition(setLists, ids)).run();
+}
+
+/** Returns the `audioUri` of each purged show that had a recording. */
+function purgeShows({ orm }: Database, ids: string[]): string[] {
+  const rows = orm.delete(shows).where(buildPurgeCondition(shows, ids)).returning({ audioUri: shows.audioUri }).all();
+  return rows.flatMap((row) => row.audioUri ?? []);
+}
+
+function getRecordIds(items: readonly TrashItemKey[], recordType: TrashItem['recordType']): string[] {
+  return items.filter((item) => item.recordType === recordType).map((item) => item.id);
+}
+
+/** Deletes audio files only after the commit, so that a failed write leaves every show with its recording. */
+export function purgeTrashItems(database: Database, documentFiles: FileStore, items: readonly TrashItemKey[]): void {
+  const audioUris = runWrite(database, () => {
+    purgeJokes(database, getRecordIds(items, 'joke'));
+    purgeSetLists(database, getRecordIds(items, 'setList'));
+    return purgeShows(database, getRecordIds(items, 'show'));
+  });
+  audioUris.forEach((audioUri) => documentFiles.deleteFile(audioUri));
+}
