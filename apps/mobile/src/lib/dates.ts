@@ -18,6 +18,11 @@ export function formatTime(timestamp: string): string {
   return dayjs(timestamp).format('h:mm A');
 }
 
+/** Formats as "Jan 7, 2027". */
+export function formatFullDate(timestamp: string): string {
+  return dayjs(timestamp).format('MMM D, YYYY');
+}
+
 /** Formats as "Thu, Jan 7 at 9:30 PM", with the year if it is not the current one. */
 export function formatDateTime(timestamp: string): string {
   const date = dayjs(timestamp).format(isInCurrentYear(timestamp) ? 'ddd, MMM D' : 'ddd, MMM D, YYYY');

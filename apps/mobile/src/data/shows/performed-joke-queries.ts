@@ -9,10 +9,6 @@ export interface PerformedJokeSummary extends PerformedJoke {
   jokeDurationSec: number | null;
 }
 
-export function hasResult({ rating, startSec }: PerformedJoke): boolean {
-  return rating !== null || startSec !== null;
-}
-
 /** Lists the show's jokes in order. Each has its current title, or the stored copy once it is purged. */
 export function listPerformedJokes(database: Database, showId: string): PerformedJokeSummary[] {
   return database.orm

@@ -2,25 +2,38 @@ import type { PerformedJoke, Show } from '@setlight/schema';
 import { and, eq, gt } from 'drizzle-orm';
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
+import * as z from 'zod';
 
 import type { Database } from '@/data/database/database';
+import { deleteDeviceState, readDeviceState, writeDeviceState } from '@/data/database/device-state';
 import { insertRows } from '@/data/database/insert-rows';
 import { performedJokes, shows } from '@/data/database/tables';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
 import { findSetList, listSetListItems } from '@/data/set-lists/set-list-queries';
+import { hasResult } from '@/lib/show-status';
 
-import { hasResult, listPerformedJokes } from './performed-joke-queries';
+import { listPerformedJokes } from './performed-joke-queries';
 import { findShow, isShowPerformed } from './show-queries';
 
 type ShowLink = Pick<Show, 'id' | 'setListId'>;
+
+function getSyncDisabledKey(showId: string): string {
+  return `isSetListSyncDisabled:${showId}`;
+}
+
+/** Protects manual edits of the show's jokes from `syncShowWithSetList`, until another set list is linked. */
+export function disableSetListSync(database: Database, showId: string): void {
+  writeDeviceState(database, getSyncDisabledKey(showId), true);
+}
 
 /**
  * Replaces the show's jokes with those that have a rating or a start time, followed by the rest of its set list.
  * Returns whether they changed. The caller owns the transaction and the show's `updatedAt`.
  */
 export function copySetListJokes(database: Database, { id: showId, setListId }: ShowLink): boolean {
+  deleteDeviceState(database, getSyncDisabledKey(showId));
   const currentJokes = listPerformedJokes(database, showId).map(({ jokeDurationSec, ...record }) => record);
   const currentIdsByJokeId = new Map(currentJokes.map((joke) => [joke.jokeId, joke.id]));
   const keptJokes = currentJokes.filter(hasResult);
@@ -43,6 +56,7 @@ export function copySetListJokes(database: Database, { id: showId, setListId }: 
 export function syncShowWithSetList(database: Database, showId: string): void {
   const show = findShow(database, showId);
   if (!show?.setListId || !findSetList(database, show.setListId)) return;
+  if (readDeviceState(database, getSyncDisabledKey(showId), z.boolean())) return;
 
   runWrite(database, () => {
     if (copySetListJokes(database, show)) updateRecord(database, shows, showId);

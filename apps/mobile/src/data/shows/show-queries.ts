@@ -2,12 +2,13 @@ import type { Show } from '@setlight/schema';
 import { and, desc, eq, isNull, max, sql } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
-import { setLists, shows } from '@/data/database/tables';
+import { setLists, shows, waveforms } from '@/data/database/tables';
 import { findSetList } from '@/data/set-lists/set-list-queries';
 import { normalizeSearchText } from '@/lib/search-text';
+import { isPerformed } from '@/lib/show-status';
 import { isUnnamedVenue, type Venue } from '@/lib/venue';
 
-import { hasResult, listPerformedJokes, type PerformedJokeSummary } from './performed-joke-queries';
+import { listPerformedJokes, type PerformedJokeSummary } from './performed-joke-queries';
 
 export interface SetListLink extends Pick<Show, 'setListId'> {
   /** Null if the show has no set list, or if its set list is deleted or purged. */
@@ -39,11 +40,14 @@ export function findShowDetail(database: Database, id: string): ShowDetail | nul
   return { ...show, setListName, performedJokes: listPerformedJokes(database, id) };
 }
 
-/** A show is performed once it has a duration, a recording, or a joke with a rating or a start time. */
 export function isShowPerformed(database: Database, id: string): boolean {
   const show = findShow(database, id);
-  if (!show) return false;
-  return show.durationSec !== null || show.audioUri !== null || listPerformedJokes(database, id).some(hasResult);
+  return show !== null && isPerformed({ ...show, performedJokes: listPerformedJokes(database, id) });
+}
+
+/** Returns no levels if the show has no stored waveform. */
+export function listWaveformLevels(database: Database, showId: string): number[] {
+  return database.orm.select().from(waveforms).where(eq(waveforms.showId, showId)).get()?.levels ?? [];
 }
 
 /** Lists the live shows whose venue name and city contain every word of `searchText`, newest first. */

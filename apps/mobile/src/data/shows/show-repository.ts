@@ -10,6 +10,7 @@ import { trimmedShowInputSchema } from '@/lib/show-input';
 import { getVenueKey } from '@/lib/venue';
 
 import { copySetListJokes } from './performed-joke-sync';
+import { detachRecording } from './recording-repository';
 import { findShow } from './show-queries';
 
 type ShowChanges = Partial<ShowInput & Pick<Show, 'durationSec'>>;
@@ -45,7 +46,10 @@ export function updateShow(database: Database, id: string, changes: ShowChanges)
   });
 }
 
-/** Keeps the show's jokes. */
-export function deleteShow(database: Database, id: string): void {
-  runWrite(database, () => updateRecord(database, shows, id, { deletedAt: getCurrentTimestamp() }));
+/** Keeps the show's jokes. Returns its former `audioUri`, whose file the caller deletes after the commit. */
+export function deleteShow(database: Database, id: string): string | null {
+  return runWrite(database, () => {
+    updateRecord(database, shows, id, { deletedAt: getCurrentTimestamp() });
+    return detachRecording(database, id);
+  });
 }

@@ -1,8 +1,8 @@
 import type { SetList } from '@setlight/schema';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 
 import { listSetLists } from '@/data/set-lists/set-list-queries';
-import { findShowDetail, listShows, listVenues, type ShowDetail, type ShowSummary } from '@/data/shows/show-queries';
+import { findShowDetail, listShows, listVenues, listWaveformLevels, type ShowDetail, type ShowSummary } from '@/data/shows/show-queries';
 import { useDatabaseQuery } from '@/hooks/database/use-database-query';
 import type { Venue } from '@/lib/venue';
 
@@ -14,8 +14,16 @@ export function useShows(searchText: string): UseQueryResult<{ shows: ShowSummar
   }));
 }
 
+export function getShowDetailKey(showId: string): QueryKey {
+  return ['showDetail', showId];
+}
+
 export function useShowDetail(showId: string): UseQueryResult<ShowDetail | null> {
-  return useDatabaseQuery(['showDetail', showId], (database) => findShowDetail(database, showId));
+  return useDatabaseQuery(getShowDetailKey(showId), (database) => findShowDetail(database, showId));
+}
+
+export function useWaveformLevels(showId: string): UseQueryResult<number[]> {
+  return useDatabaseQuery(['waveformLevels', showId], (database) => listWaveformLevels(database, showId));
 }
 
 export function useVenues(): UseQueryResult<Venue[]> {

@@ -1,0 +1,22 @@
+import type { PerformedJoke, Show } from '@setlight/schema';
+
+import { isInFuture } from './dates';
+
+type JokeResult = Pick<PerformedJoke, 'rating' | 'startSec'>;
+
+interface ShowResults extends Pick<Show, 'performedAt' | 'durationSec' | 'audioUri'> {
+  performedJokes: readonly JokeResult[];
+}
+
+export function hasResult({ rating, startSec }: JokeResult): boolean {
+  return rating !== null || startSec !== null;
+}
+
+export function isPerformed({ durationSec, audioUri, performedJokes }: ShowResults): boolean {
+  return durationSec !== null || audioUri !== null || performedJokes.some(hasResult);
+}
+
+/** A show that is performed ahead of its scheduled time is no longer upcoming. */
+export function isUpcoming(show: ShowResults): boolean {
+  return isInFuture(show.performedAt) && !isPerformed(show);
+}
