@@ -1,5 +1,6 @@
 import type { PlatformServices } from '@/platform/services';
 
+import { browserMicrophone, createBrowserAudioPlayer } from './browser-audio';
 import { browserBackupServices } from './browser-backup-services';
 import { openBrowserDatabase } from './browser-database';
 import { BrowserDateTimeInput } from './browser-date-time-input';
@@ -13,6 +14,8 @@ export const previewServices: PlatformServices = {
   createUuid: () => crypto.randomUUID(),
   documentFiles,
   cacheFiles,
+  microphone: browserMicrophone,
+  createAudioPlayer: createBrowserAudioPlayer,
   documentPicker: browserDocumentPicker,
   shareSheet: browserShareSheet,
   mailComposer: browserMailComposer,

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { AppearancePreference, ColorScheme } from '@/constants/theme';
 
+import type { AudioServices } from './audio';
 import type { BackupServices } from './backup-services';
 import type { DocumentPicker, FileStore } from './files';
 import type { MailComposer, Printer, ShareSheet } from './sharing';
@@ -23,7 +24,7 @@ export interface DateTimeInputProps {
 }
 
 /** Everything that runs only on a device. The entry point passes an implementation to `App`. */
-export interface PlatformServices extends BackupServices {
+export interface PlatformServices extends AudioServices, BackupServices {
   openDatabase: () => Promise<SqliteOrm>;
   createUuid: () => string;
   documentFiles: FileStore;
