@@ -8,9 +8,9 @@ import { createRecordTimestamps, getCurrentTimestamp } from '@/data/database/tim
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
 import type { MoveRequest } from '@/lib/ordering';
-import { getDefaultSetListName } from '@/lib/set-list-name';
+import { getDefaultSetListName, getSetListCopyName } from '@/lib/set-list-name';
 
-import { findSetList, listSetLists } from './set-list-queries';
+import { findSetList, listSetListItems, listSetLists } from './set-list-queries';
 
 /** Inserts the set list first in the user's order, with `jokeIds` as its items. */
 export function createSetList(database: Database, input: SetListInput, jokeIds: readonly string[] = []): SetList {
@@ -26,9 +26,22 @@ export function createSetList(database: Database, input: SetListInput, jokeIds: 
   return setList;
 }
 
+function listSetListNames(database: Database): string[] {
+  return listSetLists(database).map((setList) => setList.name);
+}
+
 export function createEmptySetList(database: Database): SetList {
-  const name = getDefaultSetListName(listSetLists(database).map((setList) => setList.name));
+  const name = getDefaultSetListName(listSetListNames(database));
   return createSetList(database, { name, lengthMode: 'auto', manualLengthSec: null, targetLengthSec: null });
+}
+
+export function duplicateSetList(database: Database, id: string): SetList {
+  const source = findSetList(database, id);
+  if (!source) throw new Error(`No set list has id ${id}`);
+
+  const name = getSetListCopyName(source.name, listSetListNames(database));
+  const jokeIds = listSetListItems(database, id).map((item) => item.jokeId);
+  return createSetList(database, { ...source, name }, jokeIds);
 }
 
 export function updateSetList(database: Database, id: string, changes: Partial<SetListInput>): void {

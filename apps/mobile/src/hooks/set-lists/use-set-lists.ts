@@ -2,7 +2,13 @@ import type { SetList, SetListInput } from '@setlight/schema';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { findSetList, listSetListSummaries, type SetListSummary } from '@/data/set-lists/set-list-queries';
-import { createEmptySetList, deleteSetList, moveSetList, updateSetList } from '@/data/set-lists/set-list-repository';
+import {
+  createEmptySetList,
+  deleteSetList,
+  duplicateSetList,
+  moveSetList,
+  updateSetList,
+} from '@/data/set-lists/set-list-repository';
 import { useDatabaseMutation, type DatabaseMutation } from '@/hooks/database/use-database-mutation';
 import { useDatabaseQuery } from '@/hooks/database/use-database-query';
 import { useMoveMutation } from '@/hooks/database/use-move-mutation';
@@ -20,6 +26,10 @@ export function useSetList(id: string): UseQueryResult<SetList | null> {
 
 export function useCreateSetList(): DatabaseMutation<void, SetList> {
   return useDatabaseMutation(createEmptySetList);
+}
+
+export function useDuplicateSetList(): DatabaseMutation<string, SetList> {
+  return useDatabaseMutation(duplicateSetList);
 }
 
 export function useUpdateSetList(id: string): DatabaseMutation<Partial<SetListInput>> {
