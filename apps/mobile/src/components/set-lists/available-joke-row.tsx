@@ -7,6 +7,7 @@ import { JOKE_STATUS_LABELS } from '@/components/jokes/joke-status';
 import { Icon } from '@/components/ui/icon';
 import { Separator } from '@/components/ui/separator';
 import { Touchable } from '@/components/ui/touchable';
+import { appendVenueHistoryLabel, VenueHistoryMarker } from '@/components/venues/venue-history-marker';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
 import type { JokeDrag } from '@/hooks/set-lists/use-joke-drag';
@@ -17,11 +18,15 @@ import { JokeDragSource } from './joke-drag-source';
 
 interface AvailableJokeRowProps {
   joke: JokeSummary;
+  /** Present if the joke was performed at the venue that the set is checked against. */
+  lastPerformedAt?: string;
   drag?: JokeDrag;
   onAdd: (joke: JokeSummary, position?: number) => void;
 }
 
-export function AvailableJokeRow({ joke, drag, onAdd }: AvailableJokeRowProps): ReactNode {
+export function AvailableJokeRow({ joke, lastPerformedAt, drag, onAdd }: AvailableJokeRowProps): ReactNode {
+  const label = `Add ${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatJokeDuration(joke.durationSec)}`;
+
   function handlePress(): void {
     playSelectionFeedback();
     onAdd(joke);
@@ -29,14 +34,17 @@ export function AvailableJokeRow({ joke, drag, onAdd }: AvailableJokeRowProps): 
 
   const button = (
     <Touchable
-      aria-label={`Add ${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatJokeDuration(joke.durationSec)}`}
+      aria-label={appendVenueHistoryLabel(label, lastPerformedAt)}
       accessibilityActions={[{ name: 'addFirst', label: 'Add to the top of the set' }]}
       onAccessibilityAction={() => onAdd(joke, 0)}
       onPress={handlePress}
-      style={styles.row}
+      style={styles.button}
     >
-      <JokeRowContent joke={joke} />
-      <Icon icon={CirclePlus} color="link" size={24} />
+      <View style={styles.row}>
+        <JokeRowContent joke={joke} />
+        <Icon icon={CirclePlus} color="link" size={24} />
+      </View>
+      <VenueHistoryMarker lastPerformedAt={lastPerformedAt} />
     </Touchable>
   );
 
@@ -55,11 +63,6 @@ export function AvailableJokeRow({ joke, drag, onAdd }: AvailableJokeRowProps): 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACING.md,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  button: { paddingHorizontal: GUTTER, paddingVertical: SPACING.md },
 });

@@ -1,74 +1,84 @@
-import type { JokeStatus } from '@setlight/schema';
+import compact from 'lodash/compact';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ESTIMATED_JOKE_ROW_HEIGHT } from '@/components/jokes/joke-row';
+import { JOKE_STATUS_LABELS } from '@/components/jokes/joke-status';
 import { JokeStatusFilter } from '@/components/jokes/joke-status-filter';
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { QueryContent } from '@/components/ui/query-content';
 import { SearchInput } from '@/components/ui/search-input';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
 import { useJokeList } from '@/hooks/jokes/use-joke-queries';
-import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useEditorLayout } from '@/hooks/set-lists/use-editor-layout';
 import type { JokeDrag } from '@/hooks/set-lists/use-joke-drag';
-import { useAddSetListItem } from '@/hooks/set-lists/use-set-list-items';
+import { useOpenSheet } from '@/hooks/ui/use-sheet';
+import { calculateRemainingSec } from '@/lib/set-length';
 
+import { AvailableFilterSheet, formatDurationLimit } from './available-filter-sheet';
 import { AvailableJokeRow } from './available-joke-row';
-import { PaneMessage } from './pane-message';
+import type { EditorPaneProps } from './editor-pane-props';
+import { FilterSummary } from './filter-summary';
+import { NoAvailableJokes } from './no-available-jokes';
 
-// The status filter moves to its own line where the search input would be narrower.
-const MIN_SEARCH_WIDTH = 120;
-
-interface AvailableJokesPaneProps {
-  setListId: string;
-  isSetEmpty: boolean;
+interface AvailableJokesPaneProps extends EditorPaneProps {
   /** Present when the jokes can be dragged into the set. */
   drag?: JokeDrag;
+  onAdd: (joke: JokeSummary, position?: number) => void;
 }
 
-export function AvailableJokesPane({ setListId, isSetEmpty, drag }: AvailableJokesPaneProps): ReactNode {
+export function AvailableJokesPane({
+  setList,
+  items,
+  venueHistory,
+  filter,
+  drag,
+  onFilterChange,
+  onAdd,
+}: AvailableJokesPaneProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const [status, setStatus] = useState<JokeStatus>();
-  const filter = { searchText, status, excludedSetListId: setListId };
-  const jokesQuery = useJokeList(filter);
-  const addItem = useAddSetListItem(setListId);
-  const { pushScreen } = useScreenNavigation();
-  const { isConstrainedByKeyboard } = useEditorLayout();
+  const { hasWidePanes } = useEditorLayout();
+  const openSheet = useOpenSheet();
+
+  const { status, topic, isLimitedToRemainingTime } = filter;
+  const remainingSec = calculateRemainingSec(setList, items);
+  const maxDurationSec = isLimitedToRemainingTime && remainingSec !== null ? remainingSec : undefined;
+  const jokeFilter = { searchText, status, topic, maxDurationSec, excludedSetListId: setList.id };
+  const jokesQuery = useJokeList(jokeFilter);
+  const filterLabels = compact([
+    maxDurationSec !== undefined && formatDurationLimit(maxDurationSec),
+    !hasWidePanes && status && JOKE_STATUS_LABELS[status],
+    topic,
+  ]);
+
+  function openFilterSheet(): void {
+    openSheet(<AvailableFilterSheet initialFilter={filter} remainingSec={remainingSec} onChange={onFilterChange} />);
+  }
 
   function clearFilter(): void {
     setSearchText('');
-    setStatus(undefined);
-  }
-
-  function renderEmptyState(): ReactNode {
-    if (searchText !== '' || status) {
-      return (
-        <PaneMessage title="No bits match" message="Bits already in this set are hidden.">
-          <Button label="Show all bits" variant="secondary" isCompact onPress={clearFilter} />
-        </PaneMessage>
-      );
-    }
-    return (
-      <PaneMessage title={isSetEmpty ? 'No bits yet' : 'Every bit is in this set'} message="New jokes show up here.">
-        <Button label="Write a joke" variant="secondary" isCompact onPress={() => pushScreen('/jokes/new')} />
-      </PaneMessage>
-    );
+    onFilterChange({});
   }
 
   function renderJokes(jokes: JokeSummary[]): ReactNode {
-    if (jokes.length === 0) return renderEmptyState();
+    if (jokes.length === 0) {
+      return <NoAvailableJokes filter={jokeFilter} isSetEmpty={items.length === 0} onClearFilter={clearFilter} />;
+    }
     return (
       <VirtualList
         data={jokes}
         // A tap moves the next joke under the finger. Keyed by index, it is the same row, which ignores a double tap.
         keyExtractor={(_joke, index) => String(index)}
-        extraData={drag}
-        scrollResetKey={JSON.stringify(filter)}
+        extraData={[drag, venueHistory]}
+        scrollResetKey={JSON.stringify([searchText, filter])}
         estimatedItemSize={ESTIMATED_JOKE_ROW_HEIGHT}
-        renderItem={({ item }) => <AvailableJokeRow joke={item} drag={drag} onAdd={addItem} />}
+        ListHeaderComponent={<FilterSummary labels={filterLabels} onClear={clearFilter} />}
+        renderItem={({ item }) => (
+          <AvailableJokeRow joke={item} lastPerformedAt={venueHistory[item.id]} drag={drag} onAdd={onAdd} />
+        )}
       />
     );
   }
@@ -77,9 +87,18 @@ export function AvailableJokesPane({ setListId, isSetEmpty, drag }: AvailableJok
     <>
       <View style={styles.controls}>
         <SearchInput label="Search" searchText={searchText} onSearch={setSearchText} style={styles.search} />
-        {!isConstrainedByKeyboard && (
-          <JokeStatusFilter status={status} onChange={setStatus} style={styles.statusFilter} />
+        {hasWidePanes && (
+          <JokeStatusFilter
+            status={status}
+            onChange={(newStatus) => onFilterChange({ ...filter, status: newStatus })}
+          />
         )}
+        <IconButton
+          icon={ListFilter}
+          label="Filter bits"
+          variant={filterLabels.length > 0 ? 'primary' : 'secondary'}
+          onPress={openFilterSheet}
+        />
       </View>
       <QueryContent query={jokesQuery}>{renderJokes}</QueryContent>
     </>
@@ -87,7 +106,6 @@ export function AvailableJokesPane({ setListId, isSetEmpty, drag }: AvailableJok
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingHorizontal: GUTTER },
-  search: { flexGrow: 10, flexBasis: MIN_SEARCH_WIDTH },
-  statusFilter: { flexGrow: 1 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: GUTTER },
+  search: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Separator } from '@/components/ui/separator';
 import { SwipeToRemove } from '@/components/ui/swipe-to-remove';
 import { Touchable } from '@/components/ui/touchable';
+import { appendVenueHistoryLabel, VenueHistoryMarker } from '@/components/venues/venue-history-marker';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { SetListItemSummary } from '@/data/set-lists/set-list-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
@@ -17,16 +18,19 @@ import { UntimedButton } from './untimed-button';
 interface SetItemRowProps {
   item: SetListItemSummary & { startSec: number };
   index: number;
+  /** Present if the joke was performed at the venue that the set is checked against. */
+  lastPerformedAt?: string;
   dragHandle: ReactNode;
   onRemove: (item: SetListItemSummary) => Promise<void>;
 }
 
-export function SetItemRow({ item, index, dragHandle, onRemove }: SetItemRowProps): ReactNode {
+export function SetItemRow({ item, index, lastPerformedAt, dragHandle, onRemove }: SetItemRowProps): ReactNode {
   const { pushScreen } = useScreenNavigation();
   const isTimed = item.durationSec > 0;
   const statusLabel = JOKE_STATUS_LABELS[item.status];
   const startText = formatDuration(item.startSec);
   const durationText = isTimed ? formatJokeDuration(item.durationSec) : 'untimed';
+  const label = `${index + 1}. ${item.title}, ${statusLabel}, ${durationText}, starts at ${startText}`;
 
   return (
     <>
@@ -35,7 +39,7 @@ export function SetItemRow({ item, index, dragHandle, onRemove }: SetItemRowProp
           <View style={styles.row}>
             <Touchable
               {...removeActionProps}
-              aria-label={`${index + 1}. ${item.title}, ${statusLabel}, ${durationText}, starts at ${startText}`}
+              aria-label={appendVenueHistoryLabel(label, lastPerformedAt)}
               onPress={() => pushScreen(`/jokes/${item.jokeId}`)}
               style={styles.button}
             >
@@ -52,6 +56,7 @@ export function SetItemRow({ item, index, dragHandle, onRemove }: SetItemRowProp
                     {statusLabel}
                   </AppText>
                 </AppText>
+                <VenueHistoryMarker lastPerformedAt={lastPerformedAt} />
               </View>
               {isTimed && (
                 <AppText variant="bodyMedium" isTabular>

@@ -24,9 +24,11 @@ const LENGTH_MODE_OPTIONS: SelectOption<LengthMode>[] = [
 interface SetLengthCardProps {
   setList: SetList;
   items: SetListItemSummary[];
+  /** Replaces the item counts where the card is too narrow for both. */
+  venueButton: ReactNode;
 }
 
-export function SetLengthCard({ setList, items }: SetLengthCardProps): ReactNode {
+export function SetLengthCard({ setList, items, venueButton }: SetLengthCardProps): ReactNode {
   const { lengthMode, targetLengthSec } = setList;
   const lengthSec = calculateSetLengthSec(setList, items);
   const { isSideBySide, isCompactHeight } = useEditorLayout();
@@ -61,10 +63,11 @@ export function SetLengthCard({ setList, items }: SetLengthCardProps): ReactNode
     return (
       <Card style={[styles.card, styles.row, styles.singleRowCard]}>
         {lengthValue}
-        <View style={styles.flexible}>
+        <View style={styles.timelineColumn}>
           {timeline}
           {itemCounts}
         </View>
+        {venueButton}
         {targetButton}
         {modeControl}
       </Card>
@@ -72,14 +75,15 @@ export function SetLengthCard({ setList, items }: SetLengthCardProps): ReactNode
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompactHeight && styles.compactCard]}>
       <View style={[styles.row, styles.lengthRow]}>
         {lengthValue}
         {modeControl}
       </View>
       {timeline}
-      <View style={styles.row}>
-        {itemCounts}
+      <View style={[styles.row, styles.detailsRow]}>
+        {(isSideBySide || !venueButton) && itemCounts}
+        {venueButton}
         {targetButton}
       </View>
     </Card>
@@ -88,9 +92,11 @@ export function SetLengthCard({ setList, items }: SetLengthCardProps): ReactNode
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: GUTTER, marginBottom: SPACING.sm, paddingTop: SPACING.md, paddingBottom: 0 },
+  compactCard: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   singleRowCard: { columnGap: SPACING.lg, paddingTop: 6, paddingBottom: 6, paddingRight: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   lengthRow: { marginBottom: SPACING.sm },
+  detailsRow: { columnGap: SPACING.sm },
   counts: { flexShrink: 1 },
-  flexible: { flex: 1 },
+  timelineColumn: { flex: 1, minWidth: 130 },
 });

@@ -4,10 +4,12 @@ import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { StackHeader } from '@/components/navigation/stack-header';
+import { PerformButton } from '@/components/stage/perform-button';
 import { AppTextInput } from '@/components/ui/app-text-input';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FieldMessage } from '@/components/ui/field-message';
 import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import { useEditorLayout } from '@/hooks/set-lists/use-editor-layout';
 import { useSetListName } from '@/hooks/set-lists/use-set-list-name';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { isDefaultSetListName } from '@/lib/set-list-name';
@@ -16,17 +18,25 @@ import { SetListActions } from './set-list-actions';
 
 interface SetListHeaderProps {
   setList: SetList;
-  /** Puts the name between the buttons instead of below them. */
-  isNameInline: boolean;
+  hasPerformButton: boolean;
   onNameFocusChange: (isFocused: boolean) => void;
+  onCheckVenue: () => void;
   onDelete: () => void;
 }
 
-export function SetListHeader({ setList, isNameInline, onNameFocusChange, onDelete }: SetListHeaderProps): ReactNode {
+export function SetListHeader({
+  setList,
+  hasPerformButton,
+  onNameFocusChange,
+  onCheckVenue,
+  onDelete,
+}: SetListHeaderProps): ReactNode {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const { text, previousName, errorMessage, hasUnsavedText, changeText, finishEditing, discardText } =
     useSetListName(setList);
   const openSheet = useOpenSheet();
+  const { isSideBySide, isCompactHeight } = useEditorLayout();
+  const isNameInline = isSideBySide || isCompactHeight;
 
   const allowRemoval = usePreventRemove(hasUnsavedText, ({ repeat }) =>
     openSheet(
@@ -59,7 +69,7 @@ export function SetListHeader({ setList, isNameInline, onNameFocusChange, onDele
     <AppTextInput
       ref={inputRef}
       aria-label="Set list name"
-      variant="screenTitle"
+      variant={isCompactHeight ? 'sheetTitle' : 'screenTitle'}
       value={text}
       placeholder={previousName}
       selectTextOnFocus={isDefaultSetListName(previousName)}
@@ -74,7 +84,13 @@ export function SetListHeader({ setList, isNameInline, onNameFocusChange, onDele
   return (
     <>
       <StackHeader title={isNameInline && nameInput}>
-        <SetListActions name={setList.name} onRename={() => inputRef.current?.focus()} onDelete={handleDelete} />
+        <SetListActions
+          setList={setList}
+          onCheckVenue={onCheckVenue}
+          onRename={() => inputRef.current?.focus()}
+          onDelete={handleDelete}
+        />
+        {hasPerformButton && <PerformButton setList={setList} />}
       </StackHeader>
       <View style={styles.field}>
         {!isNameInline && nameInput}

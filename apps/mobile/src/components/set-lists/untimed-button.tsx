@@ -1,9 +1,8 @@
-import { MAX_JOKE_DURATION_SEC } from '@setlight/schema';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { JokeDurationSheet } from '@/components/jokes/joke-duration-sheet';
 import { Badge } from '@/components/ui/badge';
-import { DurationSheet } from '@/components/ui/duration-sheet';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { useSetJokeDuration } from '@/hooks/jokes/use-joke-mutations';
@@ -16,11 +15,9 @@ export function UntimedButton({ jokeId, title }: { jokeId: string; title: string
 
   function openDurationSheet(): void {
     openSheet(
-      <DurationSheet
-        title="How long does it run?"
-        message={title}
+      <JokeDurationSheet
+        jokeTitle={title}
         initialSec={0}
-        maxSec={MAX_JOKE_DURATION_SEC}
         onConfirm={(durationSec) => setJokeDuration({ id: jokeId, durationSec })}
       />,
     );

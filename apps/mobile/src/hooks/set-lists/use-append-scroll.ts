@@ -1,0 +1,29 @@
+import { useRef, type RefObject } from 'react';
+import type { FlatList, FlatListProps } from 'react-native';
+
+import type { SetListItemSummary } from '@/data/set-lists/set-list-queries';
+
+export interface AppendScroll {
+  /** Call it before the joke is appended to the set. */
+  requestScroll: (jokeId: string) => void;
+  listProps: Pick<FlatListProps<SetListItemSummary>, 'onContentSizeChange' | 'onViewableItemsChanged'>;
+}
+
+/** Scrolls the set to an appended joke. A virtualized list grows as it scrolls, so this repeats until the joke is visible. */
+export function useAppendScroll(listRef: RefObject<FlatList | null>): AppendScroll {
+  const pendingJokeIdRef = useRef<string | null>(null);
+
+  return {
+    requestScroll: (jokeId) => {
+      pendingJokeIdRef.current = jokeId;
+    },
+    listProps: {
+      onContentSizeChange: (_width, height) => {
+        if (pendingJokeIdRef.current) listRef.current?.scrollToOffset({ offset: height });
+      },
+      onViewableItemsChanged: ({ viewableItems }) => {
+        if (viewableItems.some(({ item }) => item.jokeId === pendingJokeIdRef.current)) pendingJokeIdRef.current = null;
+      },
+    },
+  };
+}
