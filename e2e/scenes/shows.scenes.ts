@@ -7,6 +7,7 @@ const TYPICAL_URL = '/shows?sample=typical';
 const EXTREME_URL = '/shows?sample=extreme';
 const TYPICAL_SHOW = /10:12/;
 const EXTREME_SHOW = /3:01:40/;
+const JOKE_MENU = 'Options for Airport bit';
 
 function tapInOrder(...names: (string | RegExp)[]) {
   return async (page: Page) => {
@@ -30,6 +31,33 @@ defineScene('show-detail-extreme', { url: EXTREME_URL, arrange: tapInOrder(EXTRE
 defineScene('show-detail-empty', {
   url: TYPICAL_URL,
   arrange: tapInOrder('New show', 'Laugh Cellar, Red Deer', 'Save'),
+});
+defineScene('show-detail-playing', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, /^Landlord’s nephew/) });
+defineScene('show-detail-scrolled', {
+  url: TYPICAL_URL,
+  viewportNames: ['smallPhone', 'phoneLandscape', 'phone'],
+  arrange: async (page) => {
+    await tapControl(page, TYPICAL_SHOW);
+    await getControl(page, 'Notes', 'heading').scrollIntoViewIfNeeded();
+  },
+});
+defineScene('show-detail-timed', { url: TYPICAL_URL, arrange: tapInOrder(/4:51/) });
+defineScene('show-detail-upcoming', { url: TYPICAL_URL, arrange: tapInOrder(/Upcoming/) });
+defineScene('show-reorder', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'Reorder') });
+defineScene('show-joke-menu', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'Forward 15 seconds', JOKE_MENU) });
+defineScene('show-start-time', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, JOKE_MENU, 'Pick a start time') });
+defineScene('show-add-jokes', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'Add a bit') });
+defineScene('show-add-jokes-no-matches', {
+  url: TYPICAL_URL,
+  arrange: async (page) => {
+    await tapInOrder(TYPICAL_SHOW, 'Add a bit')(page);
+    await fillField(page, 'Search, or name a new bit', 'Birthday table');
+    await getControl(page, 'Add as a new bit').waitFor();
+  },
+});
+defineScene('show-delete-recording', {
+  url: TYPICAL_URL,
+  arrange: tapInOrder(TYPICAL_SHOW, 'More', 'Delete recording'),
 });
 defineScene('show-menu', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'More') });
 defineScene('show-delete', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'More', 'Delete show') });

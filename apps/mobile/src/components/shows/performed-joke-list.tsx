@@ -1,51 +1,67 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import type { ScrollHandlerProcessed } from 'react-native-reanimated';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { SPACING } from '@/constants/theme';
+import { Separator } from '@/components/ui/separator';
+import { SortableList } from '@/components/ui/sortable-list';
+import { GUTTER } from '@/constants/theme';
+import type { PlaybackController } from '@/data/playback/playback-controller';
+import type { PerformedJokeSummary } from '@/data/shows/performed-joke-queries';
 import type { ShowDetail } from '@/data/shows/show-queries';
-import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
-import { formatCount } from '@/lib/text';
+import { usePlayingJokeId } from '@/hooks/playback/use-playback-state';
+import { useMovePerformedJoke } from '@/hooks/shows/use-performed-joke-mutations';
+import { useScrollBottomPadding } from '@/hooks/ui/use-scroll-bottom-padding';
+import { useVenueHistory } from '@/hooks/venues/use-venue-history';
+import { isUpcoming } from '@/lib/show-status';
 
 import { PerformedJokeRow } from './performed-joke-row';
-import { SectionHeading } from './section-heading';
+import { PlannedJokeRow } from './planned-joke-row';
+import { SortablePerformedJokeRow } from './sortable-performed-joke-row';
 
-export function PerformedJokeList({ show }: { show: ShowDetail }): ReactNode {
-  const { pushScreen } = useScreenNavigation();
+interface PerformedJokeListProps {
+  show: ShowDetail;
+  playback: PlaybackController | null;
+  isReordering: boolean;
+  header: ReactElement;
+  footer: ReactElement;
+  onScroll: ScrollHandlerProcessed;
+}
 
-  if (show.performedJokes.length === 0) {
-    return (
-      <Card style={styles.emptyCard}>
-        <AppText color="foregroundMuted" style={styles.emptyMessage}>
-          No bits in this show yet. Pick a set list to keep track of what this room heard.
-        </AppText>
-        <Button
-          label="Pick a set list"
-          variant="secondary"
-          isCompact
-          onPress={() => pushScreen(`/shows/${show.id}/edit`)}
-        />
-      </Card>
-    );
+/** The scrolling body of the show screen. */
+export function PerformedJokeList({
+  show,
+  playback,
+  isReordering,
+  header,
+  footer,
+  onScroll,
+}: PerformedJokeListProps): ReactNode {
+  const paddingBottom = useScrollBottomPadding();
+  const moveJoke = useMovePerformedJoke(show.id);
+  const playingJokeId = usePlayingJokeId(playback, show.performedJokes);
+  const isShowUpcoming = isUpcoming(show);
+  const venueHistory = useVenueHistory(isShowUpcoming ? show : null);
+
+  function renderRow(joke: PerformedJokeSummary, dragHandle: ReactNode): ReactNode {
+    if (isShowUpcoming) return <PlannedJokeRow performedJoke={joke} lastPerformedAt={venueHistory[joke.jokeId]} />;
+    if (isReordering) return <SortablePerformedJokeRow performedJoke={joke} dragHandle={dragHandle} />;
+    return <PerformedJokeRow performedJoke={joke} playback={playback} isPlaying={joke.id === playingJokeId} />;
   }
 
   return (
-    <View>
-      <SectionHeading title="The set" summary={formatCount(show.performedJokes.length, 'bit')} />
-      {show.performedJokes.map((performedJoke) => (
-        <PerformedJokeRow
-          key={performedJoke.id}
-          performedJoke={performedJoke}
-          onOpenJoke={() => pushScreen(`/jokes/${performedJoke.jokeId}`)}
-        />
-      ))}
-    </View>
+    <SortableList
+      items={show.performedJokes}
+      getItemLabel={(joke) => joke.title}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={{ paddingBottom }}
+      onScroll={onScroll}
+      onMove={moveJoke}
+      renderItem={(joke, dragHandle) => (
+        <>
+          {renderRow(joke, dragHandle)}
+          <Separator inset={GUTTER} />
+        </>
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  emptyCard: { alignItems: 'center', gap: SPACING.lg, padding: SPACING.xl },
-  emptyMessage: { textAlign: 'center' },
-});

@@ -1,72 +1,86 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
+import { SwipeToRemove } from '@/components/ui/swipe-to-remove';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/theme';
+import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import type { PlaybackController } from '@/data/playback/playback-controller';
 import type { PerformedJokeSummary } from '@/data/shows/performed-joke-queries';
-import { createStylesHook } from '@/hooks/ui/use-theme';
-import { formatDuration } from '@/lib/duration';
+import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
+import { useRemovePerformedJoke } from '@/hooks/shows/use-performed-joke-mutations';
+
+import { describePerformedJoke } from './performed-joke-description';
+import { RatingButtons } from './rating-buttons';
+import { usePerformedJokeMenu } from './use-performed-joke-menu';
+
+// The ratings wrap below a title that would be narrower than this.
+const MIN_TITLE_WIDTH = 110;
 
 interface PerformedJokeRowProps {
   performedJoke: PerformedJokeSummary;
-  onOpenJoke: () => void;
+  playback: PlaybackController | null;
+  isPlaying: boolean;
 }
 
-export function PerformedJokeRow({ performedJoke, onOpenJoke }: PerformedJokeRowProps): ReactNode {
-  const styles = useStyles();
-  const { title, position, startSec, jokeDurationSec } = performedJoke;
-  const isJokeDeleted = jokeDurationSec === null;
-  const startLabel = startSec === null ? null : `at ${formatDuration(startSec)}`;
+export function PerformedJokeRow({ performedJoke, playback, isPlaying }: PerformedJokeRowProps): ReactNode {
+  const { pushScreen } = useScreenNavigation();
+  const { fontScale } = useWindowDimensions();
+  const openMenu = usePerformedJokeMenu(performedJoke, playback);
+  const { mutateAsync: removeJoke } = useRemovePerformedJoke();
+  const { jokeId, title, startSec, jokeDurationSec } = performedJoke;
+  const description = describePerformedJoke(performedJoke);
 
-  const content = (
-    <>
-      <AppText variant="secondary" color="foregroundMuted" isTabular style={styles.position}>
-        {position + 1}
-      </AppText>
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </AppText>
-        {startLabel !== null && (
-          <AppText variant="secondary" color="foregroundMuted" isTabular>
-            {startLabel}
-          </AppText>
-        )}
-      </View>
-    </>
-  );
-
-  if (isJokeDeleted) {
-    return (
-      <View accessible style={styles.row}>
-        {content}
-        <Badge label="Deleted" />
-      </View>
-    );
+  function handlePress(): void {
+    const canPlay = playback !== null && playback.state$.status.peek() !== 'fileMissing';
+    if (canPlay && startSec !== null) playback.playFrom(startSec);
+    else if (canPlay || jokeDurationSec === null) openMenu();
+    else pushScreen(`/jokes/${jokeId}`);
   }
 
   return (
-    <Touchable aria-label={[title, startLabel].filter(Boolean).join(', ')} onPress={onOpenJoke} style={styles.row}>
-      {content}
-      <Icon icon={ChevronRight} color="foregroundMuted" size={18} />
-    </Touchable>
+    <SwipeToRemove actionLabel="Remove from show" onRemove={() => removeJoke(performedJoke)}>
+      {(removeActionProps) => (
+        <View style={styles.row}>
+          <View style={styles.content}>
+            <Touchable
+              {...removeActionProps}
+              aria-label={description ? `${title}, ${description}` : title}
+              aria-selected={isPlaying}
+              onPress={handlePress}
+              style={[styles.titleButton, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+            >
+              <AppText variant="bodyStrong" color={isPlaying ? 'link' : 'foreground'} numberOfLines={2}>
+                {title}
+              </AppText>
+              {description !== '' && (
+                <View style={styles.description}>
+                  <AppText variant="secondary" color="foregroundMuted" isTabular style={styles.descriptionText}>
+                    {description}
+                  </AppText>
+                  {isPlaying && <Icon icon={Volume2} color="link" size={15} />}
+                </View>
+              )}
+            </Touchable>
+            <RatingButtons performedJoke={performedJoke} />
+          </View>
+          <Touchable aria-label={`Options for ${title}`} onPress={openMenu} style={styles.menuButton}>
+            <Icon icon={EllipsisVertical} color="foregroundMuted" size={18} />
+          </Touchable>
+        </View>
+      )}
+    </SwipeToRemove>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: 54,
-    paddingVertical: 10,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.separator,
-  },
-  position: { minWidth: 20 },
-  text: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingLeft: GUTTER, paddingVertical: SPACING.sm },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  titleButton: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: MIN_TOUCH_TARGET },
+  description: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  descriptionText: { flexShrink: 1 },
+  menuButton: { alignItems: 'center', justifyContent: 'center', width: MIN_TOUCH_TARGET },
+});

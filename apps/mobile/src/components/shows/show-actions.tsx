@@ -1,24 +1,28 @@
-import type { Show } from '@setlight/schema';
 import type { LucideIcon } from 'lucide-react-native';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Mic from 'lucide-react-native/icons/mic';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useOpenStage } from '@/components/stage/use-open-stage';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
+import type { ShowDetail } from '@/data/shows/show-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 
-export function ShowActions({ show }: { show: Show }): ReactNode {
+export function ShowActions({ show }: { show: ShowDetail }): ReactNode {
   const styles = useStyles();
   const { pushScreen } = useScreenNavigation();
+  const { openStageForShow } = useOpenStage();
   return (
     <View style={styles.row}>
-      <RoundButton icon={Timer} label="Time it" onPress={() => pushScreen(`/stage?mode=timer&showId=${show.id}`)} />
+      <RoundButton icon={Mic} label="Record" onPress={() => openStageForShow('recorder', show)} />
+      <RoundButton icon={Timer} label="Time it" onPress={() => openStageForShow('timer', show)} />
       <RoundButton icon={NotebookPen} label="Notes" onPress={() => pushScreen(`/shows/${show.id}/edit?focus=notes`)} />
       <RoundButton
         icon={CopyPlus}

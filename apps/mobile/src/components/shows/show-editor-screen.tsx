@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -16,6 +14,7 @@ import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useShowForm, type ShowFormOptions } from '@/hooks/shows/use-show-form';
 
 import { LocationFields } from './location-fields';
+import { NewShowStageButtons } from './new-show-stage-buttons';
 import { SetListField } from './set-list-field';
 import { ShowDateField } from './show-date-field';
 import { VenueField } from './venue-field';
@@ -34,12 +33,6 @@ export function ShowEditorScreen({ showId, sourceShowId, autoFocusField }: ShowE
     replaceScreen(`/shows/${id}`);
   }
 
-  // The show replaces the editor first, so that closing the timer returns to the show.
-  function openTimer(id: string): void {
-    openShow(id);
-    router.push(`/stage?mode=timer&showId=${id}`);
-  }
-
   if (editor.isMissing) return <NotFoundScreen title="This show isn’t here" />;
   return (
     <Screen>
@@ -48,6 +41,7 @@ export function ShowEditorScreen({ showId, sourceShowId, autoFocusField }: ShowE
       </StackHeader>
       <ScreenScrollView contentContainerStyle={styles.content}>
         {editor.isDraftRestored && <RestoredDraftNotice />}
+        {!editor.hasRecord && <NewShowStageButtons editor={editor} />}
         <VenueField form={editor.form} autoFocus={autoFocusField === 'venueName'} />
         <LocationFields control={control} />
         <ShowDateField control={control} />
@@ -62,9 +56,6 @@ export function ShowEditorScreen({ showId, sourceShowId, autoFocusField }: ShowE
           scrollEnabled={false}
           style={styles.notes}
         />
-        {isNew && (
-          <Button label="Time it" icon={Timer} variant="secondary" onPress={() => editor.saveAndLeave(openTimer)} />
-        )}
       </ScreenScrollView>
     </Screen>
   );

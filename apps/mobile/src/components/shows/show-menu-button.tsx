@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
@@ -8,23 +9,42 @@ import { IconButton } from '@/components/ui/icon-button';
 import { MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import type { ShowDetail } from '@/data/shows/show-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
-import { useDeleteShow } from '@/hooks/shows/use-delete-show';
+import { useDeleteRecording, useDeleteShow } from '@/hooks/shows/use-delete-show';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { formatDateTime } from '@/lib/dates';
+
+function describeShowDeletion({ venueName, audioUri }: ShowDetail): string {
+  const showOutcome = `Your show at ${venueName} goes to Trash, in Settings.`;
+  if (audioUri === null) return `${showOutcome} Your bits and set lists stay.`;
+  return `${showOutcome} Its recording is deleted now and cannot be put back.`;
+}
 
 export function ShowMenuButton({ show }: { show: ShowDetail }): ReactNode {
   const { pushScreen, goBack } = useScreenNavigation();
   const openSheet = useOpenSheet();
-  const deleteMutation = useDeleteShow();
+  const { mutate: deleteShow } = useDeleteShow();
+  const { mutate: deleteRecording } = useDeleteRecording();
 
-  function confirmDeletion(): void {
+  function confirmRecordingDeletion(): void {
+    openSheet(
+      <ConfirmDialog
+        title="Delete this recording?"
+        message="It cannot be put back. The show keeps its time, notes, ratings and start times."
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={() => deleteRecording(show.id)}
+      />,
+    );
+  }
+
+  function confirmShowDeletion(): void {
     openSheet(
       <ConfirmDialog
         title="Delete this show?"
-        message={`Your show at ${show.venueName} goes, with its time and notes. Your bits and set lists stay.`}
+        message={describeShowDeletion(show)}
         confirmLabel="Delete"
         isDestructive
-        onConfirm={() => deleteMutation.mutate(show.id, { onSuccess: goBack })}
+        onConfirm={() => deleteShow(show.id, { onSuccess: goBack })}
       />,
     );
   }
@@ -40,7 +60,10 @@ export function ShowMenuButton({ show }: { show: ShowDetail }): ReactNode {
             onPress={() => pushScreen(`/set-lists/${show.setListId}`)}
           />
         )}
-        <MenuItem icon={Trash} label="Delete show" isDestructive onPress={confirmDeletion} />
+        {show.audioUri !== null && (
+          <MenuItem icon={MicOff} label="Delete recording" isDestructive onPress={confirmRecordingDeletion} />
+        )}
+        <MenuItem icon={Trash} label="Delete show" isDestructive onPress={confirmShowDeletion} />
       </MenuSheet>,
     );
   }

@@ -55,17 +55,16 @@ export function useMovePerformedJoke(showId: string): (request: MoveRequest) => 
   };
 }
 
-/** Returns the function that removes a joke from its show and offers Undo. It rejects if the write fails. */
-export function useRemovePerformedJoke(): (performedJoke: PerformedJoke) => Promise<void> {
+/** Offers Undo, which also restores the joke's position, rating and start time. */
+export function useRemovePerformedJoke(): DatabaseMutation<PerformedJoke> {
   const { displayToast } = useToaster();
-  const { mutateAsync: removeJoke } = useDatabaseMutation(removePerformedJoke);
   const { mutate: insertJoke } = useDatabaseMutation(insertPerformedJoke);
 
-  return async (performedJoke) => {
-    await removeJoke(performedJoke);
+  return useDatabaseMutation((database, performedJoke) => {
+    removePerformedJoke(database, performedJoke);
     displayToast({
       message: `Removed “${performedJoke.title}”`,
       action: { label: 'Undo', onPress: () => insertJoke(performedJoke) },
     });
-  };
+  });
 }

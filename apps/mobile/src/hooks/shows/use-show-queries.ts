@@ -2,7 +2,14 @@ import type { SetList } from '@setlight/schema';
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 
 import { listSetLists } from '@/data/set-lists/set-list-queries';
-import { findShowDetail, listShows, listVenues, listWaveformLevels, type ShowDetail, type ShowSummary } from '@/data/shows/show-queries';
+import {
+  findShowDetail,
+  listShows,
+  listVenues,
+  listWaveformLevels,
+  type ShowDetail,
+  type ShowSummary,
+} from '@/data/shows/show-queries';
 import { useDatabaseQuery } from '@/hooks/database/use-database-query';
 import type { Venue } from '@/lib/venue';
 
