@@ -1,8 +1,17 @@
+import { startBackend } from './backend';
 import { startPreviewServer } from './preview-server';
 
 export default async function startServers() {
-  const previewServer = await startPreviewServer();
+  const backend = await startBackend();
+  const previewServer = await startPreviewServer(backend.apiUrl).catch(async (error) => {
+    await backend.close();
+    throw error;
+  });
   process.env.PREVIEW_URL = previewServer.url;
+  process.env.INBOX_URL = backend.inboxUrl;
 
-  return () => previewServer.close();
+  return async () => {
+    previewServer.close();
+    await backend.close();
+  };
 }
