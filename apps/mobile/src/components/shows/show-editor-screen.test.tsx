@@ -167,3 +167,22 @@ describe('unsaved changes', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Full room');
   });
 });
+
+describe('performing a new show', () => {
+  it.each(['Record', 'Time it'])('opens the stage from "%s" without a venue', async (controlName) => {
+    await startNewShow('');
+
+    await pressControl(controlName);
+
+    expect(screen).toHavePathname('/stage');
+  });
+
+  it('reports a field that is over its limit', async () => {
+    await startNewShow('');
+    await enterText('City', 'x'.repeat(81));
+
+    await pressControl('Record');
+
+    expect(screen.getByText('Shorten this to 80 characters or fewer.')).toBeOnTheScreen();
+  });
+});

@@ -9,6 +9,7 @@ import { removeJokeFromSetList } from '@/data/set-lists/set-list-item-repository
 import { deleteSetList } from '@/data/set-lists/set-list-repository';
 
 import { listPerformedJokes } from './performed-joke-queries';
+import { removePerformedJoke } from './performed-joke-repository';
 import { syncShowWithSetList } from './performed-joke-sync';
 import { findShow } from './show-queries';
 import { updateShow } from './show-repository';
@@ -125,6 +126,15 @@ describe('syncShowWithSetList', () => {
   it('copies the set list to a past show', () => {
     const { show, setList, jokeIds } = createShowWithJokes(database, ['A', 'B']);
     removeJokeFromSetList(database, { setListId: setList.id, jokeId: jokeIds[0] });
+
+    syncShowWithSetList(database, show.id);
+
+    expect(listTitles(show.id)).toEqual(['B']);
+  });
+
+  it('keeps a manual edit of the show’s jokes', () => {
+    const { show } = createShowWithJokes(database, ['A', 'B']);
+    removePerformedJoke(database, listPerformedJokes(database, show.id)[0]);
 
     syncShowWithSetList(database, show.id);
 

@@ -60,6 +60,13 @@ describe('listVenues', () => {
     expect(listVenues(database).map((venue) => venue.city)).toEqual(['Red Deer', 'Calgary']);
   });
 
+  it('omits the unnamed venue', async () => {
+    const database = await createTestDatabase();
+    createShow(database, buildShowInput({ venueName: 'Unnamed venue' }));
+
+    expect(listVenues(database)).toEqual([]);
+  });
+
   it('omits the venue of a deleted show', async () => {
     const database = await createTestDatabase();
     deleteShow(database, createShow(database, buildShowInput()).id);
