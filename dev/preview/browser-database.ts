@@ -7,6 +7,7 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import { openMigratedDatabase } from '@/data/database/database';
 import type { SqliteOrm } from '@/platform/services';
 
+import { documentFiles } from './browser-files';
 import { insertSampleLibrary } from '../sample-data/insert-sample-library';
 
 const STORAGE_KEY = 'database';
@@ -40,7 +41,7 @@ export async function openBrowserDatabase(): Promise<SqliteOrm> {
       openDatabase: async () => orm,
       createUuid: () => crypto.randomUUID(),
     });
-    insertSampleLibrary(database, sampleName);
+    insertSampleLibrary(database, documentFiles, sampleName);
   }
   return orm;
 }

@@ -57,6 +57,7 @@ export const extremeLibrary: SampleLibrary = {
       daysAgo: 1,
       setListIndex: 0,
       durationSec: 10_900,
+      hasRecording: true,
       notes: padText('Notes', 900),
       ratings: ['low'],
     },

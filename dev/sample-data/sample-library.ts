@@ -13,6 +13,7 @@ export interface SampleShow extends Pick<ShowInput, 'venueName' | 'city' | 'stat
   daysAgo: number;
   setListIndex?: number;
   durationSec?: number;
+  hasRecording?: boolean;
   notes?: string;
   /** By position in the set list. */
   ratings?: Rating[];
