@@ -4,12 +4,14 @@ import { syncObservable } from '@legendapp/state/sync';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppearancePreference } from '@/constants/theme';
+import type { JokeSortOrder } from '@/lib/joke-sort-order';
 
 export interface Preferences {
   appearance: AppearancePreference;
   /** How long before the target length the time warning starts. 0 disables it. */
   warningOffsetSec: number;
   isBackgroundRecordingEnabled: boolean;
+  jokeSortOrder: JokeSortOrder;
   /** The e-mail address of the last export. */
   exportRecipient: string;
 }
@@ -18,6 +20,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   warningOffsetSec: 60,
   isBackgroundRecordingEnabled: false,
+  jokeSortOrder: 'manual',
   exportRecipient: '',
 };
 
