@@ -1,6 +1,7 @@
 import type { FileHandle, FileStore } from '@/platform/files';
 
-import { createFrameReader, type FrameReader } from './segment-reader';
+import { MAX_FRAME_BYTES } from './adts';
+import { createFrameReader, hasAudio, type FrameReader } from './segment-reader';
 
 const RECORDINGS_DIRECTORY = 'recordings';
 
@@ -21,49 +22,59 @@ function loadM4aWriter(): AudioWriter {
 
 function writeAdts(file: FileHandle, readFrames: FrameReader): Promise<number> {
   let offset = 0;
-  return readFrames((frames) => {
-    for (const { bytes } of frames) {
-      file.writeBytes(offset, bytes);
-      offset += bytes.length;
-    }
+  return readFrames(({ bytes }) => {
+    file.writeBytes(offset, bytes);
+    offset += bytes.length;
   });
 }
 
 async function writeRecording(
   files: FileStore,
   path: string,
-  writeAudio: (file: FileHandle) => Promise<number>,
-): Promise<AssembledRecording | null> {
+  writeAudio: AudioWriter,
+  readFrames: FrameReader,
+): Promise<AssembledRecording> {
   const file = files.createFile(path);
-  let durationSec = 0;
   try {
-    durationSec = await writeAudio(file);
-  } finally {
-    file.close();
-    if (durationSec === 0) files.deleteFile(path);
+    return { path, durationSec: await writeAudio(file, readFrames).finally(file.close) };
+  } catch (error) {
+    files.deleteFile(path);
+    throw error;
   }
-  return durationSec === 0 ? null : { path, durationSec };
+}
+
+/** Data in another format may still be audio, so it must not be reported as empty and then deleted. */
+function assertSegmentsEmpty(files: FileStore, segmentPaths: string[]): void {
+  const unreadablePath = segmentPaths.find((path) => (files.getSizeBytes(path) ?? 0) > MAX_FRAME_BYTES);
+  if (unreadablePath) throw new Error(`Segment ${unreadablePath} is not ADTS`);
 }
 
 /**
  * Remuxes ADTS segments into one M4A file or, if that fails, joins them into one ADTS file, which Android cannot seek.
- * Returns null if they hold no audio. The segments are not changed, and the result is named after the first one, so a
- * rerun after process death overwrites the partial file.
+ * Returns null if they hold no audio. The segments are not changed, and the result is named after the first one with
+ * audio, so a rerun after process death replaces the partial file.
  */
 export async function assembleRecording(
   files: FileStore,
   segmentPaths: string[],
   onProgress?: (fraction: number) => void,
 ): Promise<AssembledRecording | null> {
-  const baseName = segmentPaths[0]?.replace(/^.*\/|\.aac$/g, '');
-  if (baseName === undefined) return null;
-  const basePath = `${RECORDINGS_DIRECTORY}/${baseName}`;
-  const readFrames = createFrameReader(files, segmentPaths, onProgress);
+  const audioPaths = segmentPaths.filter((path) => hasAudio(files, path));
+  const baseName = audioPaths[0]?.replace(/^.*\/|\.aac$/g, '');
+  if (baseName === undefined) {
+    assertSegmentsEmpty(files, segmentPaths);
+    return null;
+  }
+
+  const m4aPath = `${RECORDINGS_DIRECTORY}/${baseName}.m4a`;
+  const adtsPath = `${RECORDINGS_DIRECTORY}/${baseName}-joined.aac`;
+  const readFrames = createFrameReader(files, audioPaths, onProgress);
+  files.deleteFile(adtsPath);
 
   try {
-    return await writeRecording(files, `${basePath}.m4a`, (file) => loadM4aWriter()(file, readFrames));
+    return await writeRecording(files, m4aPath, loadM4aWriter(), readFrames);
   } catch (error) {
-    console.warn(`Remuxing into ${basePath}.m4a failed`, error);
-    return writeRecording(files, `${basePath}-joined.aac`, (file) => writeAdts(file, readFrames));
+    console.warn(`Remuxing into ${m4aPath} failed`, error);
+    return writeRecording(files, adtsPath, writeAdts, readFrames);
   }
 }

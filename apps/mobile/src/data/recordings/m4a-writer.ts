@@ -9,10 +9,11 @@ import {
 
 import type { FileHandle } from '@/platform/files';
 
-import { getDecoderConfig } from './adts';
+import { getDecoderConfig, getFramePayload } from './adts';
 import type { FrameReader } from './segment-reader';
 
 export async function writeM4a(file: FileHandle, readFrames: FrameReader): Promise<number> {
+  // Expo's bundler provides WritableStream, which Hermes lacks.
   const stream = new WritableStream<StreamTargetChunk>({
     write: ({ position, data }) => file.writeBytes(position, data),
   });
@@ -23,10 +24,10 @@ export async function writeM4a(file: FileHandle, readFrames: FrameReader): Promi
   await output.start();
 
   let timestampSec = 0;
-  const durationSec = await readFrames(async (frames) => {
+  const durationSec = await readFrames(async ({ frames }) => {
     for (const frame of frames) {
       const metadata = timestampSec === 0 ? { decoderConfig: getDecoderConfig(frame) } : undefined;
-      await source.add(new EncodedPacket(frame.bytes, 'key', timestampSec, frame.durationSec), metadata);
+      await source.add(new EncodedPacket(getFramePayload(frame), 'key', timestampSec, frame.durationSec), metadata);
       timestampSec += frame.durationSec;
     }
   });

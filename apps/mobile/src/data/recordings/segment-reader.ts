@@ -2,31 +2,47 @@ import sumBy from 'lodash/sumBy';
 
 import type { FileStore } from '@/platform/files';
 
-import { parseAdtsFrames, type AdtsFrame } from './adts';
+import { findSyncOffset, MAX_FRAME_BYTES, parseAdtsFrames, type AdtsFrame } from './adts';
 
-// Must exceed the longest ADTS frame, 8,191 bytes.
-const READ_SIZE_BYTES = 32 * 1024;
+const READ_SIZE_BYTES = 4 * MAX_FRAME_BYTES;
 const MAX_BLOCKING_MS = 50;
 
-/** Passes every complete frame to `handleFrames`, in order and in small batches. Resolves to their duration in seconds. */
-export type FrameReader = (handleFrames: (frames: AdtsFrame[]) => Promise<void> | void) => Promise<number>;
+interface FrameBatch {
+  frames: AdtsFrame[];
+  /** The concatenation of `frames`. */
+  bytes: Uint8Array;
+}
 
-function* readFrameBatches(files: FileStore, path: string): Generator<{ frames: AdtsFrame[]; byteCount: number }> {
+/** Passes every complete frame to `handleBatch`, in order. Resolves to their total duration in seconds. */
+export type FrameReader = (handleBatch: (batch: FrameBatch) => Promise<void> | void) => Promise<number>;
+
+/** Skips corrupt bytes and a truncated last frame. */
+function* readFrameBatches(files: FileStore, path: string): Generator<FrameBatch> {
   const sizeBytes = files.getSizeBytes(path);
   if (!sizeBytes) return;
   const file = files.openFile(path);
   try {
     let offset = 0;
     while (offset < sizeBytes) {
-      const frames = parseAdtsFrames(file.readBytes(offset, READ_SIZE_BYTES));
-      if (frames.length === 0) return;
-      const byteCount = sumBy(frames, (frame) => frame.bytes.length);
-      yield { frames, byteCount };
-      offset += byteCount;
+      const chunk = file.readBytes(offset, READ_SIZE_BYTES);
+      const frames = parseAdtsFrames(chunk);
+      if (frames.length > 0) {
+        const byteCount = sumBy(frames, (frame) => frame.bytes.length);
+        yield { frames, bytes: chunk.slice(0, byteCount) };
+        offset += byteCount;
+      } else {
+        const syncOffset = findSyncOffset(chunk);
+        offset += syncOffset === -1 ? READ_SIZE_BYTES : syncOffset;
+      }
     }
   } finally {
     file.close();
   }
+}
+
+export function hasAudio(files: FileStore, path: string): boolean {
+  const [firstBatch] = readFrameBatches(files, path);
+  return firstBatch !== undefined;
 }
 
 export function createFrameReader(
@@ -36,23 +52,24 @@ export function createFrameReader(
 ): FrameReader {
   const totalBytes = sumBy(segmentPaths, (path) => files.getSizeBytes(path) ?? 0);
 
-  return async (handleFrames) => {
+  return async (handleBatch) => {
     let durationSec = 0;
-    let readBytes = 0;
+    let processedBytes = 0;
     let lastYieldTimeMs = Date.now();
     for (const path of segmentPaths) {
-      for (const { frames, byteCount } of readFrameBatches(files, path)) {
-        await handleFrames(frames);
-        durationSec += sumBy(frames, (frame) => frame.durationSec);
-        readBytes += byteCount;
+      for (const batch of readFrameBatches(files, path)) {
+        await handleBatch(batch);
+        durationSec += sumBy(batch.frames, (frame) => frame.durationSec);
+        processedBytes += batch.bytes.length;
         if (Date.now() - lastYieldTimeMs < MAX_BLOCKING_MS) continue;
 
-        onProgress?.(readBytes / totalBytes);
+        onProgress?.(processedBytes / totalBytes);
         // Awaiting a promise runs only microtasks; rendering and touch handling need a new task.
         await new Promise((resolve) => setTimeout(resolve, 0));
         lastYieldTimeMs = Date.now();
       }
     }
+    onProgress?.(1);
     return durationSec;
   };
 }
