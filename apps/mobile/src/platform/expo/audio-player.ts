@@ -13,29 +13,24 @@ const LOCK_SCREEN_OPTIONS: AudioLockScreenOptions = {
   seekForwardIntervalSeconds: 15,
 };
 
-/** The default tolerance on iOS is infinite. */
-function seekExactly(player: NativePlayer, positionSec: number): Promise<void> {
-  return player.seekTo(positionSec, 0, 0);
-}
-
-function isAtEnd({ currentTime, duration }: NativePlayer): boolean {
-  return duration > 0 && currentTime >= duration - END_TOLERANCE_SEC;
-}
-
 /** The session unloads the native player before a recording; the next `play` loads it at the same position. */
 export function createSessionPlayer(session: AudioSession, options: PlayerOptions): AudioPlayer {
   const { uri, title, onStatusChange, onError } = options;
   let loaded: { player: NativePlayer; unsubscribe: () => void } | null = null;
   let positionSec = 0;
+  let durationSec = Infinity;
+  let pendingSeek: Promise<void> | null = null;
   let rate = 1;
   let isPlayRequested = false;
   let isReleased = false;
 
   function loadPlayer(): NativePlayer {
     const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
-    const subscription = player.addListener('playbackStatusUpdate', ({ error, playing, currentTime }) => {
+    const subscription = player.addListener('playbackStatusUpdate', ({ error, playing, currentTime, duration }) => {
       if (error) return onError(new Error(`Playback of ${uri} failed: ${error}`));
-      positionSec = currentTime;
+      if (duration > 0) durationSec = duration;
+      // Until a seek completes, the native player reports the previous position.
+      if (!pendingSeek) positionSec = currentTime;
       onStatusChange({ isPlaying: playing, positionSec });
     });
     const unregisterPlayer = session.registerPlayer(() => {
@@ -58,12 +53,26 @@ export function createSessionPlayer(session: AudioSession, options: PlayerOption
     loaded = null;
   }
 
+  function seekTo(newPositionSec: number): void {
+    if (isReleased) return;
+    positionSec = newPositionSec;
+    if (!loaded) return onStatusChange({ isPlaying: false, positionSec });
+
+    // The default tolerance on iOS is infinite. After a failed seek, the next status reports the true position.
+    const seek = loaded.player.seekTo(positionSec, 0, 0).catch(console.warn);
+    pendingSeek = seek;
+    void seek.then(() => {
+      if (pendingSeek === seek) pendingSeek = null;
+    });
+  }
+
   async function startPlayback(): Promise<void> {
     if (!(await session.requestPlayback()) || !isPlayRequested) return;
     const wasUnloaded = loaded === null;
     const player = loaded?.player ?? loadPlayer();
-    if (wasUnloaded) await seekExactly(player, positionSec);
-    if (isPlayRequested && isAtEnd(player)) await seekExactly(player, 0);
+    if (positionSec >= durationSec - END_TOLERANCE_SEC) seekTo(0);
+    else if (wasUnloaded) seekTo(positionSec);
+    await pendingSeek;
     if (!isPlayRequested) return;
 
     player.setPlaybackRate(rate);
@@ -83,12 +92,7 @@ export function createSessionPlayer(session: AudioSession, options: PlayerOption
       isPlayRequested = false;
       loaded?.player.pause();
     },
-    seekTo: (newPositionSec) => {
-      if (isReleased) return;
-      positionSec = newPositionSec;
-      if (loaded) seekExactly(loaded.player, positionSec).catch(onError);
-      else onStatusChange({ isPlaying: false, positionSec });
-    },
+    seekTo,
     setRate: (newRate) => {
       rate = newRate;
       loaded?.player.setPlaybackRate(rate);
