@@ -9,13 +9,36 @@ export async function advanceClock(page: Page, durationSec: number) {
   await page.clock.setFixedTime(nowMs + durationSec * 1000);
 }
 
-/** Starts on a show's detail screen, and ends with the timer running at exactly `durationSec`. */
+/** Starts where "Time it" opens the stage, and ends with the timer running at exactly `durationSec`. */
 export async function runTimer(page: Page, durationSec: number) {
   await tapControl(page, 'Time it');
   await advanceClock(page, 0);
   await tapControl(page, 'Start timer');
   await getControl(page, 'Timing', 'heading').waitFor();
   await advanceClock(page, durationSec);
+}
+
+/** Starts where "Record" opens the stage, and ends with the recorder running at exactly `durationSec`. */
+export async function runRecorder(page: Page, durationSec: number) {
+  await tapControl(page, 'Record');
+  await advanceClock(page, 0);
+  await tapControl(page, 'Start');
+  await getControl(page, 'Recording', 'heading').waitFor();
+  await advanceClock(page, durationSec);
+}
+
+/** Lists the preview's document directory, which is stored in IndexedDB. */
+export function listDocumentPaths(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const openRequest = indexedDB.open('documents');
+        openRequest.onsuccess = () => {
+          const keysRequest = openRequest.result.transaction('files').objectStore('files').getAllKeys();
+          keysRequest.onsuccess = () => resolve(keysRequest.result);
+        };
+      }),
+  );
 }
 
 export async function startTouchOnDigits(page: Page) {

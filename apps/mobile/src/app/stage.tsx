@@ -6,5 +6,6 @@ import { StageScreen } from '@/components/stage/stage-screen';
 
 export default function StageRoute(): ReactNode {
   const { mode, showId } = useLocalSearchParams<{ mode?: string; showId?: string }>();
-  return mode === 'timer' && showId ? <StageScreen showId={showId} /> : <NotFoundScreen />;
+  if (mode !== 'recorder' && mode !== 'timer') return <NotFoundScreen />;
+  return <StageScreen mode={mode} showId={showId ?? null} />;
 }

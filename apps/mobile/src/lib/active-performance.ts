@@ -1,64 +1,69 @@
+import { showInputSchema } from '@setlight/schema';
 import * as z from 'zod';
 
-export const MS_PER_SECOND = 1000;
+import { getStopwatchSec, stopwatchSchema } from './stopwatch';
 
-/** Fields that end in `AtMs` are `Date.now()` values, which keep advancing while the device sleeps. */
-export const activePerformanceSchema = z.object({
-  mode: z.literal('timer'),
-  showId: z.string(),
-  /** The total length of the intervals that ended in a pause. */
-  accumulatedMs: z.number(),
-  /** The start of the current interval, or null while paused. */
-  resumedAtMs: z.number().nullable(),
-  /** Set while a stop awaits confirmation. */
-  stoppedAtMs: z.number().nullable(),
+const performancePlanSchema = z.object({
+  /** Null until a new show is stored. */
+  showId: z.string().nullable(),
+  /** Creates the show if it is new, or if it no longer exists when the performance is saved. */
+  showInput: showInputSchema,
+  /** The show's duration before this performance. */
+  previousDurationSec: z.number().nullable(),
+  jokes: z.array(z.object({ jokeId: z.string(), title: z.string() })),
+  targetLengthSec: z.number().nullable(),
 });
 
+const performanceSetupSchema = performancePlanSchema.extend({
+  mode: z.enum(['recorder', 'timer']),
+  allowsBackgroundRecording: z.boolean(),
+  deletesShowOnDiscard: z.boolean(),
+});
+
+const pauseReasonSchema = z.enum(['user', 'background', 'interruption', 'failure']);
+
+export const activePerformanceSchema = performanceSetupSchema.extend({
+  /** For a recording, the length of its audio. */
+  elapsed: stopwatchSchema,
+  /** The time that counts against `targetLengthSec`. */
+  countdown: stopwatchSchema,
+  pauseReason: pauseReasonSchema.nullable(),
+  /** The `Date.now()` of a stop that is not saved yet. */
+  stoppedAtMs: z.number().nullable(),
+  /** The elapsed time at the start of each of `jokes` so far. The show receives them on save. */
+  jokeStartSecs: z.array(z.number()),
+  /** Relative to the document directory, in recording order. */
+  segmentPaths: z.array(z.string()),
+  /** The waveform of all segments. Empty while one is being recorded. */
+  levels: z.array(z.number()),
+});
+
+/** What the show and its set list contribute to a performance. */
+export type PerformancePlan = z.infer<typeof performancePlanSchema>;
+/** Everything that is fixed when a performance starts. */
+export type PerformanceSetup = z.infer<typeof performanceSetupSchema>;
 export type ActivePerformance = z.infer<typeof activePerformanceSchema>;
-export type PerformanceMode = 'recorder' | 'timer';
+export type PerformanceMode = PerformanceSetup['mode'];
+export type PauseReason = z.infer<typeof pauseReasonSchema>;
 export type PerformanceStatus = 'ready' | 'running' | 'paused' | 'stopped';
 
 export function getPerformanceStatus(performance: ActivePerformance | null): PerformanceStatus {
   if (performance === null) return 'ready';
   if (performance.stoppedAtMs !== null) return 'stopped';
-  return performance.resumedAtMs === null ? 'paused' : 'running';
+  return performance.pauseReason === null ? 'running' : 'paused';
 }
 
-export function getElapsedMs({ accumulatedMs, resumedAtMs, stoppedAtMs }: ActivePerformance, nowMs: number): number {
-  if (resumedAtMs === null) return accumulatedMs;
-  // The interval is negative if the system clock was set back.
-  return accumulatedMs + Math.max(0, (stoppedAtMs ?? nowMs) - resumedAtMs);
+export function getElapsedSec({ elapsed, stoppedAtMs }: ActivePerformance, nowMs: number): number {
+  return getStopwatchSec(elapsed, stoppedAtMs ?? nowMs);
 }
 
-export function getElapsedSec(performance: ActivePerformance, nowMs: number): number {
-  return Math.floor(getElapsedMs(performance, nowMs) / MS_PER_SECOND);
+/** Negative past the target, and null without one. */
+export function getRemainingSec(performance: ActivePerformance, nowMs: number): number | null {
+  const { targetLengthSec, countdown, stoppedAtMs } = performance;
+  return targetLengthSec === null ? null : targetLengthSec - getStopwatchSec(countdown, stoppedAtMs ?? nowMs);
 }
 
-/** Returns the duration that a confirmation would save, or null unless `performance` is stopped. */
+/** Returns null unless `performance` is stopped. */
 export function getStoppedDurationSec(performance: ActivePerformance): number | null {
   return performance.stoppedAtMs === null ? null : getElapsedSec(performance, performance.stoppedAtMs);
-}
-
-export function startPerformance(showId: string, nowMs: number): ActivePerformance {
-  return { mode: 'timer', showId, accumulatedMs: 0, resumedAtMs: nowMs, stoppedAtMs: null };
-}
-
-export function pausePerformance(performance: ActivePerformance, nowMs: number): ActivePerformance {
-  if (getPerformanceStatus(performance) !== 'running') return performance;
-  return { ...performance, accumulatedMs: getElapsedMs(performance, nowMs), resumedAtMs: null };
-}
-
-export function resumePerformance(performance: ActivePerformance, nowMs: number): ActivePerformance {
-  if (getPerformanceStatus(performance) !== 'paused') return performance;
-  return { ...performance, resumedAtMs: nowMs };
-}
-
-export function stopPerformance(performance: ActivePerformance, stoppedAtMs: number): ActivePerformance {
-  if (getPerformanceStatus(performance) === 'stopped') return performance;
-  return { ...performance, stoppedAtMs };
-}
-
-/** Continues as if there had been no stop, so an accidental one loses no time. */
-export function cancelStop(performance: ActivePerformance): ActivePerformance {
-  return { ...performance, stoppedAtMs: null };
 }

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { useElapsedSec } from '@/hooks/stage/use-elapsed-sec';
+import { useElapsedSec, useTimeWarning } from '@/hooks/stage/use-stage-clock';
 import { calculateDigitFontSize, DIGIT_HEIGHT_EM, type Size } from '@/lib/digit-layout';
 import { formatDuration } from '@/lib/duration';
 
-// A line height below the font's own clips the glyphs, so negative margins remove the excess instead.
-const LINE_HEIGHT_EM = 1.2;
+import { getFontSizeStyle, LINE_HEIGHT_EM, TIME_WARNING_COLORS } from './stage-style';
+
+// Negative margins remove the part of the line height that digits do not use.
 const VERTICAL_MARGIN_EM = (DIGIT_HEIGHT_EM - LINE_HEIGHT_EM) / 2;
 
 interface ElapsedDigitsProps {
@@ -17,12 +18,14 @@ interface ElapsedDigitsProps {
 
 export function ElapsedDigits({ bounds, isDimmed }: ElapsedDigitsProps): ReactNode {
   const durationText = formatDuration(useElapsedSec());
+  const color = TIME_WARNING_COLORS[useTimeWarning()];
   const fontSize = calculateDigitFontSize(durationText, bounds);
-  const sizeStyle = { fontSize, lineHeight: fontSize * LINE_HEIGHT_EM, marginVertical: fontSize * VERTICAL_MARGIN_EM };
+  const sizeStyle = { ...getFontSizeStyle(fontSize), marginVertical: fontSize * VERTICAL_MARGIN_EM };
   return (
     <AppText
       role="timer"
       variant="digits"
+      color={color}
       isTabular
       allowFontScaling={false}
       numberOfLines={1}

@@ -1,14 +1,15 @@
-import type { Show } from '@setlight/schema';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetActions } from '@/components/ui/sheet-actions';
 import { useCloseSheet } from '@/hooks/ui/use-sheet';
+import type { PerformancePlan } from '@/lib/active-performance';
 import { formatDuration } from '@/lib/duration';
+import { isUnnamedVenue } from '@/lib/venue';
 
 interface SaveDurationSheetProps {
-  show: Show;
+  plan: PerformancePlan;
   durationSec: number;
   /** Calls `closeSheet` only on success, so that a failed save can be retried. */
   onSave: (closeSheet: () => void) => void;
@@ -16,14 +17,15 @@ interface SaveDurationSheetProps {
   onCancel: () => void;
 }
 
-function buildMessage({ venueName, durationSec }: Show): string {
-  if (durationSec === null) return `That’s your time on stage at ${venueName}.`;
-  return `It replaces the ${formatDuration(durationSec)} saved for this show at ${venueName}.`;
+function buildMessage({ showInput, previousDurationSec }: PerformancePlan): string {
+  const venueSuffix = isUnnamedVenue(showInput) ? '' : ` at ${showInput.venueName}`;
+  if (previousDurationSec === null) return `That’s your time on stage${venueSuffix}.`;
+  return `It replaces the ${formatDuration(previousDurationSec)} saved for this show${venueSuffix}.`;
 }
 
 /** Not dismissible, because a stray tap on the backdrop would cancel the stop and lose its time. */
 export function SaveDurationSheet({
-  show,
+  plan,
   durationSec,
   onSave,
   onDiscard,
@@ -39,7 +41,7 @@ export function SaveDurationSheet({
   return (
     <Sheet
       title={`Save ${formatDuration(durationSec)} to this show?`}
-      message={buildMessage(show)}
+      message={buildMessage(plan)}
       isDismissible={false}
       footer={
         <>

@@ -1,37 +1,36 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useStageScale } from '@/hooks/stage/use-stage-scale';
 import type { Size } from '@/lib/digit-layout';
 
+import { Countdown } from './countdown';
 import { ElapsedDigits } from './elapsed-digits';
-import { PausedBanner } from './paused-banner';
 
-const BANNER_HEIGHT_PER_WIDTH = 0.24;
-const BANNER_HEIGHT_PER_HEIGHT = 0.3;
+const MIN_DIGITS_HEIGHT = 100;
+const COUNTDOWN_HEIGHT = 42;
 
-/** Fills the free space with the elapsed time. The digits move for the Paused banner only if it has no room. */
-export function StageClock({ isPaused }: { isPaused: boolean }): ReactNode {
+/** Fills the free space with the elapsed time and the countdown. */
+export function StageClock({ isPaused, hasCountdown }: { isPaused: boolean; hasCountdown: boolean }): ReactNode {
   const windowSize = useWindowDimensions();
+  const scale = useStageScale();
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
   const { width, height } = measuredSize ?? windowSize;
-  const bannerHeight = isPaused ? Math.min(width * BANNER_HEIGHT_PER_WIDTH, height * BANNER_HEIGHT_PER_HEIGHT) : 0;
+  const countdownHeight = hasCountdown ? COUNTDOWN_HEIGHT * scale : 0;
+  const minHeight = MIN_DIGITS_HEIGHT * scale + countdownHeight;
 
   return (
     <View
       onLayout={(event) => setMeasuredSize(event.nativeEvent.layout)}
-      style={[styles.clock, measuredSize === null && styles.unmeasured]}
+      style={[styles.clock, { flexBasis: minHeight }, measuredSize === null && styles.unmeasured]}
     >
-      <View style={[styles.spacer, { minHeight: bannerHeight }]}>
-        {isPaused && <PausedBanner height={bannerHeight} />}
-      </View>
-      <ElapsedDigits bounds={{ width, height: height - bannerHeight }} isDimmed={isPaused} />
-      <View style={styles.spacer} />
+      <ElapsedDigits bounds={{ width, height: height - countdownHeight }} isDimmed={isPaused} />
+      {hasCountdown && <Countdown height={countdownHeight} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  clock: { flex: 1, overflow: 'hidden', pointerEvents: 'none' },
+  clock: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
   unmeasured: { opacity: 0 },
-  spacer: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

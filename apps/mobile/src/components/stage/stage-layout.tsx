@@ -1,32 +1,86 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, SPACING } from '@/constants/theme';
-import type { PerformanceStatus } from '@/lib/active-performance';
+import { useActivePerformance } from '@/hooks/stage/use-active-performance';
+import { useClockTicks } from '@/hooks/stage/use-stage-clock';
+import { useStageScale } from '@/hooks/stage/use-stage-scale';
+import { getPerformanceStatus, type PerformanceSetup } from '@/lib/active-performance';
 
+import type { LockProps } from './lock-button';
+import { StageBorder } from './stage-border';
 import { StageClock } from './stage-clock';
 import { StageHeader } from './stage-header';
+import { StageJokeList } from './stage-joke-list';
 
-interface StageLayoutProps {
-  status: PerformanceStatus;
-  footer: ReactNode;
+const MAX_CONTROL_WIDTH = 560;
+
+interface StageLayoutProps extends LockProps {
+  setup: PerformanceSetup;
+  /** Displayed below the clock. */
+  indicator?: ReactNode;
+  /** The joke list scrolls, so its touches cannot reach the view behind the layout. */
+  jokeListPressProps?: PressableProps;
+  /** The controls. */
+  children: ReactNode;
 }
 
-/** Fills the window and keeps the screen awake. A touch that misses its controls reaches the view behind it. */
-export function StageLayout({ status, footer }: StageLayoutProps): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+/** Fills the window, with the jokes beside the clock in landscape. A touch that misses its controls passes through. */
+export function StageLayout({
+  setup,
+  indicator,
+  jokeListPressProps,
+  children,
+  ...lockProps
+}: StageLayoutProps): ReactNode {
+  const performance = useActivePerformance();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const gap = SPACING.sm * useStageScale();
+  const status = getPerformanceStatus(performance);
+  const isLandscape = width > height;
+  useClockTicks();
+
+  const jokeList = setup.jokes.length > 0 && (
+    <StageJokeList
+      jokes={setup.jokes}
+      currentIndex={(performance?.jokeStartSecs.length ?? 0) - 1}
+      isScrollEnabled={!lockProps.isLocked}
+      pressProps={jokeListPressProps}
+    />
+  );
+
   return (
-    <View style={[styles.layout, { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }]}>
-      <StageHeader status={status} />
-      <StageClock isPaused={status === 'paused'} />
-      {footer}
-    </View>
+    <>
+      <StageBorder isPaused={status === 'paused'} />
+      <View style={[styles.layout, { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }]}>
+        <View style={[styles.column, { gap }]}>
+          <StageHeader setup={setup} status={status} {...lockProps} />
+          <StageClock
+            isPaused={status === 'paused'}
+            hasCountdown={status !== 'ready' && setup.targetLengthSec !== null}
+          />
+          {indicator && <View style={styles.centered}>{indicator}</View>}
+          {!isLandscape && jokeList}
+          <View style={[styles.centered, styles.controls, { gap }]}>{children}</View>
+        </View>
+        {isLandscape && jokeList && <View style={styles.column}>{jokeList}</View>}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  layout: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm, pointerEvents: 'box-none' },
+  layout: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: SPACING.xl,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  column: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+  centered: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTROL_WIDTH, pointerEvents: 'box-none' },
+  controls: { flexShrink: 1 },
 });

@@ -1,227 +1,129 @@
-import { advanceTime, createTestContext, emitAppState, pressControl, relaunchApp, renderApp } from '@test/render-app';
-import { buildShowInput } from '@test/show-builders';
-import { rejectWrites } from '@test/test-database';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useKeepAwake } from 'expo-keep-awake';
-import { router } from 'expo-router';
+import { advanceTime, createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
+import { createShowWithJokes } from '@test/show-builders';
+import { screen } from '@testing-library/react-native';
 
-import { writeDraft } from '@/data/drafts/draft-repository';
-import { findShow } from '@/data/shows/show-queries';
-import { createShow, updateShow } from '@/data/shows/show-repository';
+import { listShows } from '@/data/shows/show-queries';
+import { updateShow } from '@/data/shows/show-repository';
 
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+type ShowRecords = ReturnType<typeof createShowWithJokes>;
 
-async function openTimer(savedDurationSec: number | null = null) {
+/** The library has one show, of 5:00 at Laugh Cellar. */
+async function openScreen(getUrl: (records: ShowRecords) => string) {
   const testContext = await createTestContext();
   const { database } = testContext;
-  const showId = createShow(database, buildShowInput()).id;
-  updateShow(database, showId, { durationSec: savedDurationSec });
-  await renderApp(testContext, `/stage?mode=timer&showId=${showId}`);
-  return { ...testContext, getSavedDurationSec: () => findShow(database, showId)?.durationSec };
+  const records = createShowWithJokes(database, ['Airport bit']);
+  updateShow(database, records.show.id, { durationSec: 300 });
+  await renderApp(testContext, getUrl(records));
+  return { getShows: () => listShows(database) };
 }
 
-/** Leaves the timer running at 0:03. */
-async function runTimer(savedDurationSec: number | null = null) {
-  const testContext = await openTimer(savedDurationSec);
-  await pressControl('Start timer');
-  await advanceTime(3_000);
-  return testContext;
+async function openRecorderFromSetList() {
+  const showContext = await openScreen(({ setList }) => `/set-lists/${setList.id}`);
+  await pressControl('Perform');
+  await pressControl('Record');
+  return showContext;
 }
 
-async function holdTimer(durationMs = 1_000) {
-  const surface = screen.getByRole('button', { name: 'Pause timer' });
-  await fireEvent(surface, 'pressIn');
-  await fireEvent(surface, 'longPress');
-  await advanceTime(durationMs);
-  await fireEvent(surface, 'pressOut');
+async function recordThreeSeconds() {
+  await pressControl('Start');
+  await advanceTime(2_500);
+  await pressControl('Stop');
 }
 
-it('waits at 0:00 until it is tapped', async () => {
-  await openTimer();
+describe('Perform', () => {
+  it('creates no show before the start', async () => {
+    const { getShows } = await openRecorderFromSetList();
 
-  await advanceTime(5_000);
+    await pressControl('Close');
 
-  expect(screen.getByRole('timer')).toHaveTextContent('0:00');
-});
+    expect(getShows()).toHaveLength(1);
+  });
 
-it('draws white digits in the light appearance', async () => {
-  await openTimer();
+  it('saves the show before it asks for the venue', async () => {
+    const { getShows } = await openRecorderFromSetList();
 
-  expect(screen.getByRole('timer')).toHaveStyle({ color: '#FFFFFF' });
-});
+    await recordThreeSeconds();
 
-it('keeps the screen awake', async () => {
-  await openTimer();
+    expect(getShows()[0]).toMatchObject({ venueName: 'Unnamed venue', setListName: 'Tight five', durationSec: 3 });
+  });
 
-  expect(useKeepAwake).toHaveBeenCalledWith(undefined, { suppressDeactivateWarnings: true });
-});
+  it('takes a recent venue in one tap', async () => {
+    const { getShows } = await openRecorderFromSetList();
+    await recordThreeSeconds();
 
-it('counts a double tap as one start', async () => {
-  await openTimer();
-  await fireEvent.press(screen.getByRole('button', { name: 'Start timer' }));
-  await advanceTime(100);
+    await pressControl('Laugh Cellar, Red Deer, AB');
 
-  await pressControl('Pause timer');
+    expect(getShows()[0]).toMatchObject({ venueName: 'Laugh Cellar', city: 'Red Deer', state: 'AB', durationSec: 3 });
+  });
 
-  expect(screen.getByRole('heading', { name: 'Timing' })).toBeOnTheScreen();
-});
+  it('opens the show under a typed venue name', async () => {
+    await openRecorderFromSetList();
+    await recordThreeSeconds();
 
-it('pauses on a tap', async () => {
-  await runTimer();
+    await enterText('Venue', ' Corner Tap ');
+    await pressControl('Save');
 
-  await pressControl('Pause timer');
-  await advanceTime(10_000);
+    expect(screen.getByRole('heading', { name: 'Corner Tap' })).toBeOnTheScreen();
+  });
 
-  expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
-  expect(screen.getByRole('timer')).toHaveTextContent('0:03');
-});
+  it('discards a rehearsal', async () => {
+    const { getShows } = await openRecorderFromSetList();
+    await recordThreeSeconds();
 
-it('includes the time during which the screen was locked', async () => {
-  await runTimer();
-  await emitAppState('background');
+    await pressControl('Discard, it was a rehearsal');
+    await pressControl('Discard');
 
-  jest.setSystemTime(Date.now() + 3_600_000);
-  await emitAppState('active');
-
-  expect(screen.getByRole('timer')).toHaveTextContent('1:00:03');
-});
-
-it('displays a progress ring during a long press', async () => {
-  await runTimer();
-
-  await fireEvent(screen.getByRole('button', { name: 'Pause timer' }), 'longPress');
-
-  expect(screen.getByRole('progressbar', { name: 'Stopping' })).toBeOnTheScreen();
-});
-
-it('keeps timing if a long press is released early', async () => {
-  await runTimer();
-
-  await holdTimer(300);
-  await advanceTime(2_000);
-
-  expect(screen.getByRole('heading', { name: 'Timing' })).toBeOnTheScreen();
-});
-
-it('saves the duration at the start of the long press', async () => {
-  const { getSavedDurationSec } = await runTimer();
-  await holdTimer();
-  await advanceTime(10_000);
-
-  await pressControl('Save');
-
-  expect(getSavedDurationSec()).toBe(3);
-});
-
-it.each(['Save', 'Discard this time'])('leaves the stage after "%s"', async (buttonName) => {
-  await runTimer();
-  await holdTimer();
-
-  await pressControl(buttonName);
-
-  expect(screen.queryByRole('timer', { includeHiddenElements: true })).toBeNull();
-});
-
-it('names the duration that a save would replace', async () => {
-  await runTimer(612);
-
-  await holdTimer();
-
-  expect(screen.getByText('It replaces the 10:12 saved for this show at Laugh Cellar.')).toBeOnTheScreen();
-});
-
-it('loses no time to a cancelled stop', async () => {
-  await runTimer();
-  await holdTimer();
-  await advanceTime(10_000);
-
-  await pressControl('Keep timing');
-
-  expect(screen.getByRole('timer')).toHaveTextContent('0:15');
-});
-
-it('keeps the confirmation open if the save fails', async () => {
-  const { database } = await runTimer();
-  await holdTimer();
-  rejectWrites(database);
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-
-  await pressControl('Save');
-
-  expect(screen.getByText(/^Couldn’t save that/)).toBeOnTheScreen();
-  expect(screen.getByText('Save 0:03 to this show?')).toBeOnTheScreen();
-});
-
-it('stops on the screen reader action', async () => {
-  await runTimer();
-  const surface = screen.getByRole('button', { name: 'Pause timer' });
-
-  await fireEvent(surface, 'accessibilityAction', { nativeEvent: { actionName: 'stop' } });
-  await advanceTime(0);
-
-  expect(screen.getByText('Save 0:03 to this show?')).toBeOnTheScreen();
+    expect(getShows()).toMatchObject([{ durationSec: 300 }]);
+  });
 });
 
 it.each([
-  ['Close', () => pressControl('Close')],
-  ['Back', () => act(async () => router.back())],
-])('asks before %s leaves a running timer', async (_name, leaveScreen) => {
-  await runTimer();
+  ['Same again', [3, 300]],
+  ['Replace this one', [3]],
+])('after "%s" on a performed show has the durations %j', async (choice, expected) => {
+  const { getShows } = await openScreen(({ show }) => `/shows/${show.id}`);
+  await pressControl('Record');
+  await pressControl(choice);
 
-  await leaveScreen();
-  await advanceTime(0);
+  await recordThreeSeconds();
 
-  expect(screen.getByText('Save 0:03 to this show?')).toBeOnTheScreen();
+  expect(getShows().map((show) => show.durationSec)).toEqual(expected);
 });
 
-it('closes without asking before the start', async () => {
-  await openTimer();
-
-  await pressControl('Close');
-
-  expect(screen.getByRole('heading', { name: 'Jokes' })).toBeOnTheScreen();
-});
-
-it('reopens a running timer after a relaunch', async () => {
-  const testContext = await runTimer();
-  jest.setSystemTime(Date.now() + 60_000);
-
-  await relaunchApp(testContext);
-
-  expect(await screen.findByRole('timer')).toHaveTextContent('1:04');
-});
-
-it('reopens an unanswered confirmation after a relaunch', async () => {
-  const testContext = await runTimer();
-  await holdTimer();
-
-  await relaunchApp(testContext);
-
-  expect(await screen.findByText('Save 0:03 to this show?')).toBeOnTheScreen();
-});
-
-describe('with a draft at relaunch', () => {
+describe('from the editor of a new show', () => {
   beforeEach(async () => {
-    const testContext = await runTimer();
-    writeDraft(testContext.database, { recordType: 'joke', recordId: null, label: 'Gym', baseValues: {}, values: {} });
-    await relaunchApp(testContext);
+    await openScreen(() => '/shows');
+    await pressControl('New show');
+    await enterText('Venue', 'Corner Tap');
+    await pressControl('Record');
   });
 
-  it('does not cover the timer', () => {
-    expect(screen.queryByText('Pick up where you left off?')).toBeNull();
+  it('returns to the entered values if it closes before the start', async () => {
+    await pressControl('Close');
+
+    expect(screen.getByLabelText('Venue')).toHaveDisplayValue('Corner Tap');
   });
 
-  it('offers the draft once the performance ends', async () => {
-    await holdTimer();
+  it('opens the saved show', async () => {
+    await recordThreeSeconds();
 
-    await pressControl('Save');
+    expect(await screen.findByRole('heading', { name: 'Corner Tap' })).toBeOnTheScreen();
+  });
 
-    expect(screen.getByText('Pick up where you left off?')).toBeOnTheScreen();
+  it('leaves no editor behind the saved show', async () => {
+    await recordThreeSeconds();
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('heading', { name: 'Shows' })).toBeOnTheScreen();
   });
 });
 
-it('reports a show that does not exist', async () => {
-  await renderApp(await createTestContext(), '/stage?mode=timer&showId=unknown');
+it('turns the time warning off in the settings', async () => {
+  await openScreen(() => '/settings/stage');
 
-  expect(screen.getByRole('heading', { name: 'This show isn’t here' })).toBeOnTheScreen();
+  await pressControl('The light, 1:00 before');
+  await pressControl('Turn off');
+
+  expect(screen.getByRole('button', { name: 'The light, Off' })).toBeOnTheScreen();
 });

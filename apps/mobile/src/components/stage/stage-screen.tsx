@@ -1,17 +1,58 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
-import { ShowLoader } from '@/components/shows/show-loader';
-import { useActivePerformance } from '@/hooks/stage/use-active-performance';
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { QueryContent } from '@/components/ui/query-content';
+import { useActivePerformance, usePerformanceOutcome } from '@/hooks/stage/use-active-performance';
+import { usePerformanceSetup } from '@/hooks/stage/use-performance-setup';
+import { useStageNavigation } from '@/hooks/stage/use-stage-navigation';
+import { getPerformanceStatus, type PerformanceMode } from '@/lib/active-performance';
 
+import { RecorderStage } from './recorder-stage';
+import { RecordingSaveView } from './recording-save-view';
+import { StageExit } from './stage-exit';
+import { StagePage } from './stage-page';
 import { StageTheme } from './stage-theme';
 import { TimerStage } from './timer-stage';
+import { VenuePrompt } from './venue-prompt';
 
-/** An active performance takes precedence over `showId`, so a link to another show cannot replace it. */
-export function StageScreen({ showId }: { showId: string }): ReactNode {
+interface StageScreenProps {
+  mode: PerformanceMode;
+  /** Null for a show that is created when the performance starts. */
+  showId: string | null;
+}
+
+function StageContent({ mode, showId }: StageScreenProps): ReactNode {
   const performance = useActivePerformance();
+  const outcome = usePerformanceOutcome();
+  const { planQuery, setup: newSetup, changeTarget } = usePerformanceSetup(mode, showId);
+  const { releaseEditor, leaveStage } = useStageNavigation(showId);
+
+  if (outcome?.status === 'saved' && outcome.needsVenue) return <VenuePrompt outcome={outcome} onLeave={leaveStage} />;
+  if (outcome) return <StageExit outcome={outcome} onLeave={leaveStage} />;
+  if (performance?.mode === 'recorder' && getPerformanceStatus(performance) === 'stopped') {
+    return <RecordingSaveView onPostpone={() => leaveStage(null)} />;
+  }
+
+  // An active performance takes precedence over the route, so a link to another show cannot replace it.
+  const setup = performance ?? newSetup;
+  if (setup) {
+    const Stage = setup.mode === 'recorder' ? RecorderStage : TimerStage;
+    return <Stage setup={setup} onTargetChange={changeTarget} onStarted={releaseEditor} />;
+  }
+  if (planQuery.data === null) return <NotFoundScreen title="This show isn’t here" />;
+  return (
+    <StagePage onClose={() => leaveStage(null)}>
+      <QueryContent query={planQuery}>{() => null}</QueryContent>
+    </StagePage>
+  );
+}
+
+export function StageScreen(props: StageScreenProps): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <StageTheme>
-      <ShowLoader showId={performance?.showId ?? showId}>{(show) => <TimerStage show={show} />}</ShowLoader>
+      <StageContent {...props} />
     </StageTheme>
   );
 }

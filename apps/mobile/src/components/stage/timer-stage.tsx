@@ -1,20 +1,18 @@
-import type { Show } from '@setlight/schema';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/app-text';
-import { SPACING } from '@/constants/theme';
+import { ListGroup } from '@/components/ui/list-group';
 import { useActivePerformance } from '@/hooks/stage/use-active-performance';
 import { usePerformanceCommand } from '@/hooks/stage/use-performance-command';
 import { playSelectionFeedback } from '@/hooks/ui/haptics';
 import { getPerformanceStatus, type PerformanceStatus } from '@/lib/active-performance';
 
+import { NextJokeButton } from './next-joke-button';
+import { LOCKED_HINT, StageHint } from './stage-hint';
 import { StageLayout } from './stage-layout';
+import type { StageProps } from './stage-props';
+import { TargetRow } from './target-row';
 import { TimerTouchSurface } from './timer-touch-surface';
 import { useStopConfirmation } from './use-stop-confirmation';
-
-// Larger footer text would leave no room for the digits in landscape.
-const MAX_FOOTER_FONT_SCALE = 2;
 
 const INSTRUCTIONS: Record<PerformanceStatus, { tapLabel: string; hint: string }> = {
   ready: { tapLabel: 'Start timer', hint: 'Tap anywhere to start' },
@@ -23,15 +21,17 @@ const INSTRUCTIONS: Record<PerformanceStatus, { tapLabel: string; hint: string }
   stopped: { tapLabel: 'Timer stopped', hint: 'Not saved yet' },
 };
 
-export function TimerStage({ show }: { show: Show }): ReactNode {
-  const status = getPerformanceStatus(useActivePerformance());
+export function TimerStage({ setup, onTargetChange, onStarted }: StageProps): ReactNode {
+  const performance = useActivePerformance();
   const runCommand = usePerformanceCommand();
+  const [isLocked, setIsLocked] = useState(false);
+  const status = getPerformanceStatus(performance);
   const { tapLabel, hint } = INSTRUCTIONS[status];
-  useStopConfirmation(show);
+  useStopConfirmation(setup, isLocked);
 
   function toggleTimer(): void {
     playSelectionFeedback();
-    if (status === 'ready') runCommand((controller) => controller.start(show.id));
+    if (status === 'ready') runCommand((controller) => controller.start(setup).then(onStarted));
     if (status === 'running') runCommand((controller) => controller.pause());
     if (status === 'paused') runCommand((controller) => controller.resume());
   }
@@ -40,25 +40,26 @@ export function TimerStage({ show }: { show: Show }): ReactNode {
     runCommand((controller) => controller.stop(stoppedAtMs));
   }
 
-  const footer = (
-    <View style={styles.footer}>
-      <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE} style={styles.text}>
-        {show.venueName}
-      </AppText>
-      <AppText color="foregroundMuted" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE} style={styles.text}>
-        {hint}
-      </AppText>
-    </View>
-  );
-
   return (
-    <TimerTouchSurface label={tapLabel} canStop={status !== 'ready'} onTap={toggleTimer} onStop={stopTimer}>
-      <StageLayout status={status} footer={footer} />
+    <TimerTouchSurface
+      label={tapLabel}
+      canStop={status !== 'ready'}
+      disabled={isLocked}
+      onTap={toggleTimer}
+      onStop={stopTimer}
+    >
+      {(pressProps) => (
+        <StageLayout setup={setup} isLocked={isLocked} onLockChange={setIsLocked} jokeListPressProps={pressProps}>
+          {performance ? (
+            <NextJokeButton performance={performance} />
+          ) : (
+            <ListGroup>
+              <TargetRow targetLengthSec={setup.targetLengthSec} onTargetChange={onTargetChange} />
+            </ListGroup>
+          )}
+          <StageHint text={isLocked ? LOCKED_HINT : hint} />
+        </StageLayout>
+      )}
     </TimerTouchSurface>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingBottom: SPACING.sm, pointerEvents: 'none' },
-  text: { textAlign: 'center' },
-});

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type AccessibilityActionEvent, type PressableProps } from 'react-native';
 
 import { playCommitFeedback } from '@/hooks/ui/haptics';
 import { useDoubleTapGuard } from '@/hooks/ui/use-double-tap-guard';
@@ -15,23 +15,32 @@ interface TimerTouchSurfaceProps {
   /** Names what a tap does. */
   label: string;
   canStop: boolean;
+  disabled: boolean;
   onTap: () => void;
   /** For a long press, `stoppedAtMs` is when the touch began: the press is not part of the performance. */
   onStop: (stoppedAtMs: number) => void;
-  children: ReactNode;
+  /** Receives the props that make another `Pressable` act as part of this surface. */
+  children: (pressProps: PressableProps) => ReactNode;
 }
 
 /** A window-sized button behind `children`. A long press that is released before its ring fills does nothing. */
-export function TimerTouchSurface({ label, canStop, onTap, onStop, children }: TimerTouchSurfaceProps): ReactNode {
+export function TimerTouchSurface({
+  label,
+  canStop,
+  disabled,
+  onTap,
+  onStop,
+  children,
+}: TimerTouchSurfaceProps): ReactNode {
   const styles = useStyles();
   const runGuarded = useDoubleTapGuard();
-  const pressedAtMsRef = useRef(0);
+  const [pressedAtMs, setPressedAtMs] = useState(0);
   const [isLongPressing, setIsLongPressing] = useState(false);
 
   const completeLongPress = useEffectEvent(() => {
     setIsLongPressing(false);
     playCommitFeedback();
-    onStop(pressedAtMsRef.current);
+    onStop(pressedAtMs);
   });
 
   useEffect(() => {
@@ -40,29 +49,30 @@ export function TimerTouchSurface({ label, canStop, onTap, onStop, children }: T
     return () => clearTimeout(timeout);
   }, [isLongPressing]);
 
-  function handlePressIn(): void {
-    pressedAtMsRef.current = Date.now();
-  }
-
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {
     if (event.nativeEvent.actionName === STOP_ACTION.name) onStop(Date.now());
   }
+
+  const pressProps: PressableProps = {
+    disabled,
+    delayLongPress: MAX_TAP_DURATION_MS,
+    onPress: () => runGuarded(onTap),
+    onPressIn: () => setPressedAtMs(Date.now()),
+    onLongPress: canStop ? () => setIsLongPressing(true) : undefined,
+    onPressOut: () => setIsLongPressing(false),
+  };
 
   return (
     <View style={styles.container}>
       <Pressable
         role="button"
         aria-label={label}
-        accessibilityActions={canStop ? [STOP_ACTION] : []}
+        accessibilityActions={canStop && !disabled ? [STOP_ACTION] : []}
         onAccessibilityAction={handleAccessibilityAction}
-        delayLongPress={MAX_TAP_DURATION_MS}
-        onPress={() => runGuarded(onTap)}
-        onPressIn={handlePressIn}
-        onLongPress={canStop ? () => setIsLongPressing(true) : undefined}
-        onPressOut={() => setIsLongPressing(false)}
+        {...pressProps}
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
       />
-      {children}
+      {children(pressProps)}
       {isLongPressing && <StopProgressRing durationMs={RING_DURATION_MS} />}
     </View>
   );

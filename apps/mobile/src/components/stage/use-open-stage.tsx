@@ -9,6 +9,7 @@ import { useNewShowRequest } from '@/hooks/stage/use-new-show-request';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import type { PerformanceMode } from '@/lib/active-performance';
 import { buildNewShowInput } from '@/lib/show-input';
+import { isPerformed } from '@/lib/show-status';
 
 interface StageOpeners {
   /** If `show` was already performed, first asks whether to log a new show or to replace that performance. */
@@ -22,7 +23,7 @@ interface StageOpeners {
 
 function describeReplacement(mode: PerformanceMode, { audioUri }: ShowDetail): string {
   if (audioUri === null) return 'Its time and start times go when you save the new ones.';
-  if (mode === 'timer') return 'Its recording and start times are deleted when you save the new time.';
+  if (mode === 'timer') return 'Its time goes when you save the new one. Its recording stays.';
   return 'Its recording and start times are deleted once the new recording is saved.';
 }
 
@@ -38,7 +39,7 @@ export function useOpenStage(): StageOpeners {
 
   function openStageForShow(mode: PerformanceMode, show: ShowDetail): void {
     const openStage = (): void => pushScreen({ pathname: '/stage', params: { mode, showId: show.id } });
-    if (show.durationSec === null && show.audioUri === null) return openStage();
+    if (!isPerformed(show)) return openStage();
 
     openSheet(
       <MenuSheet title="You’ve already done this show">

@@ -1,116 +1,183 @@
-import { buildShowInput } from '@test/show-builders';
-import { createTestDatabase, rejectWrites } from '@test/test-database';
+import { createStageContext, getClockState, stopAndSave } from '@test/stage-builders';
+import { rejectWrites } from '@test/test-database';
 
-import { getChangeCount } from '@/data/database/transaction';
-import { findShow } from '@/data/shows/show-queries';
-import { createShow, deleteShow } from '@/data/shows/show-repository';
-import { getElapsedSec, getPerformanceStatus } from '@/lib/active-performance';
+import { deleteJoke } from '@/data/jokes/joke-repository';
+import { listPerformedJokes } from '@/data/shows/performed-joke-queries';
+import { attachRecording } from '@/data/shows/recording-repository';
+import { listShows } from '@/data/shows/show-queries';
+import { deleteShow, updateShow } from '@/data/shows/show-repository';
+import type { PerformanceSetup } from '@/lib/active-performance';
 
-import { createPerformanceController, type PerformanceController } from './performance-controller';
+import { findShowPlan } from './performance-plan';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'setTimeout'] }));
 afterEach(() => jest.useRealTimers());
 
-async function runTimer(durationMs: number) {
-  const database = await createTestDatabase();
-  const showId = createShow(database, buildShowInput()).id;
-  const controller = createPerformanceController(database);
-  controller.start(showId);
-  jest.advanceTimersByTime(durationMs);
-  return { database, showId, controller };
-}
-
-function getTimerState({ performance$ }: PerformanceController) {
-  const performance = performance$.peek();
-  return {
-    status: getPerformanceStatus(performance),
-    elapsedSec: performance && getElapsedSec(performance, Date.now()),
-  };
+/** Leaves the timer running at 0:03. */
+async function runTimer(overrides: Partial<PerformanceSetup> = {}) {
+  const context = await createStageContext(overrides);
+  await context.controller.start(context.setup);
+  jest.advanceTimersByTime(3_000);
+  return context;
 }
 
 it('saves the duration at the stop, not at the confirmation', async () => {
-  const { database, showId, controller } = await runTimer(3_000);
-  controller.stop(Date.now());
+  const { controller, getShow } = await runTimer();
+  await controller.stop(Date.now());
   jest.advanceTimersByTime(20_000);
 
-  controller.save();
+  await controller.save();
 
-  expect(findShow(database, showId)?.durationSec).toBe(3);
+  expect(getShow()?.durationSec).toBe(3);
 });
 
 it('ignores a save before a stop', async () => {
-  const { database, showId, controller } = await runTimer(3_000);
+  const { controller, getShow } = await runTimer();
 
-  controller.save();
+  await controller.save();
 
-  expect(findShow(database, showId)?.durationSec).toBeNull();
+  expect(getShow()?.durationSec).toBeNull();
 });
 
 it('ignores a second start', async () => {
-  const { showId, controller } = await runTimer(3_000);
+  const { controller, setup } = await runTimer();
 
-  controller.start(showId);
+  await controller.start(setup);
 
-  expect(getTimerState(controller)).toEqual({ status: 'running', elapsedSec: 3 });
+  expect(getClockState(controller)).toEqual({ status: 'running', elapsedSec: 3 });
 });
 
-it('changes no record for a discarded performance', async () => {
-  const { database, controller } = await runTimer(3_000);
+it('saves the start time of each joke that was reached', async () => {
+  const { controller, getStartSecs } = await runTimer();
+  await controller.startNextJoke();
+  jest.advanceTimersByTime(60_000);
+  await controller.startNextJoke();
 
-  controller.discard();
+  await stopAndSave(controller);
 
-  // The one change is the creation of the show.
-  expect(getChangeCount(database)).toBe(1);
+  expect(getStartSecs()).toEqual([3, 63, null]);
 });
 
-it('discards the performance when its show is deleted', async () => {
-  const { database, showId, controller } = await runTimer(3_000);
+it('does not change the show of a discarded performance', async () => {
+  const { controller, show, getShow } = await runTimer();
+  await controller.startNextJoke();
 
-  deleteShow(database, showId);
+  await controller.discard();
 
-  expect(getTimerState(controller).status).toBe('ready');
+  expect(getShow()).toEqual(show);
+});
+
+it('keeps the recording of a show that is timed again', async () => {
+  const { database, controller, show, getShow } = await runTimer();
+  attachRecording(database, show.id, { audioUri: 'recordings/old.m4a', durationSec: 90, levels: [] });
+
+  await stopAndSave(controller);
+
+  expect(getShow()).toMatchObject({ durationSec: 3, audioUri: 'recordings/old.m4a' });
+});
+
+it('saves to a new show if its own was deleted meanwhile', async () => {
+  const { database, controller, show } = await runTimer();
+  deleteShow(database, show.id);
+
+  await stopAndSave(controller);
+
+  expect(listShows(database)).toMatchObject([{ venueName: 'Laugh Cellar', durationSec: 3 }]);
+});
+
+describe.each([
+  ['an unperformed', null, ['B', 'C']],
+  ['a performed', 300, ['A', 'B', 'C']],
+])('after joke A leaves the set list of %s show', (_description, durationSec, expected) => {
+  async function createEditedContext() {
+    const context = await createStageContext();
+    updateShow(context.database, context.show.id, { durationSec });
+    deleteJoke(context.database, context.jokeIds[0]);
+    return context;
+  }
+
+  it(`plans ${expected}`, async () => {
+    const { database, show } = await createEditedContext();
+
+    expect(findShowPlan(database, show.id)?.jokes.map((joke) => joke.title)).toEqual(expected);
+  });
+
+  it(`starts the show with ${expected}`, async () => {
+    const { database, controller, setup, show } = await createEditedContext();
+
+    await controller.start(setup);
+
+    expect(listPerformedJokes(database, show.id).map((joke) => joke.title)).toEqual(expected);
+  });
+});
+
+describe('without a show', () => {
+  it('creates one that is dated at the start', async () => {
+    jest.setSystemTime(new Date('2030-05-01T21:30:00Z'));
+
+    const { database } = await runTimer({ showId: null });
+
+    expect(listShows(database)[0].performedAt).toBe('2030-05-01T21:30:00.000Z');
+  });
+
+  it('deletes the created one on discard', async () => {
+    const { database, controller, show } = await runTimer({ showId: null, deletesShowOnDiscard: true });
+
+    await controller.discard();
+
+    expect(listShows(database)).toMatchObject([{ id: show.id }]);
+  });
 });
 
 describe('after a relaunch', () => {
   it('counts the time during which the app was closed', async () => {
-    const { database } = await runTimer(90_000);
+    const { relaunchController } = await runTimer();
+    jest.advanceTimersByTime(87_000);
 
-    expect(getTimerState(createPerformanceController(database))).toEqual({ status: 'running', elapsedSec: 90 });
+    expect(getClockState(relaunchController())).toEqual({ status: 'running', elapsedSec: 90 });
   });
 
   it('stays paused', async () => {
-    const { database, controller } = await runTimer(3_000);
-    controller.pause();
+    const { controller, relaunchController } = await runTimer();
+    await controller.pause();
     jest.advanceTimersByTime(90_000);
 
-    expect(getTimerState(createPerformanceController(database))).toEqual({ status: 'paused', elapsedSec: 3 });
+    expect(getClockState(relaunchController())).toEqual({ status: 'paused', elapsedSec: 3 });
   });
 
   it.each(['save', 'discard'] as const)('has no performance following %s', async (commandName) => {
-    const { database, controller } = await runTimer(3_000);
-    controller.stop(Date.now());
+    const { controller, relaunchController } = await runTimer();
+    await controller.stop(Date.now());
 
-    controller[commandName]();
+    await controller[commandName]();
 
-    expect(getTimerState(createPerformanceController(database)).status).toBe('ready');
+    expect(getClockState(relaunchController()).status).toBe('ready');
   });
 });
 
 describe('when writes fail', () => {
-  it('still pauses', async () => {
-    const { database, controller } = await runTimer(3_000);
+  it('still starts', async () => {
+    const { database, controller, setup } = await createStageContext({ showId: null });
     rejectWrites(database);
 
-    expect(() => controller.pause()).toThrow();
-    expect(getTimerState(controller)).toEqual({ status: 'paused', elapsedSec: 3 });
+    await expect(controller.start(setup)).rejects.toThrow();
+    expect(getClockState(controller).status).toBe('running');
+  });
+
+  it('still pauses', async () => {
+    const { database, controller } = await runTimer();
+    rejectWrites(database);
+
+    await expect(controller.pause()).rejects.toThrow();
+    expect(getClockState(controller)).toEqual({ status: 'paused', elapsedSec: 3 });
   });
 
   it('keeps the duration that it could not save', async () => {
-    const { database, controller } = await runTimer(3_000);
-    controller.stop(Date.now());
+    const { database, controller } = await runTimer();
+    await controller.stop(Date.now());
     rejectWrites(database);
 
-    expect(() => controller.save()).toThrow();
-    expect(getTimerState(controller)).toEqual({ status: 'stopped', elapsedSec: 3 });
+    await expect(controller.save()).rejects.toThrow();
+    expect(getClockState(controller)).toEqual({ status: 'stopped', elapsedSec: 3 });
   });
 });

@@ -1,90 +1,127 @@
-import { observable, type Observable } from '@legendapp/state';
+import noop from 'lodash/noop';
 
 import type { Database } from '@/data/database/database';
-import { subscribeToChanges } from '@/data/database/transaction';
-import { findShow } from '@/data/shows/show-queries';
 import {
+  getPerformanceStatus,
+  type ActivePerformance,
+  type PauseReason,
+  type PerformanceSetup,
+} from '@/lib/active-performance';
+import {
+  addSegment,
   cancelStop,
-  getStoppedDurationSec,
   pausePerformance,
   resumePerformance,
+  startNextJoke,
   startPerformance,
   stopPerformance,
-  type ActivePerformance,
-} from '@/lib/active-performance';
+} from '@/lib/performance-transitions';
 
-import {
-  completeActivePerformance,
-  deleteActivePerformance,
-  readActivePerformance,
-  writeActivePerformance,
-} from './performance-repository';
+import { createPerformanceRecorder, type PerformanceRecorder } from './performance-recorder';
+import { insertActivePerformance, writeActivePerformance } from './performance-repository';
+import { createPerformanceStore, type PerformanceState } from './performance-store';
+import type { RecordingServices, SegmentEndReason } from './record-segment';
 
 /**
- * Owns the device's one active performance. A command that does not apply to the current status has no effect.
- * A command throws if its write fails, but all except `save` still take effect, so the timer works on a full disk.
+ * The state machine of the device's one active performance. Commands run one at a time, in order, and one that does
+ * not apply to the current status has no effect. A command rejects if its write fails.
  */
-export interface PerformanceController {
-  readonly performance$: Observable<ActivePerformance | null>;
-  start: (showId: string) => void;
-  pause: () => void;
-  resume: () => void;
-  /** Freezes the elapsed time at `stoppedAtMs` until `save`, `discard` or `cancelStop`. */
-  stop: (stoppedAtMs: number) => void;
-  cancelStop: () => void;
-  save: () => void;
-  discard: () => void;
+export interface PerformanceController
+  extends PerformanceState, Pick<PerformanceRecorder, 'meterReading$' | 'inputName$'> {
+  start: (setup: PerformanceSetup) => Promise<void>;
+  pause: () => Promise<void>;
+  resume: () => Promise<void>;
+  startNextJoke: () => Promise<void>;
+  /** Freezes the performance at `stoppedAtMs` until `save`, `discard` or `cancelStop`. */
+  stop: (stoppedAtMs: number) => Promise<void>;
+  cancelStop: () => Promise<void>;
+  save: () => Promise<void>;
+  discard: () => Promise<void>;
+  enterBackground: () => Promise<void>;
+  enterForeground: () => Promise<void>;
 }
 
-/** Continues the performance that is stored in `database`, if any. */
-export function createPerformanceController(database: Database): PerformanceController {
-  const performance$ = observable<ActivePerformance | null>(readActivePerformance(database));
+export function createPerformanceController(database: Database, services: RecordingServices): PerformanceController {
+  const store = createPerformanceStore(database, services.documentFiles);
+  const recorder = createPerformanceRecorder(services, handleSegmentEnd);
+  const { performance$ } = store.state;
+  let lastCommand = Promise.resolve();
 
-  function setPerformance(performance: ActivePerformance): void {
-    performance$.set(performance);
-    writeActivePerformance(database, performance);
+  function enqueueCommand(command: () => Promise<void>): Promise<void> {
+    const result = lastCommand.then(command);
+    lastCommand = result.catch(noop);
+    return result;
   }
 
-  function startIfReady(showId: string): void {
-    if (!performance$.peek()) setPerformance(startPerformance(showId, Date.now()));
+  function enqueueIfActive(command: (performance: ActivePerformance) => Promise<void> | void): Promise<void> {
+    return enqueueCommand(async () => {
+      const performance = performance$.peek();
+      if (performance) await command(performance);
+    });
   }
 
-  function applyTransition(transition: (performance: ActivePerformance, nowMs: number) => ActivePerformance): void {
-    const performance = performance$.peek();
-    if (performance) setPerformance(transition(performance, Date.now()));
+  async function handleStart(setup: PerformanceSetup): Promise<void> {
+    if (performance$.peek()) return;
+    const performance = startPerformance(setup, Date.now());
+    if (setup.mode === 'timer') {
+      // The timer runs even if the write throws.
+      performance$.set(performance);
+      performance$.set(insertActivePerformance(database, performance));
+      return;
+    }
+    // The clocks start when the recorder is prepared, not when it is requested.
+    await recorder.startSegment(performance, (path) => {
+      performance$.set(insertActivePerformance(database, addSegment(startPerformance(setup, Date.now()), path)));
+    });
   }
 
-  function savePerformance(): void {
-    const performance = performance$.peek();
-    const durationSec = performance && getStoppedDurationSec(performance);
-    if (!performance || durationSec === null) return;
-    completeActivePerformance(database, performance.showId, durationSec);
-    performance$.set(null);
+  async function handleResume(performance: ActivePerformance): Promise<void> {
+    if (getPerformanceStatus(performance) !== 'paused') return;
+    if (performance.mode === 'timer') return store.update(resumePerformance(performance, Date.now()));
+    await recorder.startSegment(performance, (path) => {
+      performance$.set(writeActivePerformance(database, addSegment(resumePerformance(performance, Date.now()), path)));
+    });
   }
 
-  function discardPerformance(): void {
-    performance$.set(null);
-    deleteActivePerformance(database);
+  async function endInterval(performance: ActivePerformance, reason: PauseReason): Promise<ActivePerformance> {
+    const nowMs = Date.now();
+    return pausePerformance(await recorder.endSegment(performance, nowMs), nowMs, reason);
   }
 
-  function discardIfShowDeleted(): void {
-    const performance = performance$.peek();
-    if (!performance) return;
-    const show = findShow(database, performance.showId);
-    if (!show || show.deletedAt !== null) discardPerformance();
+  async function handlePause(performance: ActivePerformance, reason: PauseReason): Promise<void> {
+    store.update(await endInterval(performance, reason));
   }
 
-  discardIfShowDeleted();
-  subscribeToChanges(database, discardIfShowDeleted);
+  async function handleStop(performance: ActivePerformance, stoppedAtMs: number): Promise<void> {
+    const isRecorder = performance.mode === 'recorder';
+    store.update(stopPerformance(isRecorder ? await endInterval(performance, 'user') : performance, stoppedAtMs));
+  }
+
+  async function handleBackground(performance: ActivePerformance): Promise<void> {
+    if (performance.mode === 'timer' || performance.allowsBackgroundRecording) return;
+    await handlePause(performance, 'background');
+  }
+
+  function handleSegmentEnd(reason: SegmentEndReason): void {
+    enqueueIfActive((performance) =>
+      reason === 'systemStop' ? handleStop(performance, Date.now()) : handlePause(performance, reason),
+    ).catch((error: unknown) => console.warn(`Storing the segment end "${reason}" failed`, error));
+  }
 
   return {
-    performance$,
-    start: startIfReady,
-    pause: () => applyTransition(pausePerformance),
-    resume: () => applyTransition(resumePerformance),
-    stop: (stoppedAtMs) => applyTransition((performance) => stopPerformance(performance, stoppedAtMs)),
-    cancelStop: () => applyTransition(cancelStop),
-    save: savePerformance,
-    discard: discardPerformance,
+    ...store.state,
+    meterReading$: recorder.meterReading$,
+    inputName$: recorder.inputName$,
+    start: (setup) => enqueueCommand(() => handleStart(setup)),
+    pause: () => enqueueIfActive((performance) => handlePause(performance, 'user')),
+    resume: () => enqueueIfActive(handleResume),
+    startNextJoke: () => enqueueIfActive((performance) => store.update(startNextJoke(performance, Date.now()))),
+    stop: (stoppedAtMs) => enqueueIfActive((performance) => handleStop(performance, stoppedAtMs)),
+    cancelStop: () => enqueueIfActive((performance) => store.update(cancelStop(performance))),
+    save: () => enqueueIfActive(store.save),
+    discard: () => enqueueIfActive(async (performance) => store.discard(await endInterval(performance, 'user'))),
+    enterBackground: () => enqueueIfActive(handleBackground),
+    enterForeground: () =>
+      enqueueIfActive((performance) => store.update(recorder.alignElapsed(performance, Date.now()))),
   };
 }

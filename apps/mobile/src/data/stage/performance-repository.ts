@@ -1,8 +1,15 @@
 import type { Database } from '@/data/database/database';
 import { deleteDeviceState, readDeviceState, writeDeviceState } from '@/data/database/device-state';
-import { runWrite } from '@/data/database/transaction';
-import { updateShow } from '@/data/shows/show-repository';
+import { getCurrentTimestamp } from '@/data/database/timestamps';
+import { runTransaction, runWrite } from '@/data/database/transaction';
+import { clearStartTimes, setPerformedJokeStart } from '@/data/shows/performed-joke-repository';
+import { syncShowWithSetList } from '@/data/shows/performed-joke-sync';
+import { listPerformedJokes } from '@/data/shows/performed-joke-queries';
+import { attachRecording, type Recording } from '@/data/shows/recording-repository';
+import { findShow, isShowPerformed } from '@/data/shows/show-queries';
+import { createShow, deleteShow, updateShow } from '@/data/shows/show-repository';
 import { activePerformanceSchema, type ActivePerformance } from '@/lib/active-performance';
+import type { Show } from '@setlight/schema';
 
 const ACTIVE_PERFORMANCE_KEY = 'activePerformance';
 
@@ -10,18 +17,73 @@ export function readActivePerformance(database: Database): ActivePerformance | n
   return readDeviceState(database, ACTIVE_PERFORMANCE_KEY, activePerformanceSchema);
 }
 
-export function writeActivePerformance(database: Database, performance: ActivePerformance): void {
+export function writeActivePerformance(database: Database, performance: ActivePerformance): ActivePerformance {
   writeDeviceState(database, ACTIVE_PERFORMANCE_KEY, performance);
+  return performance;
 }
 
-export function deleteActivePerformance(database: Database): void {
-  deleteDeviceState(database, ACTIVE_PERFORMANCE_KEY);
+/** Stores a performance at its start. Creates its show, dated now, or brings an unperformed one up to date. */
+export function insertActivePerformance(database: Database, performance: ActivePerformance): ActivePerformance {
+  return runTransaction(database, () => {
+    if (performance.showId === null) {
+      const showInput = { ...performance.showInput, performedAt: getCurrentTimestamp() };
+      const showId = createShow(database, showInput).id;
+      return writeActivePerformance(database, { ...performance, showId, showInput });
+    }
+    if (!isShowPerformed(database, performance.showId)) syncShowWithSetList(database, performance.showId);
+    return writeActivePerformance(database, performance);
+  });
 }
 
-/** Stores `durationSec` in the show and deletes the active performance, atomically. */
-export function completeActivePerformance(database: Database, showId: string, durationSec: number): void {
-  runWrite(database, () => {
-    updateShow(database, showId, { durationSec });
-    deleteActivePerformance(database);
+function findLiveShow(database: Database, { showId }: ActivePerformance): Show | null {
+  const show = showId === null ? null : findShow(database, showId);
+  return show?.deletedAt === null ? show : null;
+}
+
+// A restore can remove the show during its performance.
+function findOrCreateShow(database: Database, performance: ActivePerformance): Show {
+  return findLiveShow(database, performance) ?? createShow(database, performance.showInput);
+}
+
+function replaceStartTimes(database: Database, showId: string, { jokes, jokeStartSecs }: ActivePerformance): void {
+  const startSecsByJokeId = new Map(jokes.map(({ jokeId }, index) => [jokeId, jokeStartSecs[index]]));
+  clearStartTimes(database, showId);
+  for (const { id, jokeId } of listPerformedJokes(database, showId)) {
+    const startSec = startSecsByJokeId.get(jokeId);
+    if (startSec !== undefined) setPerformedJokeStart(database, { id, startSec });
+  }
+}
+
+/** Returns the show's id. A show with a recording keeps it, and the start times that are positions in it. */
+export function completeTiming(database: Database, performance: ActivePerformance, durationSec: number): string {
+  return runWrite(database, () => {
+    const show = findOrCreateShow(database, performance);
+    updateShow(database, show.id, { durationSec });
+    if (show.audioUri === null) replaceStartTimes(database, show.id, performance);
+    deleteDeviceState(database, ACTIVE_PERFORMANCE_KEY);
+    return show.id;
+  });
+}
+
+/** The caller deletes the file at `replacedAudioUri` after the commit. */
+export function completeRecording(
+  database: Database,
+  performance: ActivePerformance,
+  recording: Recording,
+): { showId: string; replacedAudioUri: string | null } {
+  return runWrite(database, () => {
+    const showId = findOrCreateShow(database, performance).id;
+    const replacedAudioUri = attachRecording(database, showId, recording);
+    replaceStartTimes(database, showId, performance);
+    deleteDeviceState(database, ACTIVE_PERFORMANCE_KEY);
+    return { showId, replacedAudioUri };
+  });
+}
+
+export function discardActivePerformance(database: Database, performance: ActivePerformance): void {
+  runTransaction(database, () => {
+    const show = findLiveShow(database, performance);
+    if (show && performance.deletesShowOnDiscard) deleteShow(database, show.id);
+    deleteDeviceState(database, ACTIVE_PERFORMANCE_KEY);
   });
 }

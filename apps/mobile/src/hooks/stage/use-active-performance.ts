@@ -1,5 +1,7 @@
 import { useValue } from '@legendapp/state/react';
+import { useEffect } from 'react';
 
+import type { PerformanceOutcome } from '@/data/stage/performance-outcome';
 import type { ActivePerformance } from '@/lib/active-performance';
 
 import { usePerformanceController } from './use-performance-controller';
@@ -8,4 +10,11 @@ import { usePerformanceController } from './use-performance-controller';
 export function useActivePerformance(): ActivePerformance | null {
   const { performance$ } = usePerformanceController();
   return useValue(performance$);
+}
+
+/** Returns how the performance ended, and clears that when the component unmounts. */
+export function usePerformanceOutcome(): PerformanceOutcome | null {
+  const { outcome$ } = usePerformanceController();
+  useEffect(() => () => outcome$.set(null), [outcome$]);
+  return useValue(outcome$);
 }

@@ -1,12 +1,20 @@
 import type { PerformanceController } from '@/data/stage/performance-controller';
-import { useDatabaseMutation, type DatabaseMutation } from '@/hooks/database/use-database-mutation';
+import { useToaster } from '@/hooks/ui/use-toaster';
 
 import { usePerformanceController } from './use-performance-controller';
 
-type PerformanceCommand = (controller: PerformanceController) => void;
+const WRITE_FAILURE_MESSAGE = 'Couldn’t save that. Check that this device has free space.';
 
-/** Returns the function that runs a command on the controller. A failed write shows a toast. */
-export function usePerformanceCommand(): DatabaseMutation<PerformanceCommand>['mutate'] {
+type PerformanceCommand = (controller: PerformanceController) => Promise<void>;
+
+/** Returns the function that runs a command on the controller, and displays `failureMessage` if it rejects. */
+export function usePerformanceCommand(): (command: PerformanceCommand, failureMessage?: string) => void {
   const controller = usePerformanceController();
-  return useDatabaseMutation((_database, command: PerformanceCommand) => command(controller)).mutate;
+  const { displayToast } = useToaster();
+  return (command, failureMessage) => {
+    command(controller).catch((error: unknown) => {
+      console.warn('Performance command failed', error);
+      displayToast({ tone: 'error', message: failureMessage ?? WRITE_FAILURE_MESSAGE });
+    });
+  };
 }

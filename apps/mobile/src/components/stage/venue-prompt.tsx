@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_VENUE_NAME_LENGTH } from '@setlight/schema';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { ControlledTextField } from '@/components/ui/controlled-text-field';
+import { ListGroup } from '@/components/ui/list-group';
+import { ButtonRow } from '@/components/ui/list-group-row';
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+import { TextButton } from '@/components/ui/text-button';
+import { SPACING } from '@/constants/theme';
+import type { SavedOutcome } from '@/data/stage/performance-outcome';
+import { useDeleteShow } from '@/hooks/shows/use-delete-show';
+import { useVenues } from '@/hooks/shows/use-show-queries';
+import { useSetShowVenue } from '@/hooks/stage/use-set-show-venue';
+import { useOpenSheet } from '@/hooks/ui/use-sheet';
+import { trimmedShowInputSchema } from '@/lib/show-input';
+import { formatLocation, getVenueKey, suggestVenues, type Venue } from '@/lib/venue';
+
+import { DiscardRecordingDialog } from './discard-recording-dialog';
+import { describeSavedOutcome } from './outcome-message';
+import { StagePage } from './stage-page';
+
+const RECENT_VENUE_COUNT = 3;
+const venueNameSchema = trimmedShowInputSchema.pick({ venueName: true });
+
+interface VenuePromptProps {
+  outcome: SavedOutcome;
+  onLeave: (showId: string | null) => void;
+}
+
+/** Follows the save of a show without a venue, so closing it loses nothing. */
+export function VenuePrompt({ outcome, onLeave }: VenuePromptProps): ReactNode {
+  const { showId } = outcome;
+  const openSheet = useOpenSheet();
+  const venueMutation = useSetShowVenue(showId);
+  const deleteMutation = useDeleteShow();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { venueName: '' },
+    resolver: zodResolver(venueNameSchema),
+  });
+  const venueName = useWatch({ control, name: 'venueName' });
+  const recentVenues = suggestVenues(useVenues().data ?? [], { venueName, city: '' }).slice(0, RECENT_VENUE_COUNT);
+
+  function saveVenue(venue: Partial<Venue>): void {
+    venueMutation.mutate(venue, { onSuccess: () => onLeave(showId) });
+  }
+
+  function submitVenueName(): void {
+    void handleSubmit(saveVenue)();
+  }
+
+  function deleteShow(): void {
+    deleteMutation.mutate(showId, { onSuccess: () => onLeave(null) });
+  }
+
+  function discardShow(): void {
+    if (outcome.mode === 'recorder') openSheet(<DiscardRecordingDialog onConfirm={deleteShow} />);
+    else deleteShow();
+  }
+
+  return (
+    <StagePage onClose={() => onLeave(showId)}>
+      <ScreenScrollView>
+        <View style={styles.heading}>
+          <AppText role="heading" variant="tabTitle">
+            Where was that?
+          </AppText>
+          <AppText color="foregroundMuted">{describeSavedOutcome(outcome)}</AppText>
+        </View>
+        <ControlledTextField
+          control={control}
+          name="venueName"
+          label="Venue"
+          placeholder="Club, bar or open mic"
+          characterLimit={MAX_VENUE_NAME_LENGTH}
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
+          onSubmitEditing={submitVenueName}
+        />
+        {recentVenues.length > 0 && (
+          <ListGroup title="Recent venues">
+            {recentVenues.map((venue) => (
+              <ButtonRow
+                key={getVenueKey(venue)}
+                icon={MapPin}
+                iconTint="purple"
+                label={venue.venueName}
+                description={formatLocation(venue) || undefined}
+                onPress={() => saveVenue(venue)}
+              />
+            ))}
+          </ListGroup>
+        )}
+        {venueName === '' ? (
+          <Button label="Name it later" variant="secondary" onPress={() => onLeave(showId)} />
+        ) : (
+          <Button label="Save" onPress={submitVenueName} />
+        )}
+        <TextButton label="Discard, it was a rehearsal" color="error" onPress={discardShow} />
+      </ScreenScrollView>
+    </StagePage>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs },
+});

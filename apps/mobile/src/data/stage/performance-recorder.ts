@@ -1,0 +1,58 @@
+import { observable, type Observable } from '@legendapp/state';
+
+import type { ActivePerformance } from '@/lib/active-performance';
+import { alignWithSegment } from '@/lib/performance-transitions';
+import { MS_PER_SECOND } from '@/lib/stopwatch';
+
+import { createLevelMeter, type MeterReading } from './level-meter';
+import { recordSegment, type RecordingServices, type Segment, type SegmentEndReason } from './record-segment';
+
+/** Records a performance one segment at a time. Without a current segment, `performance` is returned unchanged. */
+export interface PerformanceRecorder {
+  readonly meterReading$: Observable<MeterReading>;
+  readonly inputName$: Observable<string | null>;
+  startSegment: (performance: ActivePerformance, persistPath: (path: string) => void) => Promise<void>;
+  /** Returns `performance` with the elapsed time of its audio. */
+  alignElapsed: (performance: ActivePerformance, nowMs: number) => ActivePerformance;
+  /** Releases the microphone. Returns `performance` with the elapsed time and the waveform of its audio. */
+  endSegment: (performance: ActivePerformance, nowMs: number) => Promise<ActivePerformance>;
+}
+
+function getPositionSec({ elapsed }: ActivePerformance, segmentSec: number): number {
+  return elapsed.accumulatedMs / MS_PER_SECOND + segmentSec;
+}
+
+export function createPerformanceRecorder(
+  services: RecordingServices,
+  onSegmentEnd: (reason: SegmentEndReason) => void,
+): PerformanceRecorder {
+  const meter = createLevelMeter();
+  const inputName$ = observable<string | null>(null);
+  let segment: Segment | null = null;
+
+  async function startSegment(performance: ActivePerformance, persistPath: (path: string) => void): Promise<void> {
+    if (performance.segmentPaths.length === 0) meter.reset();
+    segment = await recordSegment(services, {
+      allowsBackgroundRecording: performance.allowsBackgroundRecording,
+      persistPath,
+      onSample: (segmentSec, levelDbfs) => meter.addSample(getPositionSec(performance, segmentSec), levelDbfs),
+      onEnd: onSegmentEnd,
+    });
+    void segment.getInputName().then((inputName) => inputName$.set(inputName));
+  }
+
+  function alignElapsed(performance: ActivePerformance, nowMs: number): ActivePerformance {
+    return segment ? alignWithSegment(performance, nowMs, segment.getDurationSec()) : performance;
+  }
+
+  async function endSegment(performance: ActivePerformance, nowMs: number): Promise<ActivePerformance> {
+    if (!segment) return performance;
+    const segmentSec = segment.getDurationSec();
+    await segment.stop();
+    segment = null;
+    const levels = meter.getWaveform(getPositionSec(performance, segmentSec));
+    return { ...alignWithSegment(performance, nowMs, segmentSec), levels };
+  }
+
+  return { meterReading$: meter.reading$, inputName$, startSegment, alignElapsed, endSegment };
+}

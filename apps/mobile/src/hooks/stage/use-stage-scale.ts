@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { calculateStageScale } from '@/lib/stage-layout';
+
+export function useStageScale(): number {
+  return calculateStageScale(useWindowDimensions());
+}

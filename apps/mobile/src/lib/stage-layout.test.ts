@@ -1,0 +1,17 @@
+import { calculateJokeRowHeight, calculateStageScale } from './stage-layout';
+
+it.each([
+  [393, 852, 1],
+  [320, 568, 0.7],
+  [1194, 834, 1.5],
+])('scales a window of %i by %i by %p', (width, height, expected) => {
+  expect(calculateStageScale({ width, height })).toBe(expected);
+});
+
+it.each([
+  [360, 12, 30],
+  [360, 40, 31],
+  [120, 12, 20],
+])('divides a height of %i among %i jokes into rows of %i', (listHeight, jokeCount, expected) => {
+  expect(calculateJokeRowHeight(listHeight, jokeCount)).toBe(expected);
+});
