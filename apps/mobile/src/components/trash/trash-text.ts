@@ -1,7 +1,7 @@
 import countBy from 'lodash/countBy';
 
 import type { TrashItem } from '@/data/trash/trash-queries';
-import { formatDateTime } from '@/lib/dates';
+import { formatDateTime, formatFullDate } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 
 const RECORD_NOUNS = { joke: 'bit', setList: 'set list', show: 'show' };
@@ -14,7 +14,7 @@ export function describeTrashItem(item: TrashItem): string {
     case 'setList':
       return `Set list · ${formatCount(item.jokeCount, 'bit')}`;
     case 'show':
-      return `${item.audioUri ? 'Recorded show' : 'Show'} · ${formatDateTime(item.performedAt)}`;
+      return `${item.audioUri ? 'Recorded show' : 'Show'} · ${formatFullDate(item.performedAt)}`;
   }
 }
 
