@@ -2,13 +2,20 @@ import type { Page } from '@playwright/test';
 
 import { fillField, getControl, pickDuration, tapControl } from '../support/controls';
 import { defineScene } from '../support/scenes';
-import { getAvailableJoke, getSetItem, openSetList, SHORT_HOLD_DURATION_MS } from '../support/set-lists';
+import {
+  checkAgainstVenue,
+  getAvailableJoke,
+  getSetItem,
+  openSetList,
+  SHORT_HOLD_DURATION_MS,
+} from '../support/set-lists';
 import { getCenter, startTouch } from '../support/touch';
 import type { ViewportName } from '../support/viewports';
 
 const TYPICAL_URL = '/set-lists?sample=typical';
 const EXTREME_URL = '/set-lists?sample=extreme';
 const PHONES: ViewportName[] = ['phone', 'smallPhone'];
+const BOTH_LAYOUTS: ViewportName[] = [...PHONES, 'phoneLandscape', 'tablet'];
 
 function defineEditorScene(name: string, viewportNames: ViewportName[], arrange: (page: Page) => Promise<unknown>) {
   defineScene(`set-list-${name}`, {
@@ -19,6 +26,11 @@ function defineEditorScene(name: string, viewportNames: ViewportName[], arrange:
       await arrange(page);
     },
   });
+}
+
+async function openFilterSheet(page: Page) {
+  await tapControl(page, /^Available/, 'radio');
+  await tapControl(page, 'Filter bits');
 }
 
 defineScene('set-lists', { url: TYPICAL_URL });
@@ -43,6 +55,42 @@ defineEditorScene('menu', PHONES, (page) => tapControl(page, 'More actions'));
 defineEditorScene('delete', PHONES, async (page) => {
   await tapControl(page, 'More actions');
   await tapControl(page, 'Delete set list');
+});
+
+defineEditorScene('venue-picker', BOTH_LAYOUTS, async (page) => {
+  await tapControl(page, 'More actions');
+  await tapControl(page, 'Check against a venue');
+});
+
+defineEditorScene('venue', BOTH_LAYOUTS, (page) => checkAgainstVenue(page, 'Legion Hall'));
+
+defineScene('set-list-venue-extreme', {
+  url: EXTREME_URL,
+  viewportNames: BOTH_LAYOUTS,
+  arrange: async (page) => {
+    await openSetList(page, 'The special');
+    await checkAgainstVenue(page, /^The Grand Ballroom/);
+  },
+});
+
+defineEditorScene('filter', BOTH_LAYOUTS, openFilterSheet);
+
+defineScene('set-list-filtered', {
+  url: TYPICAL_URL,
+  viewportNames: BOTH_LAYOUTS,
+  arrange: async (page) => {
+    await openSetList(page, 'Corporate');
+    await openFilterSheet(page);
+    await tapControl(page, 'Fits in 6:00', 'radio');
+    await tapControl(page, 'Home');
+    await tapControl(page, 'Done');
+  },
+});
+
+defineEditorScene('nothing-fits', PHONES, async (page) => {
+  await openFilterSheet(page);
+  await tapControl(page, 'Fits in 0:15', 'radio');
+  await tapControl(page, 'Done');
 });
 
 defineEditorScene('manual', PHONES, async (page) => {

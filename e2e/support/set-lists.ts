@@ -41,6 +41,12 @@ export async function addSetList(page: Page, name: string, jokeTitles: string[] 
   }
 }
 
+export async function checkAgainstVenue(page: Page, venueName: string | RegExp) {
+  await tapControl(page, 'More actions');
+  await tapControl(page, 'Check against a venue');
+  await tapControl(page, venueName);
+}
+
 export async function dragAvailableJoke(page: Page, title: string, endPoint: Point) {
   await dragByTouch(page, await getCenter(getAvailableJoke(page, title)), endPoint, SHORT_HOLD_DURATION_MS);
 }

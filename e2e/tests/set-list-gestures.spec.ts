@@ -138,6 +138,14 @@ test.describe('in a long set with rows of different heights', () => {
     await expect(getSetItem(page, 'Camping, part 3')).toHaveAccessibleName(/^36\./);
   });
 
+  test('scrolls to a joke that a tap has added', async ({ page }) => {
+    await page.setViewportSize(VIEWPORTS.phoneLandscape);
+
+    await getAvailableJoke(page, 'Camping, part 3').tap();
+
+    await expect(getSetItem(page, 'Camping, part 3')).toBeInViewport({ ratio: 1 });
+  });
+
   test('scrolls on a vertical drag outside the handles', async ({ page }) => {
     await dragByTouch(page, { x: 900, y: 750 }, { x: 900, y: 350 }, SHORT_HOLD_DURATION_MS);
 

@@ -1,5 +1,6 @@
 import {
   addStartTimes,
+  calculateRemainingSec,
   calculateSetLengthSec,
   describeTargetDifference,
   formatItemCounts,
@@ -45,4 +46,16 @@ it.each([
   [[60, 0, 0], '3 bits · 2 untimed'],
 ])('counts the durations %j as "%s"', (durationsSec, expected) => {
   expect(formatItemCounts(buildItems(durationsSec))).toBe(expected);
+});
+
+it.each([
+  ['auto', null, null],
+  ['auto', 300, 45],
+  ['auto', 255, 0],
+  ['auto', 200, 0],
+  ['manual', 300, 100],
+] as const)('in %s mode with a target of %s seconds, %s seconds remain', (lengthMode, targetLengthSec, expected) => {
+  const setList = { lengthMode, targetLengthSec, manualLengthSec: 200 };
+
+  expect(calculateRemainingSec(setList, buildItems([150, 105]))).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { getDefaultSetListName, isDefaultSetListName } from './set-list-name';
+import { getDefaultSetListName, getSetListCopyName, isDefaultSetListName } from './set-list-name';
 
 it.each([
   [['Tight five'], 'New set'],
@@ -14,4 +14,17 @@ it.each([
   ['New set for Friday', false],
 ])('whether "%s" is a default name is %s', (name, expected) => {
   expect(isDefaultSetListName(name)).toBe(expected);
+});
+
+it.each([
+  ['Club ten', [], 'Club ten copy'],
+  ['Club ten', ['Club ten copy'], 'Club ten copy 2'],
+  ['Club ten copy 2', ['Club ten copy', 'Club ten copy 2'], 'Club ten copy 3'],
+  ['Photocopy', [], 'Photocopy copy'],
+])('a copy of "%s" beside %j is named "%s"', (sourceName, existingNames, expected) => {
+  expect(getSetListCopyName(sourceName, existingNames)).toBe(expected);
+});
+
+it('shortens the name of a copy to 120 characters', () => {
+  expect(getSetListCopyName('🎤'.repeat(120), [])).toBe(`${'🎤'.repeat(114)}… copy`);
 });

@@ -63,11 +63,11 @@ export function SetLengthCard({ setList, items, venueButton }: SetLengthCardProp
     return (
       <Card style={[styles.card, styles.row, styles.singleRowCard]}>
         {lengthValue}
-        <View style={styles.timelineColumn}>
+        <View style={styles.flexible}>
           {timeline}
-          {itemCounts}
+          {!venueButton && itemCounts}
         </View>
-        {venueButton}
+        {venueButton && <View style={styles.flexible}>{venueButton}</View>}
         {targetButton}
         {modeControl}
       </Card>
@@ -95,8 +95,8 @@ const styles = StyleSheet.create({
   compactCard: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   singleRowCard: { columnGap: SPACING.lg, paddingTop: 6, paddingBottom: 6, paddingRight: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  lengthRow: { marginBottom: SPACING.sm },
+  lengthRow: { marginBottom: SPACING.sm, marginRight: -SPACING.xs },
   detailsRow: { columnGap: SPACING.sm },
   counts: { flexShrink: 1 },
-  timelineColumn: { flex: 1, minWidth: 130 },
+  flexible: { flex: 1 },
 });

@@ -38,7 +38,7 @@ export function SetLengthValue({ setList, lengthSec, isCompact, onEditManualLeng
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
       {lengthMode === 'manual' ? (
         <Touchable aria-label={`Manual length ${lengthText}`} onPress={onEditManualLength} style={styles.button}>
           {digits}
@@ -58,5 +58,6 @@ export function SetLengthValue({ setList, lengthSec, isCompact, onEditManualLeng
 
 const styles = StyleSheet.create({
   row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  compactRow: { columnGap: 6 },
   button: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_TARGET },
 });

@@ -35,7 +35,7 @@ function getSetTitles() {
 }
 
 async function performAccessibilityAction(label: string | RegExp, actionName: string) {
-  await fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
+  await fireEvent(await screen.findByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime(500);
 }
 
@@ -122,7 +122,9 @@ describe('the available jokes', () => {
   it('clears a filter that matches nothing', async () => {
     await renderEditor();
     await pressControl('Available 3', 'radio');
+    await pressControl('Filter bits');
     await pressControl('Solid', 'radio');
+    await pressControl('Done');
 
     await pressControl('Show all bits');
 

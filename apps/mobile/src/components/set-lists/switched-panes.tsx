@@ -47,7 +47,7 @@ export function SwitchedPanes({ isSwitchVisible, hasPerformButton, ...paneProps 
       <>
         <SetItemList setListId={setList.id} items={items} venueHistory={venueHistory} />
         {hasPerformButton && (
-          <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+          <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
             <PerformButton setList={setList} />
           </View>
         )}

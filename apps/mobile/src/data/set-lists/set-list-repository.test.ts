@@ -4,7 +4,7 @@ import { createTestDatabase } from '@test/test-database';
 import type { Database } from '@/data/database/database';
 
 import { findSetList, listSetListItems, listSetLists, listSetListSummaries } from './set-list-queries';
-import { createEmptySetList, deleteSetList, moveSetList, updateSetList } from './set-list-repository';
+import { createEmptySetList, deleteSetList, duplicateSetList, moveSetList, updateSetList } from './set-list-repository';
 
 let database: Database;
 
@@ -83,4 +83,31 @@ it('summarizes each set list with its jokes in set order', () => {
       jokes: [{ title: '[1]', status: 'working', durationSec: 60 }, { title: 'He said "no", twice' }],
     },
   ]);
+});
+
+describe('a duplicate', () => {
+  it('is listed first, under a new name', () => {
+    const [, idB] = createThreeSetLists();
+
+    duplicateSetList(database, idB);
+
+    expect(listIndexedNames()).toEqual(['0: B copy', '1: A', '2: B', '3: C']);
+  });
+
+  it('has the same jokes in the same order', () => {
+    const { id } = createSetListWithJokes(database, createJokesWithTitles(database, ['A', 'B']).reverse());
+
+    const copy = duplicateSetList(database, id);
+
+    expect(listSetListItems(database, copy.id)).toMatchObject([{ title: 'B' }, { title: 'A' }]);
+  });
+
+  it('has the same length settings', () => {
+    const lengthSettings = { lengthMode: 'manual', manualLengthSec: 280, targetLengthSec: 300 } as const;
+    const { id } = createSetListWithJokes(database, [], lengthSettings);
+
+    const copy = duplicateSetList(database, id);
+
+    expect(findSetList(database, copy.id)).toMatchObject(lengthSettings);
+  });
 });

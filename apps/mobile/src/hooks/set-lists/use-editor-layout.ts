@@ -3,7 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 700;
-const MIN_WIDE_PANE_WIDTH = 400;
+const MIN_WIDE_PANE_WIDTH = 480;
 const MIN_REGULAR_HEIGHT = 700;
 
 interface EditorLayout {
