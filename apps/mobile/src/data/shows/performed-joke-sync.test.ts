@@ -75,6 +75,16 @@ describe('editing a set list', () => {
     expect(listPerformedJokes(database, show.id)).toMatchObject([{ title: 'B', position: 0 }]);
   });
 
+  it('changes a manually edited show that is moved to the future', () => {
+    const { show, setList, jokeIds } = createShowWithJokes(database, ['A', 'B']);
+    removePerformedJoke(database, listPerformedJokes(database, show.id)[0]);
+    updateShow(database, show.id, { performedAt: FUTURE_TIMESTAMP });
+
+    removeJokeFromSetList(database, { setListId: setList.id, jokeId: jokeIds[1] });
+
+    expect(listTitles(show.id)).toEqual(['A']);
+  });
+
   it('advances updatedAt of a show that it changes', () => {
     const { show, setList, jokeIds } = createShowWithJokes(database, ['A'], { performedAt: FUTURE_TIMESTAMP });
 

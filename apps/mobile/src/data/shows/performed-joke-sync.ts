@@ -23,7 +23,11 @@ function getSyncDisabledKey(showId: string): string {
   return `isSetListSyncDisabled:${showId}`;
 }
 
-/** Protects manual edits of the show's jokes from `syncShowWithSetList`, until another set list is linked. */
+export function isSetListSyncDisabled(database: Database, showId: string): boolean {
+  return readDeviceState(database, getSyncDisabledKey(showId), z.boolean()) ?? false;
+}
+
+/** Protects manual edits of the show's jokes from `syncShowWithSetList`, until the next `copySetListJokes`. */
 export function disableSetListSync(database: Database, showId: string): void {
   writeDeviceState(database, getSyncDisabledKey(showId), true);
 }
@@ -56,7 +60,7 @@ export function copySetListJokes(database: Database, { id: showId, setListId }: 
 export function syncShowWithSetList(database: Database, showId: string): void {
   const show = findShow(database, showId);
   if (!show?.setListId || !findSetList(database, show.setListId)) return;
-  if (readDeviceState(database, getSyncDisabledKey(showId), z.boolean())) return;
+  if (isSetListSyncDisabled(database, showId)) return;
 
   runWrite(database, () => {
     if (copySetListJokes(database, show)) updateRecord(database, shows, showId);
@@ -66,10 +70,14 @@ export function syncShowWithSetList(database: Database, showId: string): void {
 /** Copies the set list to each of its shows that is dated in the future and unperformed. */
 export function syncUpcomingShows(database: Database, setListId: string): void {
   const upcomingShows = database.orm
-    .select({ id: shows.id })
+    .select({ id: shows.id, setListId: shows.setListId })
     .from(shows)
     .where(and(eq(shows.setListId, setListId), gt(shows.performedAt, getCurrentTimestamp())))
     .all()
     .filter((show) => !isShowPerformed(database, show.id));
-  runWrite(database, () => upcomingShows.forEach((show) => syncShowWithSetList(database, show.id)));
+  runWrite(database, () => {
+    for (const show of upcomingShows) {
+      if (copySetListJokes(database, show)) updateRecord(database, shows, show.id);
+    }
+  });
 }
