@@ -1,0 +1,59 @@
+import { router, usePreventRemove } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { StackHeader } from '@/components/navigation/stack-header';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Screen } from '@/components/ui/screen';
+import { useImportSession } from '@/hooks/import/use-import-session';
+import { useOpenSheet } from '@/hooks/ui/use-sheet';
+
+import { ImportPreviewList } from './import-preview-list';
+import { ImportSourceForm } from './import-source-form';
+
+/** Two steps on one route: the source, then its preview. Going back from the preview returns to the source. */
+export function ImportScreen(): ReactNode {
+  const session = useImportSession();
+  const openSheet = useOpenSheet();
+  const [pastedText, setPastedText] = useState('');
+
+  const allowRemoval = usePreventRemove(session.input !== null || pastedText.trim() !== '', ({ repeat }) => {
+    if (session.input) session.closePreview();
+    else confirmDiscard(repeat);
+  });
+
+  function leaveScreen(navigate: () => void): void {
+    allowRemoval();
+    navigate();
+  }
+
+  function confirmDiscard(navigate: () => void): void {
+    openSheet(
+      <ConfirmDialog
+        title="Discard this text?"
+        message="It hasn’t been imported."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => leaveScreen(navigate)}
+      />,
+    );
+  }
+
+  if (!session.input) {
+    return (
+      <Screen>
+        <ImportSourceForm session={session} text={pastedText} onChangeText={setPastedText} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <StackHeader title="Check your bits" />
+      <ImportPreviewList
+        session={session}
+        input={session.input}
+        onImported={() => leaveScreen(() => router.dismissTo('/'))}
+      />
+    </Screen>
+  );
+}
