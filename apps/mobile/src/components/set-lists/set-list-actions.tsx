@@ -6,8 +6,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
+import { ShareSetListButton } from '@/components/export/share-set-list-button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconButton, IconButtonGroup } from '@/components/ui/icon-button';
 import { MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useDuplicateSetList } from '@/hooks/set-lists/use-set-lists';
@@ -60,5 +61,10 @@ export function SetListActions({ setList, onCheckVenue, onRename, onDelete }: Se
     );
   }
 
-  return <IconButton icon={Ellipsis} label="More actions" onPress={openMenu} />;
+  return (
+    <IconButtonGroup>
+      <ShareSetListButton setList={setList} />
+      <IconButton icon={Ellipsis} label="More actions" variant="plain" onPress={openMenu} />
+    </IconButtonGroup>
+  );
 }
