@@ -1,8 +1,11 @@
+import axios from 'axios';
+
 import type { BackupServices } from '@/platform/backup-services';
 
 const TOKEN_KEY = 'backupToken';
 
 export const browserBackupServices: BackupServices = {
+  httpClient: axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
   tokenStore: {
     readToken: async () => localStorage.getItem(TOKEN_KEY),
     writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),

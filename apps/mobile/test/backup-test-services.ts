@@ -1,3 +1,7 @@
+import axios from 'axios';
+
+import { createFakeServer, type FakeRequest } from './fake-server';
+
 function createFakeTokenStore() {
   let storedToken: string | null = null;
   return {
@@ -27,6 +31,25 @@ function createFakeNetworkMonitor() {
   };
 }
 
-export function createBackupTestServices() {
-  return { tokenStore: createFakeTokenStore(), networkMonitor: createFakeNetworkMonitor() };
+/** Mock `transport` to lose, delay or replace a request or its response. */
+export function createBackupTestServices(server = createFakeServer()) {
+  const transport = jest.fn(async (request: FakeRequest) => server.handleRequest(request));
+  const httpClient = axios.create({
+    adapter: (config) =>
+      new Promise((resolve, reject) => {
+        config.signal.addEventListener('abort', reject);
+        const route = `${config.method.toUpperCase()} ${config.url}`;
+        transport({ route, headers: config.headers.toJSON(), body: config.data }).then(
+          ({ status, headers = {}, body = '' }) => resolve({ status, statusText: '', headers, data: body, config }),
+          reject,
+        );
+      }),
+  });
+  return {
+    server,
+    transport,
+    httpClient,
+    tokenStore: createFakeTokenStore(),
+    networkMonitor: createFakeNetworkMonitor(),
+  };
 }

@@ -1,3 +1,5 @@
+import type { AxiosInstance } from 'axios';
+
 export interface TokenStore {
   /** Returns null when signed out. Rejects while the keychain is locked, which means "retry later". */
   readToken: () => Promise<string | null>;
@@ -13,6 +15,8 @@ export interface NetworkMonitor {
 }
 
 export interface BackupServices {
+  /** Has the server's address as its `baseURL`. */
+  httpClient: AxiosInstance;
   tokenStore: TokenStore;
   networkMonitor: NetworkMonitor;
 }

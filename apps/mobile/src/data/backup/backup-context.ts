@@ -1,0 +1,16 @@
+import type { Database } from '@/data/database/database';
+import type { NetworkMonitor, TokenStore } from '@/platform/backup-services';
+
+import type { BackupApi } from './backup-api';
+import type { BackupStore } from './backup-store';
+
+/** One device: the first argument of every workflow function. */
+export interface BackupContext {
+  database: Database;
+  api: BackupApi;
+  store: BackupStore;
+  tokenStore: TokenStore;
+  networkMonitor: NetworkMonitor;
+  /** Resolves once the user is neither editing nor on stage. Await it before any work on a whole Snapshot. */
+  waitUntilIdle: () => Promise<void>;
+}

@@ -1,0 +1,100 @@
+import { observable, type Observable } from '@legendapp/state';
+import type { Snapshot } from '@setlight/schema';
+
+import { subscribeToChanges } from '@/data/database/transaction';
+import { createExclusiveRunner } from '@/lib/concurrency';
+
+import { deleteAccount, requestCode, signIn, signOut } from './account-workflow';
+import type { BackupContext } from './backup-context';
+import { markQueueAnnounced, prepareAutomaticBackup, runBackup, type BackupTrigger } from './backup-queue';
+import { createBackupScheduler, type BackupScheduler } from './backup-scheduler';
+import { loadBackupStore, type BackupState, type CodeRequest, type KeyValueStorage } from './backup-store';
+import { adoptBase, hasChangesSinceBase, type CloudSnapshot } from './base-repository';
+import { prepareCloudRestore, readUndoExportedAt, restoreSnapshot, type RestoreCandidate } from './restore-workflow';
+import { readSnapshot } from './snapshot-queries';
+
+interface BackupDependencies extends Pick<BackupContext, 'database' | 'api' | 'tokenStore' | 'networkMonitor'> {
+  storage: KeyValueStorage;
+}
+
+/** What Settings shows besides the stored state. */
+export interface LiveBackupState {
+  isBackingUp: boolean;
+  hasChanges: boolean;
+  undoExportedAt: string | null;
+}
+
+export interface BackupController {
+  state$: Observable<BackupState>;
+  liveState$: Observable<LiveBackupState>;
+  scheduler: BackupScheduler;
+  requestCode: (email: string) => Promise<CodeRequest>;
+  signIn: (email: string, code: string) => Promise<void>;
+  signOut: () => Promise<void>;
+  deleteAccount: () => Promise<void>;
+  setAutoBackup: (autoBackup: boolean) => Promise<void>;
+  /** If it rejects, the backup stays queued and the caller tells the user why. */
+  backUpNow: () => Promise<void>;
+  /** Backs up over `cloudSnapshot`, which the user has agreed to discard. */
+  replaceCloudSnapshot: (cloudSnapshot: CloudSnapshot) => Promise<void>;
+  markQueueAnnounced: () => Promise<void>;
+  readSnapshot: () => Snapshot;
+  prepareCloudRestore: () => Promise<RestoreCandidate>;
+  restoreSnapshot: (candidate: RestoreCandidate) => Promise<void>;
+}
+
+/** The backup workflow of one device. It runs one backup, restore or account change at a time. */
+export async function createBackupController(dependencies: BackupDependencies): Promise<BackupController> {
+  const { database, storage } = dependencies;
+  const store = await loadBackupStore(storage, database.createUuid);
+  const scheduler = createBackupScheduler(database, runTrigger);
+  const context: BackupContext = { ...dependencies, store, waitUntilIdle: scheduler.waitUntilIdle };
+  const runExclusively = createExclusiveRunner();
+  const liveState$ = observable<LiveBackupState>(readLiveState());
+  subscribeToChanges(database, () => liveState$.hasChanges.set(true));
+
+  function readLiveState(): LiveBackupState {
+    const undoExportedAt = readUndoExportedAt(database);
+    return { isBackingUp: false, hasChanges: hasChangesSinceBase(database), undoExportedAt };
+  }
+
+  function runOperation<T>(operation: () => Promise<T>): Promise<T> {
+    return runExclusively(() => operation().finally(() => liveState$.set(readLiveState())));
+  }
+
+  function startBackup(options: { isManual: boolean }): Promise<void> {
+    liveState$.isBackingUp.set(true);
+    return runBackup(context, options);
+  }
+
+  async function runTrigger(trigger: BackupTrigger): Promise<void> {
+    try {
+      await runOperation(async () => {
+        if (await prepareAutomaticBackup(context, trigger)) await startBackup({ isManual: false });
+      });
+    } catch {
+      // The queue entry holds the reason, and no caller waits for it.
+    }
+  }
+
+  return {
+    state$: store.state$,
+    liveState$,
+    scheduler,
+    requestCode: (email) => requestCode(context, email),
+    signIn: (email, code) => runOperation(() => signIn(context, email, code)),
+    signOut: () => runOperation(() => signOut(context)),
+    deleteAccount: () => runOperation(() => deleteAccount(context)),
+    setAutoBackup: (autoBackup) => store.updateState({ autoBackup }),
+    backUpNow: () => runOperation(() => startBackup({ isManual: true })),
+    replaceCloudSnapshot: (cloudSnapshot) =>
+      runOperation(async () => {
+        adoptBase(database, cloudSnapshot);
+        await startBackup({ isManual: true });
+      }),
+    markQueueAnnounced: () => markQueueAnnounced(context),
+    readSnapshot: () => readSnapshot(database, store.getState().deviceId),
+    prepareCloudRestore: () => runOperation(() => prepareCloudRestore(context)),
+    restoreSnapshot: (candidate) => runOperation(() => restoreSnapshot(context, candidate)),
+  };
+}

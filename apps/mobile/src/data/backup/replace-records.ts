@@ -1,0 +1,90 @@
+import { eq, getTableColumns, isNotNull } from 'drizzle-orm';
+
+import type { Database } from '@/data/database/database';
+import { insertRows } from '@/data/database/insert-rows';
+import {
+  jokes,
+  jokeTexts,
+  jokeTopics,
+  performedJokes,
+  setListItems,
+  setLists,
+  shows,
+  waveforms,
+} from '@/data/database/tables';
+import { getCurrentTimestamp } from '@/data/database/timestamps';
+import { runWrite } from '@/data/database/transaction';
+import { updateRecord } from '@/data/database/update-record';
+import { insertJokeRows } from '@/data/jokes/joke-rows';
+import { normalizeRecords, type SnapshotRecords } from '@/lib/snapshot-records';
+import { getVenueKey } from '@/lib/venue';
+
+// Children come first, so that no deletion cascades row by row.
+const RECORD_TABLES = [waveforms, performedJokes, shows, setListItems, setLists, jokeTopics, jokeTexts, jokes];
+
+/** The shows that have a recording on this device, with their child rows. */
+interface RecordedRows {
+  shows: (typeof shows.$inferSelect)[];
+  performedJokes: (typeof performedJokes.$inferSelect)[];
+  waveforms: (typeof waveforms.$inferSelect)[];
+}
+
+function readRecordedRows({ orm }: Database): RecordedRows {
+  const hasRecording = isNotNull(shows.audioUri);
+  return {
+    shows: orm.select().from(shows).where(hasRecording).all(),
+    performedJokes: orm
+      .select(getTableColumns(performedJokes))
+      .from(performedJokes)
+      .innerJoin(shows, eq(shows.id, performedJokes.showId))
+      .where(hasRecording)
+      .all(),
+    waveforms: orm
+      .select(getTableColumns(waveforms))
+      .from(waveforms)
+      .innerJoin(shows, eq(shows.id, waveforms.showId))
+      .where(hasRecording)
+      .all(),
+  };
+}
+
+function insertRecords(database: Database, records: SnapshotRecords, recordedRows: RecordedRows): void {
+  const recordedShowsById = new Map(recordedRows.shows.map((show) => [show.id, show]));
+  const showRows = records.shows.map((show) => {
+    const { audioUri, audioDurationSec } = recordedShowsById.get(show.id) ?? show;
+    return { ...show, audioUri, audioDurationSec, venueKey: getVenueKey(show) };
+  });
+
+  insertJokeRows(database, records.jokes);
+  insertRows(database, setLists, records.setLists);
+  insertRows(database, setListItems, records.items);
+  insertRows(database, shows, showRows);
+  insertRows(database, performedJokes, records.performedJokes);
+}
+
+function moveMissingShowsToTrash(database: Database, records: SnapshotRecords, recordedRows: RecordedRows): void {
+  const showIds = new Set(records.shows.map((show) => show.id));
+  const missingShows = recordedRows.shows.filter((show) => !showIds.has(show.id));
+  const missingPerformedJokes = recordedRows.performedJokes.filter((joke) => !showIds.has(joke.showId));
+
+  insertRows(database, shows, missingShows);
+  insertRows(database, performedJokes, missingPerformedJokes);
+  // Not `deleteShow`, which discards the recording.
+  for (const show of missingShows) {
+    if (show.deletedAt === null) updateRecord(database, shows, show.id, { deletedAt: getCurrentTimestamp() });
+  }
+}
+
+/**
+ * Replaces every record atomically. Recordings stay attached by show id, and a recorded show that `records` lacks
+ * moves to Trash with its recording.
+ */
+export function replaceRecords(database: Database, records: SnapshotRecords): void {
+  runWrite(database, () => {
+    const recordedRows = readRecordedRows(database);
+    for (const table of RECORD_TABLES) database.orm.delete(table).run();
+    insertRecords(database, normalizeRecords(records), recordedRows);
+    moveMissingShowsToTrash(database, records, recordedRows);
+    insertRows(database, waveforms, recordedRows.waveforms);
+  });
+}

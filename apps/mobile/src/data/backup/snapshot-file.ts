@@ -1,0 +1,28 @@
+import type { Snapshot } from '@setlight/schema';
+import dayjs from 'dayjs';
+
+import { BackupError } from '@/lib/backup-error';
+import { parseSnapshot } from '@/lib/parse-snapshot';
+import type { PickedDocument } from '@/platform/files';
+import type { PlatformServices } from '@/platform/services';
+
+const OUTPUT_DIRECTORY = 'backups';
+// Four times the server's limit: a library that has outgrown the cloud must still restore from a file.
+const MAX_FILE_SIZE_BYTES = 128 * 1024 * 1024;
+
+export async function shareSnapshotFile(
+  { cacheFiles, shareSheet }: Pick<PlatformServices, 'cacheFiles' | 'shareSheet'>,
+  snapshot: Snapshot,
+): Promise<void> {
+  // The receiving app may read a file after the share sheet closes, so each file stays until the next one.
+  for (const oldPath of cacheFiles.listFiles(OUTPUT_DIRECTORY)) cacheFiles.deleteFile(oldPath);
+
+  const path = `${OUTPUT_DIRECTORY}/setlight-backup-${dayjs(snapshot.exportedAt).format('YYYY-MM-DD-HHmm')}.json`;
+  await cacheFiles.writeText(path, JSON.stringify(snapshot));
+  await shareSheet.shareFile({ uri: cacheFiles.getUri(path), mimeType: 'application/json' });
+}
+
+export async function readSnapshotFile(document: PickedDocument): Promise<Snapshot> {
+  if (document.sizeBytes > MAX_FILE_SIZE_BYTES) throw new BackupError('fileTooLarge');
+  return parseSnapshot(new TextDecoder().decode(await document.readBytes()));
+}
