@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AutomaticBackup } from '@/components/backup/automatic-backup';
 import { RootNavigator } from '@/components/navigation/root-navigator';
 import { RootProviders } from '@/components/navigation/root-providers';
 
@@ -12,6 +13,7 @@ export default function RootLayout(): ReactNode {
   return (
     <RootProviders>
       <RootNavigator />
+      <AutomaticBackup />
     </RootProviders>
   );
 }

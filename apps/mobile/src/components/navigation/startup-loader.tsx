@@ -7,6 +7,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { DISPLAY_FONTS } from '@/constants/typography';
+import { BackupControllerContext } from '@/hooks/backup/use-backup-controller';
 import { DatabaseContext } from '@/hooks/database/use-database';
 import { useDatabaseConnection } from '@/hooks/database/use-database-connection';
 
@@ -28,7 +29,13 @@ export function StartupLoader({ children }: { children: ReactNode }): ReactNode 
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (connection.data) return <DatabaseContext value={connection.data}>{children}</DatabaseContext>;
+  if (connection.data) {
+    return (
+      <DatabaseContext value={connection.data.database}>
+        <BackupControllerContext value={connection.data.backupController}>{children}</BackupControllerContext>
+      </DatabaseContext>
+    );
+  }
   return (
     <Screen>
       <ErrorState

@@ -1,6 +1,10 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
+import { BackupFileGroup } from '@/components/backup/backup-file-group';
+import { CloudBackupGroup } from '@/components/backup/cloud-backup-group';
 import { TabHeader } from '@/components/navigation/tab-header';
 import { ListGroup } from '@/components/ui/list-group';
 import { ButtonRow } from '@/components/ui/list-group-row';
@@ -14,7 +18,13 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <TabHeader title="Settings" />
       <ScreenScrollView>
+        <CloudBackupGroup />
+        <ListGroup title="Your material">
+          <ButtonRow icon={Trash} iconTint="red" label="Trash" onPress={() => pushScreen('/settings/trash')} />
+        </ListGroup>
+        <BackupFileGroup />
         <ListGroup title="App">
+          <ButtonRow icon={Lightbulb} iconTint="amber" label="On stage" onPress={() => pushScreen('/settings/stage')} />
           <ButtonRow icon={SunMoon} label="Appearance" onPress={() => pushScreen('/settings/appearance')} />
         </ListGroup>
       </ScreenScrollView>

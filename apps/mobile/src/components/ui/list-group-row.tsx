@@ -1,8 +1,9 @@
+import noop from 'lodash/noop';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
 
 import { ICON_TINTS, RADIUS, SPACING } from '@/constants/theme';
 import { playSelectionFeedback } from '@/hooks/ui/haptics';
@@ -60,16 +61,32 @@ export function StaticRow({
   );
 }
 
+const CHEVRON = <Icon icon={ChevronRight} color="foregroundMuted" size={18} />;
+
 interface ButtonRowProps extends RowContentProps {
   disabled?: boolean;
+  /** Replaces the accessory with a spinner, and ignores presses. */
+  isBusy?: boolean;
   onPress: () => void;
 }
 
 /** Ends with a chevron, unless `accessory` replaces it. */
-export function ButtonRow({ disabled, onPress, ...content }: ButtonRowProps): ReactNode {
+export function ButtonRow({
+  accessory = CHEVRON,
+  disabled,
+  isBusy = false,
+  onPress,
+  ...content
+}: ButtonRowProps): ReactNode {
+  const colors = useColors();
   return (
-    <Touchable aria-label={getAccessibleLabel(content)} disabled={disabled} onPress={onPress}>
-      <StaticRow accessory={<Icon icon={ChevronRight} color="foregroundMuted" size={18} />} {...content} />
+    <Touchable
+      aria-label={getAccessibleLabel(content)}
+      aria-busy={isBusy}
+      disabled={disabled}
+      onPress={isBusy ? noop : onPress}
+    >
+      <StaticRow {...content} accessory={isBusy ? <ActivityIndicator color={colors.foregroundMuted} /> : accessory} />
     </Touchable>
   );
 }

@@ -1,21 +1,29 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 
-import { openMigratedDatabase, type Database } from '@/data/database/database';
+import { openDeviceConnection, type DeviceConnection } from '@/data/backup/device-connection';
 import { subscribeToChanges } from '@/data/database/transaction';
 import { waitForPreferences } from '@/data/settings/preferences';
 import { useServices } from '@/hooks/platform/use-services';
 
 import { getDatabaseQueryKey } from './query-client';
 
+/** An entry point that also runs a background task provides the connection that the task uses. */
+export const OpenConnectionContext = createContext(openDeviceConnection);
+
 /** Loads the preferences, opens the database and connects its writes to the query cache. */
-export function useDatabaseConnection(): UseQueryResult<Database> {
+export function useDatabaseConnection(): UseQueryResult<DeviceConnection> {
+  const openConnection = use(OpenConnectionContext);
   const services = useServices();
   const queryClient = useQueryClient();
 
-  async function connectDatabase(): Promise<Database> {
-    const [database] = await Promise.all([openMigratedDatabase(services), waitForPreferences()]);
-    subscribeToChanges(database, () => void queryClient.invalidateQueries({ queryKey: getDatabaseQueryKey() }));
-    return database;
+  async function connectDatabase(): Promise<DeviceConnection> {
+    const [connection] = await Promise.all([openConnection(services), waitForPreferences()]);
+    subscribeToChanges(
+      connection.database,
+      () => void queryClient.invalidateQueries({ queryKey: getDatabaseQueryKey() }),
+    );
+    return connection;
   }
 
   return useQuery({ queryKey: ['connection'], queryFn: connectDatabase, structuralSharing: false });

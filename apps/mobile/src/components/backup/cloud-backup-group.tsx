@@ -1,0 +1,77 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+
+import { ListGroup } from '@/components/ui/list-group';
+import { ButtonRow, SwitchRow } from '@/components/ui/list-group-row';
+import { useBackupState } from '@/hooks/backup/use-backup-state';
+import {
+  useIsPreparingCloudRestore,
+  usePrepareCloudRestore,
+  usePrepareUndoRestore,
+  useSetAutoBackup,
+} from '@/hooks/backup/use-snapshot-mutations';
+import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
+import { formatBackupTime } from '@/lib/backup-status';
+
+import { BackupNowRow } from './backup-now-row';
+import { RestoreDialog, UndoRestoreDialog } from './restore-dialogs';
+import { useRestoreFlow } from './use-restore-flow';
+
+function AccountRow(): ReactNode {
+  const { isSignedIn, accountEmail } = useBackupState();
+  const { pushScreen } = useScreenNavigation();
+
+  if (isSignedIn && accountEmail !== null) {
+    return <ButtonRow icon={UserRound} label={accountEmail} onPress={() => pushScreen('/settings/account')} />;
+  }
+  return (
+    <ButtonRow
+      icon={UserRound}
+      label="Sign in"
+      description="Keep your material safe in the cloud"
+      onPress={() => pushScreen('/settings/sign-in')}
+    />
+  );
+}
+
+export function CloudBackupGroup(): ReactNode {
+  const { autoBackup, undoExportedAt } = useBackupState();
+  const autoBackupChange = useSetAutoBackup();
+  const isPreparingRestore = useIsPreparingCloudRestore();
+  const cloudRestore = useRestoreFlow(usePrepareCloudRestore(), (props) => <RestoreDialog {...props} />);
+  const undoRestore = useRestoreFlow(usePrepareUndoRestore(), (props) => <UndoRestoreDialog {...props} />);
+
+  return (
+    <ListGroup title="Backup">
+      <AccountRow />
+      <BackupNowRow />
+      <SwitchRow
+        icon={RefreshCw}
+        iconTint="green"
+        label="Auto backup"
+        isChecked={autoBackup}
+        onChange={autoBackupChange.mutate}
+      />
+      <ButtonRow
+        icon={CloudDownload}
+        iconTint="purple"
+        label="Restore from backup"
+        isBusy={cloudRestore.isBusy || isPreparingRestore}
+        onPress={cloudRestore.startRestore}
+      />
+      {undoExportedAt !== null && (
+        <ButtonRow
+          icon={Undo2}
+          iconTint="amber"
+          label="Undo restore"
+          description={`Restored ${formatBackupTime(undoExportedAt)}`}
+          isBusy={undoRestore.isBusy}
+          onPress={undoRestore.startRestore}
+        />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,22 @@
+import { useMutation, type MutationKey, type UseMutationResult } from '@tanstack/react-query';
+
+import type { BackupController } from '@/data/backup/backup-controller';
+
+import { useBackupController } from './use-backup-controller';
+
+export type BackupMutation<TVariables = void, TResult = void> = UseMutationResult<TResult, Error, TVariables>;
+
+/** Settles only while the user is idle, so that a slow request's toast or sheet never reaches an editor or the stage. */
+export function useBackupMutation<TVariables = void, TResult = void>(
+  runOperation: (controller: BackupController, variables: TVariables) => Promise<TResult>,
+  mutationKey?: MutationKey,
+): BackupMutation<TVariables, TResult> {
+  const controller = useBackupController();
+  return useMutation({
+    mutationKey,
+    mutationFn: (variables: TVariables) =>
+      runOperation(controller, variables).finally(controller.scheduler.waitUntilIdle),
+    // The variables and the result can be a whole Snapshot.
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,31 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useAppStateChange } from '@/hooks/platform/use-app-state-change';
+import { useServices } from '@/hooks/platform/use-services';
+import { getUserActivity } from '@/lib/user-activity';
+
+import { useBackupController } from './use-backup-controller';
+
+/** Reports the current screen, the app's state and reconnections to the backup scheduler. Call it once, at the root. */
+export function useBackupTriggers(): void {
+  const { scheduler } = useBackupController();
+  const { networkMonitor } = useServices();
+  const activity = getUserActivity(usePathname());
+
+  useEffect(() => {
+    void scheduler.setUserActivity(activity);
+  }, [scheduler, activity]);
+
+  useEffect(() => {
+    // iOS also mounts the app when it launches it for the background task.
+    if (AppState.currentState !== 'background') void scheduler.handleAppStateChange('foreground');
+    return networkMonitor.subscribeToReconnect(() => void scheduler.handleTrigger('reconnect'));
+  }, [scheduler, networkMonitor]);
+
+  useAppStateChange((status) => {
+    if (status === 'background') void scheduler.handleAppStateChange('background');
+    if (status === 'active' && !scheduler.isInForeground$.peek()) void scheduler.handleAppStateChange('foreground');
+  });
+}

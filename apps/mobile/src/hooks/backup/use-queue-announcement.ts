@@ -1,0 +1,34 @@
+import { useValue } from '@legendapp/state/react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { readActivePerformance } from '@/data/stage/performance-repository';
+import { useDatabase } from '@/hooks/database/use-database';
+import type { FailureReason } from '@/lib/backup-error';
+import { getUserActivity } from '@/lib/user-activity';
+
+import { useBackupController } from './use-backup-controller';
+import { useBackupState } from './use-backup-state';
+
+/** Calls `announceFailure` once for each outage of automatic backup, when the app is visible and the user is idle. */
+export function useQueueAnnouncement(announceFailure: (reason: FailureReason) => void): void {
+  const database = useDatabase();
+  const controller = useBackupController();
+  const { queueEntry, isBackingUp } = useBackupState();
+  const isInForeground = useValue(controller.scheduler.isInForeground$);
+  const isIdle = getUserActivity(usePathname()) === 'idle';
+
+  const isDue = isInForeground && isIdle && !isBackingUp && queueEntry?.isAnnounced === false;
+  const dueReason = isDue ? queueEntry.reason : null;
+
+  const handleDueReason = useEffectEvent((reason: FailureReason) => {
+    // At launch, a tab is the current route until the stage reopens.
+    if (readActivePerformance(database)) return;
+    void controller.markQueueAnnounced();
+    announceFailure(reason);
+  });
+
+  useEffect(() => {
+    if (dueReason) handleDueReason(dueReason);
+  }, [dueReason]);
+}
