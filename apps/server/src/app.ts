@@ -14,6 +14,7 @@ import { snapshotRoutes } from './snapshots/snapshot-routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 4_096;
 const REQUEST_TIMEOUT_MS = 120_000;
+const NO_STORE_HEADERS = { 'cache-control': 'no-store' };
 
 export async function buildApp(config: Config, logStream: NodeJS.WritableStream): Promise<FastifyInstance> {
   const app = fastify({
@@ -22,7 +23,8 @@ export async function buildApp(config: Config, logStream: NodeJS.WritableStream)
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
-    frameworkErrors: sendError,
+    // Routing errors bypass the error handler and the hooks.
+    frameworkErrors: (error, request, reply) => sendError(error, request, reply.headers(NO_STORE_HEADERS)),
   });
   const database = openDatabase(config.DATABASE_URL, app.log);
   app.addHook('onClose', () => database.$client.end());
@@ -33,7 +35,7 @@ export async function buildApp(config: Config, logStream: NodeJS.WritableStream)
     throw new ApiError('route_not_found', `No route matches ${request.method} ${request.url}`);
   });
   app.addHook('onSend', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(NO_STORE_HEADERS);
     // A connection that is kept alive would delay the shutdown.
     if (!app.server.listening) reply.header('connection', 'close');
   });

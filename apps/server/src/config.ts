@@ -40,5 +40,5 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     const name = String(issue.path[0]);
     return name in variables ? `${name} ${issue.message}` : `${name} is required`;
   });
-  throw new Error(`Invalid configuration: ${messages.join('; ')}`);
+  throw new Error(`Invalid configuration: ${[...new Set(messages)].join('; ')}`);
 }

@@ -1,5 +1,5 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ApiErrorCode } from '@setlight/schema';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 const STATUS_CODES: Record<ApiErrorCode, number> = {
   invalid_request: 400,

@@ -1,9 +1,9 @@
 import type { FastifyPluginAsync } from 'fastify';
 
-import type { Database } from '../database/database';
 import { requireSession } from './require-session';
 import { revokeToken } from './tokens';
 import { deleteUser } from './users';
+import type { Database } from '../database/database';
 
 export const accountRoutes: FastifyPluginAsync<{ database: Database }> = async (app, { database }) => {
   requireSession(app, database);

@@ -43,6 +43,12 @@ export async function enforceRateLimit(limiter: RateLimiterPostgres, key: string
   }
 }
 
+async function refundPoint(limiter: RateLimiterPostgres, key: string): Promise<void> {
+  const { consumedPoints } = await limiter.reward(key);
+  // If the point's window has ended, the refund must not raise the next window's limit.
+  if (consumedPoints < 0) await limiter.penalty(key);
+}
+
 /** Runs `action` within the limit. A call that is refused or fails does not count. */
 export async function runRateLimited(
   limiter: RateLimiterPostgres,
@@ -54,7 +60,7 @@ export async function runRateLimited(
     await action();
   } catch (error) {
     // Any other error comes from PostgreSQL, which may not have counted the call.
-    if (error instanceof ApiError) await limiter.reward(key);
+    if (error instanceof ApiError) await refundPoint(limiter, key);
     throw error;
   }
 }

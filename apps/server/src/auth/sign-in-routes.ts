@@ -3,11 +3,11 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import type { Database } from '../database/database';
 import { ApiError } from '../errors';
-import type { Mailer } from '../mail/mailer';
 import { createRateLimiter, enforceRateLimit, getClientKey, runRateLimited } from './rate-limits';
 import { consumeSignInCode, generateSignInCode, hashSignInCode, saveSignInCode } from './sign-in-codes';
 import { createToken } from './tokens';
 import { upsertUser } from './users';
+import type { Mailer } from '../mail/mailer';
 
 const HOUR_SEC = 3_600;
 const DAY_SEC = 86_400;

@@ -36,7 +36,7 @@ export const snapshots = pgTable('snapshots', {
     .primaryKey()
     .references(() => users.id, { onDelete: 'cascade' }),
   revision: text('revision').notNull(),
-  // These three types hold every value that the Snapshot's schema allows, and return it unchanged.
+  // integer and timestamptz would refuse some valid header values, and uuid would change their case.
   schemaVersion: bigint('schema_version', { mode: 'number' }).notNull(),
   exportedAt: text('exported_at').notNull(),
   deviceId: text('device_id').notNull(),

@@ -2,9 +2,9 @@ import type { SnapshotMeta } from '@setlight/schema';
 import { and, eq } from 'drizzle-orm';
 import type { QueryResult } from 'pg';
 
+import type { Precondition } from './precondition';
 import type { Database } from '../database/database';
 import { snapshots } from '../database/tables';
-import type { Precondition } from './precondition';
 
 type SnapshotRow = typeof snapshots.$inferSelect;
 

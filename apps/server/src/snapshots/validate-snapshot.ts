@@ -4,6 +4,7 @@ import { SCHEMA_VERSION, snapshotHeaderSchema, snapshotSchema, type SnapshotHead
 import * as z from 'zod';
 
 import { ApiError } from '../errors';
+import { findFirstSchemaError } from './first-schema-error';
 
 const compiledSnapshotSchema = z.compile(snapshotSchema);
 
@@ -16,10 +17,9 @@ function parseJson(body: Buffer): unknown {
   }
 }
 
-function parseValue<T>(schema: z.ZodType<T>, value: unknown): T {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  throw new ApiError('invalid_snapshot', z.prettifyError({ issues: result.error.issues.slice(0, 1) }));
+function assertMatchesSchema(schema: z.ZodType, value: unknown): void {
+  const message = findFirstSchemaError(schema, value);
+  if (message) throw new ApiError('invalid_snapshot', message);
 }
 
 /**
@@ -28,7 +28,8 @@ function parseValue<T>(schema: z.ZodType<T>, value: unknown): T {
  */
 export function validateSnapshot(body: Buffer): SnapshotHeader {
   const value = parseJson(body);
-  const header = parseValue(snapshotHeaderSchema, value);
-  if (header.schemaVersion <= SCHEMA_VERSION) parseValue(compiledSnapshotSchema, value);
+  assertMatchesSchema(snapshotHeaderSchema, value);
+  const header = snapshotHeaderSchema.parse(value);
+  if (header.schemaVersion <= SCHEMA_VERSION) assertMatchesSchema(compiledSnapshotSchema, value);
   return header;
 }
