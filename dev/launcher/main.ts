@@ -1,6 +1,6 @@
 import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY, spawnExpo } from '../expo-cli';
 import { assertPortIsFree, findLanAddress } from './network';
-import { stopAllProcesses, superviseProcess } from './process-group';
+import { registerShutdownHandlers, stopAllProcesses, superviseProcess } from './process-group';
 import { API_PORT, INBOX_PORT, startBackend } from './start-backend';
 import { waitForUrl } from './wait-for-url';
 
@@ -57,8 +57,7 @@ async function startDevelopment(): Promise<void> {
   startMetro(phoneApiUrl);
 }
 
-process.on('SIGINT', stopAllProcesses);
-process.on('SIGTERM', stopAllProcesses);
+registerShutdownHandlers();
 
 startDevelopment().catch((error: Error) => {
   console.error(error.message);

@@ -1,5 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 
+const PARENT_POLL_INTERVAL_MS = 250;
+
 const runningProcesses = new Set<ChildProcess>();
 let isStopping = false;
 
@@ -21,4 +23,15 @@ export function superviseProcess(name: string, childProcess: ChildProcess): void
     }
     stopAllProcesses();
   });
+}
+
+export function registerShutdownHandlers(): void {
+  process.on('SIGINT', stopAllProcesses);
+  process.on('SIGTERM', stopAllProcesses);
+
+  // npm passes SIGTERM only to its shell, which may exit without forwarding it.
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (!isStopping && process.ppid !== parentPid) stopAllProcesses();
+  }, PARENT_POLL_INTERVAL_MS).unref();
 }

@@ -1,8 +1,8 @@
+import { assertPortIsFree } from './network';
+import { superviseProcess } from './process-group';
 import { startMailInbox } from '../backend/mail-inbox';
 import { DATABASE_URL, ensureDatabaseExists } from '../backend/postgres';
 import { spawnServer, waitUntilListening } from '../backend/server-process';
-import { assertPortIsFree } from './network';
-import { superviseProcess } from './process-group';
 
 export const API_PORT = 3000;
 export const INBOX_PORT = 1080;
