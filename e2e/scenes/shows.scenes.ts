@@ -41,6 +41,17 @@ defineScene('show-detail-scrolled', {
     await getControl(page, 'Notes', 'heading').scrollIntoViewIfNeeded();
   },
 });
+defineScene('show-detail-playback-error', {
+  url: TYPICAL_URL,
+  arrange: async (page) => {
+    await page.evaluate(() => {
+      HTMLMediaElement.prototype.play = async function () {
+        this.dispatchEvent(new Event('error'));
+      };
+    });
+    await tapInOrder(TYPICAL_SHOW, 'Play')(page);
+  },
+});
 defineScene('show-detail-timed', { url: TYPICAL_URL, arrange: tapInOrder(/4:51/) });
 defineScene('show-detail-upcoming', { url: TYPICAL_URL, arrange: tapInOrder(/Upcoming/) });
 defineScene('show-reorder', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'Reorder') });

@@ -11,7 +11,7 @@ import { PlayButton, SkipButton } from './playback-buttons';
 /** Replaces the playback bar's controls while the bar is scrolled out of view. */
 export function CompactPlaybackControls({ playback }: { playback: PlaybackController }): ReactNode {
   const status = usePlaybackStatus(playback);
-  if (status === 'fileMissing' || status === 'failed') return null;
+  if (status === 'failed') return null;
   return (
     <Animated.View entering={FadeIn} style={styles.row}>
       <SkipButton playback={playback} direction="back" />

@@ -17,7 +17,6 @@ export function PlaybackBar({ showId, playback }: { showId: string; playback: Pl
   const status = usePlaybackStatus(playback);
   const levelsQuery = useWaveformLevels(showId);
 
-  if (status === 'fileMissing') return <PlaybackErrorCard title="The recording isn’t on this device" />;
   if (status === 'failed') return <PlaybackErrorCard title="Couldn’t play the recording" onRetry={playback.play} />;
   return (
     <Card style={styles.card}>

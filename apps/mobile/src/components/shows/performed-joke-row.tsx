@@ -35,9 +35,8 @@ export function PerformedJokeRow({ performedJoke, playback, isPlaying }: Perform
   const description = describePerformedJoke(performedJoke);
 
   function handlePress(): void {
-    const canPlay = playback !== null && playback.state$.status.peek() !== 'fileMissing';
-    if (canPlay && startSec !== null) playback.playFrom(startSec);
-    else if (canPlay || jokeDurationSec === null) openMenu();
+    if (playback && startSec !== null) playback.playFrom(startSec);
+    else if (playback || jokeDurationSec === null) openMenu();
     else pushScreen(`/jokes/${jokeId}`);
   }
 

@@ -54,7 +54,7 @@ function RoundButton({ icon, label, onPress }: RoundButtonProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
   button: { flex: 1, alignItems: 'center', gap: 6 },
   iconCircle: { padding: 15, borderRadius: RADIUS.capsule, backgroundColor: colors.controlFill },
   label: { textAlign: 'center' },

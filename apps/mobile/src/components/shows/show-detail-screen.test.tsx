@@ -125,7 +125,10 @@ describe('an upcoming show', () => {
   it('marks a joke that was performed at its venue', async () => {
     const testContext = await createTestContext();
     const { setList } = createShowWithJokes(testContext.database, ['Gym'], { venueName: 'laugh cellar ' });
-    const show = createShow(testContext.database, buildShowInput({ setListId: setList.id, performedAt: FUTURE_TIMESTAMP }));
+    const show = createShow(
+      testContext.database,
+      buildShowInput({ setListId: setList.id, performedAt: FUTURE_TIMESTAMP }),
+    );
 
     await renderApp(testContext, `/shows/${show.id}`);
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { StackHeader } from '@/components/navigation/stack-header';
 import { CompactPlaybackControls } from '@/components/playback/compact-playback-controls';
 import { PlaybackBar } from '@/components/playback/playback-bar';
+import { PlaybackErrorCard } from '@/components/playback/playback-error-card';
 import { Button } from '@/components/ui/button';
 import { IconButton, IconButtonGroup } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -38,6 +39,7 @@ function LoadedShow({ show, playJokeId }: { show: ShowDetail; playJokeId?: strin
   const playback = usePlayback(show, playJokeId);
   const { isHeaderVisible, handleHeaderLayout, handleScroll } = useListHeaderVisibility();
   const [isReordering, setIsReordering] = useState(false);
+  const isAudioFileMissing = show.audioUri !== null && playback === null;
   const notes = show.notes.trim();
 
   const header = (
@@ -46,6 +48,7 @@ function LoadedShow({ show, playJokeId }: { show: ShowDetail; playJokeId?: strin
         <ShowOverview show={show} />
         <ShowActions show={show} />
         {playback && <PlaybackBar showId={show.id} playback={playback} />}
+        {isAudioFileMissing && <PlaybackErrorCard title="The recording isn’t on this device" />}
       </View>
       <PerformedJokesHeading show={show} />
     </View>

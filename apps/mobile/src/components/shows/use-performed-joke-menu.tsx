@@ -26,13 +26,14 @@ export function usePerformedJokeMenu(
   const { id, jokeId, title, startSec, jokeDurationSec } = performedJoke;
 
   function openStartTimeSheet(initialSec: number): void {
+    const maxSec = playback?.durationSec ?? MAX_SET_LENGTH_SEC;
     openSheet(
       <DurationSheet
         title="Start time"
         message={title}
         initialSec={initialSec}
-        maxSec={playback?.durationSec ?? MAX_SET_LENGTH_SEC}
-        onConfirm={(newStartSec) => setStart({ id, startSec: newStartSec })}
+        maxSec={maxSec}
+        onConfirm={(newStartSec) => setStart({ id, startSec: Math.min(newStartSec, maxSec) })}
       />,
     );
   }

@@ -5,7 +5,7 @@ import { NORMAL_PLAYBACK_RATE } from '@/lib/playback';
 import type { AudioPlayer, PlayerStatus } from '@/platform/audio';
 import type { PlatformServices } from '@/platform/services';
 
-export type PlaybackStatus = 'paused' | 'playing' | 'failed' | 'fileMissing';
+export type PlaybackStatus = 'paused' | 'playing' | 'failed';
 
 interface PlaybackState {
   status: PlaybackStatus;
@@ -39,7 +39,7 @@ export function createPlaybackController(
   { audioUri, durationSec, title }: PlaybackSource,
 ): PlaybackController {
   const state$ = observable<PlaybackState>({
-    status: documentFiles.getSizeBytes(audioUri) === null ? 'fileMissing' : 'paused',
+    status: 'paused',
     positionSec: 0,
     rate: NORMAL_PLAYBACK_RATE,
   });
@@ -75,7 +75,6 @@ export function createPlaybackController(
   }
 
   function play(): void {
-    if (state$.status.peek() === 'fileMissing') return;
     player ??= loadPlayer();
     player.play();
   }

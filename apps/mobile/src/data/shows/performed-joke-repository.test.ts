@@ -6,7 +6,15 @@ import type { Database } from '@/data/database/database';
 import { listSetListItems } from '@/data/set-lists/set-list-queries';
 
 import { listPerformedJokes } from './performed-joke-queries';
-import { appendJokeToShow, clearStartTimes, insertPerformedJoke, movePerformedJoke, removePerformedJoke, setPerformedJokeRating, setPerformedJokeStart } from './performed-joke-repository';
+import {
+  appendJokeToShow,
+  clearStartTimes,
+  insertPerformedJoke,
+  movePerformedJoke,
+  removePerformedJoke,
+  setPerformedJokeRating,
+  setPerformedJokeStart,
+} from './performed-joke-repository';
 import { findShow } from './show-queries';
 
 let database: Database;

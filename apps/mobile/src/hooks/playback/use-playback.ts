@@ -6,7 +6,8 @@ import type { ShowDetail } from '@/data/shows/show-queries';
 import { useServices } from '@/hooks/platform/use-services';
 
 /**
- * Returns null if `show` has no recording. Plays from the start time of the joke `playJokeId`, if it has one.
+ * Returns null if `show` has no recording or its file is missing.
+ * Plays from the start time of the joke `playJokeId`, if it has one.
  * Playback pauses, and keeps its position, when the screen loses focus.
  */
 export function usePlayback(show: ShowDetail, playJokeId?: string): PlaybackController | null {
@@ -14,7 +15,7 @@ export function usePlayback(show: ShowDetail, playJokeId?: string): PlaybackCont
   const { audioUri, audioDurationSec, venueName } = show;
 
   const playback = useMemo(() => {
-    if (audioUri === null) return null;
+    if (audioUri === null || services.documentFiles.getSizeBytes(audioUri) === null) return null;
     return createPlaybackController(services, { audioUri, durationSec: audioDurationSec ?? 0, title: venueName });
   }, [services, audioUri, audioDurationSec, venueName]);
   useFocusEffect(useCallback(() => () => playback?.releasePlayer(), [playback]));
