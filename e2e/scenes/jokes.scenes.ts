@@ -18,11 +18,37 @@ async function restartWithDraft(page: Page) {
   await getControl(page, 'Not now').waitFor();
 }
 
+async function selectTwoJokes(page: Page) {
+  await tapControls(page, ['Sort and filter', 'Select bits']);
+  await tapControl(page, /^Airport bit/, 'checkbox');
+  await tapControl(page, /^Self-checkout/, 'checkbox');
+}
+
+function defineSelectionScene(name: string, controlNames: string[]) {
+  defineScene(name, {
+    url: TYPICAL_URL,
+    arrange: async (page) => {
+      await selectTwoJokes(page);
+      await tapControls(page, controlNames);
+    },
+  });
+}
+
 defineScene('jokes', { url: TYPICAL_URL });
 defineScene('jokes-extreme', { url: EXTREME_URL });
 defineScene('jokes-empty', { url: '/' });
 defineScene('jokes-reorder', { url: TYPICAL_URL, arrange: (page) => tapControl(page, 'Reorder') });
 defineScene('jokes-no-results', { url: TYPICAL_URL, arrange: (page) => fillField(page, 'Search bits', 'zebra') });
+defineScene('jokes-options', { url: TYPICAL_URL, arrange: (page) => tapControl(page, 'Sort and filter') });
+defineScene('jokes-options-extreme', { url: EXTREME_URL, arrange: (page) => tapControl(page, 'Sort and filter') });
+defineScene('jokes-sorted', {
+  url: TYPICAL_URL,
+  arrange: (page) => tapControls(page, ['Sort and filter', 'Longest unperformed', 'Travel', 'Done']),
+});
+
+defineSelectionScene('jokes-select', []);
+defineSelectionScene('jokes-select-status', ['Set status']);
+defineSelectionScene('jokes-select-delete', ['Delete selected bits']);
 
 defineScene('joke-editor', { url: TYPICAL_URL, arrange: (page) => tapControl(page, /^Airport bit/) });
 defineScene('joke-editor-extreme', { url: EXTREME_URL, arrange: (page) => tapControl(page, /^The long one/) });
@@ -41,6 +67,20 @@ defineScene('joke-duration-typed', {
     await fillField(page, 'Seconds', '75');
   },
 });
+defineScene('joke-stopwatch', {
+  url: TYPICAL_URL,
+  arrange: (page) => tapControls(page, [/^Airport bit/, /^Duration/, 'Start the stopwatch']),
+});
+defineScene('joke-add-topic', {
+  url: TYPICAL_URL,
+  arrange: (page) => tapControls(page, [/^Airport bit/, 'Add a topic']),
+});
+defineScene('joke-history', { url: TYPICAL_URL, arrange: (page) => tapControls(page, [/^Airport bit/, /^On stage/]) });
+defineScene('joke-history-extreme', {
+  url: EXTREME_URL,
+  arrange: (page) => tapControls(page, [/^The long one/, /^On stage/]),
+});
+defineScene('joke-history-empty', { url: '/jokes/unknown/history' });
 defineScene('joke-delete', { url: TYPICAL_URL, arrange: (page) => tapControls(page, [/^Airport bit/, 'Delete joke']) });
 
 defineScene('draft-unsaved-changes', {

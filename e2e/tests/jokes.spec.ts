@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { fillField, getControl, restartApp, tapControl } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { addJoke, typeJokeDraft } from '../support/jokes';
-import { dragByTouch, getCenter } from '../support/touch';
+import { dragByTouch, getCenter, startTouch } from '../support/touch';
 
 function getJokeRows(page: Page) {
   return getControl(page, /, (Solid|Working), \d+:\d\d$/);
@@ -48,4 +48,37 @@ test('offers unsaved text back after a restart', async ({ page }) => {
   await tapControl(page, 'Half a premise, Unsaved bit');
 
   await expect(getControl(page, 'Notes', 'textbox')).toHaveValue('Half a premise');
+});
+
+test.describe('in a scrolled list', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/?sample=extreme');
+    await getJokeRows(page).first().hover();
+    await page.mouse.wheel(0, 1800);
+    await expect(getControl(page, /^Camping, part 2/)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('selects a joke by a long press', async ({ page }) => {
+    const touch = await startTouch(page, await getCenter(getControl(page, /^Camping, part 2/)));
+    await page.getByRole('toolbar').waitFor();
+    await touch.release();
+
+    await expect(page.getByRole('checkbox', { name: /^Camping, part 2/, checked: true })).toBeInViewport();
+  });
+
+  test('keeps the scroll position through a reorder', async ({ page }) => {
+    await tapControl(page, 'Reorder');
+    const dragHandle = getControl(page, 'Reorder Camping, part 2');
+    await expect(dragHandle).toBeInViewport();
+
+    await dragByTouch(
+      page,
+      await getCenter(dragHandle),
+      await getCenter(getControl(page, 'Reorder Airport bit, part 3')),
+    );
+    await expect(dragHandle).toHaveAttribute('aria-valuetext', '30 of 43');
+    await tapControl(page, 'Done');
+
+    await expect(getControl(page, /^Camping, part 2/)).toBeInViewport();
+  });
 });

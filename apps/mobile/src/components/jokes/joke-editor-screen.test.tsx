@@ -1,11 +1,14 @@
-import { buildJokeInput, createSetListWithJokes } from '@test/builders';
+import { buildJokeInput, createJokesWithTitles, createSetListWithJokes } from '@test/builders';
+import { createShowWithResults } from '@test/joke-history-builders';
 import { advanceTime, createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
+import { RECORDING } from '@test/show-builders';
 import { rejectWrites } from '@test/test-database';
 import { fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import { findJoke, listJokes } from '@/data/jokes/joke-queries';
 import { createJoke } from '@/data/jokes/joke-repository';
+import { attachRecording } from '@/data/shows/recording-repository';
 
 async function renderNewJoke() {
   const testContext = await createTestContext();
@@ -128,9 +131,124 @@ describe('typing a duration', () => {
   });
 });
 
+describe('the stopwatch', () => {
+  beforeEach(async () => {
+    await renderNewJoke();
+    await enterText('Notes', 'TSA took my yogurt');
+    await pressControl('Duration, untimed');
+    await pressControl('Start the stopwatch');
+  });
+
+  it('displays the notes while it runs', () => {
+    expect(screen.getByText('TSA took my yogurt')).toBeOnTheScreen();
+  });
+
+  it('keeps the time at which it was stopped', async () => {
+    await advanceTime(3000);
+    await pressControl('Stop');
+    await advanceTime(3000);
+
+    await pressControl('Done');
+
+    expect(screen.getByRole('button', { name: 'Duration, 0:03' })).toBeOnTheScreen();
+  });
+
+  it('counts the time during which timers were suspended', async () => {
+    jest.setSystemTime(Date.now() + 150_000);
+    await advanceTime(100);
+
+    await pressControl('Done');
+
+    expect(screen.getByRole('button', { name: 'Duration, 2:30' })).toBeOnTheScreen();
+  });
+});
+
+describe('topics', () => {
+  it('saves a typed topic', async () => {
+    const { database, id } = await renderSavedJoke();
+    await pressControl('Add a topic');
+    await enterText('Topic', ' Clean ');
+
+    await pressControl('Add');
+    await pressControl('Save');
+
+    expect(findJoke(database, id).topics).toEqual(['Travel', 'Clean']);
+  });
+
+  it('suggests the topic of another joke', async () => {
+    const testContext = await createTestContext();
+    createJoke(testContext.database, buildJokeInput({ topics: ['Travel'] }));
+    await renderApp(testContext, '/jokes/new');
+    await pressControl('Add a topic');
+
+    await pressControl('Travel');
+
+    expect(screen.getByRole('button', { name: 'Remove topic Travel' })).toBeOnTheScreen();
+  });
+
+  it('removes a topic', async () => {
+    const { database, id } = await renderSavedJoke();
+
+    await pressControl('Remove topic Travel');
+    await pressControl('Save');
+
+    expect(findJoke(database, id).topics).toEqual([]);
+  });
+});
+
+describe('history', () => {
+  async function renderPerformedJoke(venueName = 'Laugh Cellar') {
+    const testContext = await createTestContext();
+    const { database } = testContext;
+    const [jokeId, nextJokeId] = createJokesWithTitles(database, ['Airport bit', 'Camping']);
+    const results = [
+      { jokeId, startSec: 0, rating: 'high' },
+      { jokeId: nextJokeId, startSec: 161 },
+    ];
+    createShowWithResults(database, results, { venueName: 'Corner Tap', performedAt: '2025-01-10T12:00:00Z' });
+    const recordedShow = createShowWithResults(database, results, { venueName });
+    attachRecording(database, recordedShow.id, RECORDING);
+    const app = await renderApp(testContext, `/jokes/${jokeId}`);
+    return { app, database, jokeId, recordedShow };
+  }
+
+  it('is hidden for a joke that was never performed', async () => {
+    await renderSavedJoke();
+
+    expect(screen.queryByText('On stage')).toBeNull();
+  });
+
+  it.each([
+    ['Laugh Cellar', 'Killed the last 2 times · last at Laugh Cellar'],
+    ['Unnamed venue', 'Killed the last 2 times · last on Mar 14, 2025'],
+  ])('summarizes a latest show at %s', async (venueName, expectedText) => {
+    await renderPerformedJoke(venueName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('adopts the median duration', async () => {
+    const { database, jokeId } = await renderPerformedJoke();
+
+    await pressControl('Use this time');
+    await pressControl('Save');
+
+    expect(findJoke(database, jokeId).durationSec).toBe(161);
+  });
+
+  it('links the only recorded show to playback from the joke', async () => {
+    const { app, jokeId, recordedShow } = await renderPerformedJoke();
+    await pressControl('On stage, 2 shows');
+
+    await pressControl(/^Play this bit/);
+
+    expect(app.getPathnameWithParams()).toBe(`/shows/${recordedShow.id}?playJokeId=${jokeId}`);
+  });
+});
+
 describe('deleting', () => {
   it.each([
-    [0, /isn’t in any set list/],
+    [0, /^It goes to Trash\./],
     [2, /taken out of 2 set lists/],
   ])('warns that %i set lists contain the joke', async (setListCount, expectedMessage) => {
     await renderSavedJoke(setListCount);

@@ -14,10 +14,12 @@ import { useJokeForm } from '@/hooks/jokes/use-joke-form';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 
 import { DeleteJokeButton } from './delete-joke-button';
+import { JokeHistoryCard } from './history/joke-history-card';
 import { JokeAttributeFields } from './joke-attribute-fields';
 import { JokeNotesMessage } from './joke-notes-message';
 import { JokeTextInput } from './joke-text-input';
 import { JokeTitleField } from './joke-title-field';
+import { JokeTopicsField } from './topics/joke-topics-field';
 
 /** `jokeId` is null for a new joke. */
 export function JokeEditorScreen({ jokeId }: { jokeId: string | null }): ReactNode {
@@ -38,9 +40,12 @@ export function JokeEditorScreen({ jokeId }: { jokeId: string | null }): ReactNo
         <View style={styles.summary}>
           {editor.isDraftRestored && <RestoredDraftNotice />}
           <JokeTitleField control={control} autoFocus={jokeId === null} onSubmit={() => setFocus('notes')} />
-          <JokeAttributeFields control={control} />
+          <View style={styles.attributes}>
+            <JokeAttributeFields control={control} />
+            <JokeTopicsField control={control} />
+            <Separator />
+          </View>
         </View>
-        <Separator />
         <JokeTextInput
           control={control}
           name="notes"
@@ -50,6 +55,7 @@ export function JokeEditorScreen({ jokeId }: { jokeId: string | null }): ReactNo
           textAlignVertical="top"
           style={styles.notes}
         />
+        {jokeId !== null && editor.hasRecord && <JokeHistoryCard jokeId={jokeId} control={control} />}
       </ScreenScrollView>
       <JokeNotesMessage control={control} />
     </Screen>
@@ -58,6 +64,7 @@ export function JokeEditorScreen({ jokeId }: { jokeId: string | null }): ReactNo
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
+  attributes: { gap: SPACING.xs },
   // Fills the rest of the page, so that a tap anywhere below the text focuses the input.
   notes: { flexGrow: 1, minHeight: 160 },
 });

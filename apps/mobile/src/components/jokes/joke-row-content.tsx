@@ -5,9 +5,15 @@ import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
+import { formatFullDate } from '@/lib/dates';
 import { formatJokeDuration } from '@/lib/joke-duration';
 
 import { JOKE_STATUS_COLORS, JOKE_STATUS_LABELS } from './joke-status';
+
+export function getJokeCaption({ notesPreview, lastPerformedAt }: JokeSummary): string {
+  if (lastPerformedAt === undefined) return notesPreview;
+  return lastPerformedAt === null ? 'Never performed' : `Last performed ${formatFullDate(lastPerformedAt)}`;
+}
 
 /** Fills the free width of a parent with `flexDirection: 'row'`. */
 export function JokeRowContent({ joke }: { joke: JokeSummary }): ReactNode {
@@ -23,7 +29,7 @@ export function JokeRowContent({ joke }: { joke: JokeSummary }): ReactNode {
       </View>
       <View style={styles.line}>
         <AppText variant="secondary" color="foregroundMuted" numberOfLines={1} style={styles.text}>
-          {joke.notesPreview}
+          {getJokeCaption(joke)}
         </AppText>
         <Badge label={JOKE_STATUS_LABELS[joke.status]} color={JOKE_STATUS_COLORS[joke.status]} />
       </View>

@@ -7,20 +7,35 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
 import { formatJokeDuration } from '@/lib/joke-duration';
 
-import { JokeRowContent } from './joke-row-content';
+import { getJokeCaption, JokeRowContent } from './joke-row-content';
 import { JOKE_STATUS_LABELS } from './joke-status';
+import { SelectionMark } from './selection/selection-mark';
 
 export const ESTIMATED_JOKE_ROW_HEIGHT = 72;
 
-export function JokeRow({ joke, onPress }: { joke: JokeSummary; onPress: () => void }): ReactNode {
+interface JokeRowProps {
+  joke: JokeSummary;
+  /** Makes the row a checkbox. */
+  isSelected?: boolean;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export function JokeRow({ joke, isSelected, onPress, onLongPress }: JokeRowProps): ReactNode {
+  const isCheckbox = isSelected !== undefined;
   return (
     <View>
       <Touchable
+        role={isCheckbox ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
         aria-label={`${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatJokeDuration(joke.durationSec)}`}
-        accessibilityHint={joke.notesPreview}
+        accessibilityHint={getJokeCaption(joke)}
+        isRepeatable={isCheckbox}
         onPress={onPress}
+        onLongPress={onLongPress}
         style={styles.row}
       >
+        {isCheckbox && <SelectionMark isSelected={isSelected} />}
         <JokeRowContent joke={joke} />
       </Touchable>
       <Separator inset={GUTTER} />

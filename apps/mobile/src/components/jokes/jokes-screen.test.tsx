@@ -1,5 +1,5 @@
 import { buildJokeInput } from '@test/builders';
-import { advanceTime, createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
+import { advanceTime, createTestContext, enterText, pressControl, relaunchApp, renderApp } from '@test/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listJokes } from '@/data/jokes/joke-queries';
@@ -8,7 +8,7 @@ import { createJoke } from '@/data/jokes/joke-repository';
 async function renderLibrary() {
   const testContext = await createTestContext();
   const { database } = testContext;
-  createJoke(database, buildJokeInput({ title: 'Camping', status: 'solid' }));
+  createJoke(database, buildJokeInput({ title: 'Camping', status: 'solid', topics: ['Travel'] }));
   createJoke(database, buildJokeInput({ title: 'Banking', status: 'working' }));
   createJoke(database, buildJokeInput({ title: 'Airport', status: 'solid', durationSec: 150, notes: 'TSA\nYogurt' }));
   await renderApp(testContext);
@@ -23,6 +23,14 @@ it('starts with the empty state', async () => {
   await renderApp(await createTestContext());
 
   expect(screen.getByText('No bits yet. Add your first joke.')).toBeOnTheScreen();
+});
+
+it('links the empty state to the import screen', async () => {
+  const app = await renderApp(await createTestContext());
+
+  await pressControl('Import from your notes');
+
+  expect(app.getPathname()).toBe('/import');
 });
 
 it('summarizes a joke in its row', async () => {
@@ -101,4 +109,99 @@ it('reorders a filtered list by a screen-reader action', async () => {
   await advanceTime(500);
 
   expect(listJokes(database).map((joke) => joke.title)).toEqual(['Camping', 'Airport', 'Banking']);
+});
+
+describe('sorting and filtering', () => {
+  async function renderWithListOption(optionName: string) {
+    const testContext = await renderLibrary();
+    await pressControl('Sort and filter');
+    await pressControl(optionName);
+    await pressControl('Done');
+    return testContext;
+  }
+
+  it('filters by topic', async () => {
+    await renderWithListOption('Travel');
+
+    expect(getListedTitles()).toEqual(['Camping']);
+  });
+
+  it('keeps the sort order after a relaunch', async () => {
+    const testContext = await renderWithListOption('Length');
+
+    await relaunchApp(testContext);
+
+    expect(screen.getByRole('button', { name: 'Stop sorting by length' })).toBeOnTheScreen();
+  });
+
+  it('explains the order of the least recently performed jokes', async () => {
+    await renderWithListOption('Longest unperformed');
+
+    expect(screen.getByRole('button', { name: /^Airport/ })).toHaveTextContent(/Never performed/);
+  });
+
+  it('returns to the unchanged manual order for reordering', async () => {
+    await renderWithListOption('Length');
+
+    await pressControl('Reorder');
+
+    expect(getListedTitles()).toEqual(['Airport', 'Banking', 'Camping']);
+  });
+});
+
+describe('selecting', () => {
+  async function renderWithAirportSelected() {
+    const testContext = await renderLibrary();
+    await fireEvent(screen.getByRole('button', { name: /^Airport/ }), 'longPress');
+    return testContext;
+  }
+
+  it('disables the actions until a joke is selected', async () => {
+    await renderLibrary();
+    await pressControl('Sort and filter');
+
+    await pressControl('Select bits');
+
+    expect(screen.getByRole('button', { name: 'Delete selected bits' })).toBeDisabled();
+  });
+
+  it('sets the status of all jokes', async () => {
+    await renderWithAirportSelected();
+    await pressControl('1 selected, Select all');
+    await pressControl('Set status');
+
+    await pressControl('Working');
+
+    expect(screen.getByRole('radio', { name: 'Working 3' })).toBeOnTheScreen();
+  });
+
+  it('adds a topic to the selected jokes', async () => {
+    const { database } = await renderWithAirportSelected();
+    await pressControl('Add a topic');
+
+    await pressControl('Travel');
+
+    expect(listJokes(database, { topic: 'Travel' })).toMatchObject([{ title: 'Airport' }, { title: 'Camping' }]);
+  });
+
+  it('deletes the selected jokes', async () => {
+    await renderWithAirportSelected();
+    await pressControl(/^Camping/, 'checkbox');
+    await pressControl('Delete selected bits');
+
+    await pressControl('Delete');
+
+    expect(getListedTitles()).toEqual(['Banking']);
+  });
+
+  it('does not delete a selected joke that the filter hides', async () => {
+    const { database } = await renderWithAirportSelected();
+    await pressControl(/^Banking/, 'checkbox');
+    await pressControl('Working 1', 'radio');
+    await pressControl('Delete selected bits');
+
+    await pressControl('Delete');
+
+    expect(listJokes(database)).toMatchObject([{ title: 'Airport' }, { title: 'Camping' }]);
+  });
 });

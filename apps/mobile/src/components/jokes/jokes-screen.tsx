@@ -8,21 +8,24 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
+import { useJokeListState } from '@/hooks/jokes/use-joke-list-state';
 import { useJokeCounts } from '@/hooks/jokes/use-joke-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 
-import { JokeLibrary } from './joke-library';
+import { JokeLibrary } from './library/joke-library';
 
 export function JokesScreen(): ReactNode {
   const { pushScreen } = useScreenNavigation();
   const countsQuery = useJokeCounts({});
-  const [isReordering, setIsReordering] = useState(false);
+  const listState = useJokeListState();
   const [libraryKey, setLibraryKey] = useState(0);
   const jokeCount = countsQuery.data?.all ?? 0;
+  const isBrowsing = listState.mode === 'browse';
 
   function openNewJoke(): void {
-    setIsReordering(false);
-    // Remounting clears the filter and the scroll offset, either of which could hide the new joke.
+    listState.changeMode('browse');
+    // The filter or the scroll offset could hide the new joke. Remounting resets the offset.
+    listState.clearFilter();
     setLibraryKey(libraryKey + 1);
     pushScreen('/jokes/new');
   }
@@ -30,24 +33,25 @@ export function JokesScreen(): ReactNode {
   const emptyState = (
     <EmptyState icon={NotebookPen} title={'No bits yet.\nAdd your first joke.'} message="Half a premise counts.">
       <Button label="Add a joke" onPress={openNewJoke} />
+      <Button label="Import from your notes" variant="link" onPress={() => pushScreen('/import')} />
     </EmptyState>
   );
 
   return (
     <Screen>
       <TabHeader title="Jokes">
-        {(isReordering || jokeCount > 1) && (
+        {(!isBrowsing || jokeCount > 1) && (
           <Button
-            label={isReordering ? 'Done' : 'Reorder'}
-            variant={isReordering ? 'primary' : 'secondary'}
+            label={isBrowsing ? 'Reorder' : 'Done'}
+            variant={isBrowsing ? 'secondary' : 'primary'}
             isCompact
-            onPress={() => setIsReordering(!isReordering)}
+            onPress={() => listState.changeMode(isBrowsing ? 'reorder' : 'browse')}
           />
         )}
         <IconButton icon={Plus} label="New joke" variant="primary" onPress={openNewJoke} />
       </TabHeader>
       <QueryContent query={countsQuery}>
-        {(counts) => (counts.all === 0 ? emptyState : <JokeLibrary key={libraryKey} isReordering={isReordering} />)}
+        {(counts) => (counts.all === 0 ? emptyState : <JokeLibrary key={libraryKey} listState={listState} />)}
       </QueryContent>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { useCloseSheet } from '@/hooks/ui/use-sheet';
 import { SECONDS_PER_MINUTE } from '@/lib/duration';
 import { joinDurationFields, splitDuration } from '@/lib/duration-fields';
 
+import { AppText } from './app-text';
 import { Button } from './button';
 import { DurationFieldInput } from './duration-field-input';
 import { DurationStopwatch } from './duration-stopwatch';
@@ -23,7 +24,8 @@ interface DurationSheetProps {
   maxSec: number;
   /** Common values. Tapping one confirms it. */
   presetMinutes?: readonly number[];
-  hasStopwatch?: boolean;
+  /** Offers a stopwatch. This text replaces the pickers while it runs. */
+  stopwatchText?: string;
   onConfirm: (durationSec: number) => void;
   /** Offered for a duration that is optional. */
   clearAction?: { label: string; onPress: () => void };
@@ -35,7 +37,7 @@ export function DurationSheet({
   initialSec,
   maxSec,
   presetMinutes,
-  hasStopwatch = false,
+  stopwatchText,
   onConfirm,
   clearAction,
 }: DurationSheetProps): ReactNode {
@@ -83,12 +85,26 @@ export function DurationSheet({
     </View>
   );
 
+  const footer = (
+    <>
+      {isStopwatchRunning && (
+        <DurationStopwatch onTick={(elapsedSec) => setFields(splitDuration(elapsedSec, maxSec))} />
+      )}
+      {stopwatchText !== undefined && !isTyped && (
+        <Button
+          label={isStopwatchRunning ? 'Stop' : 'Start the stopwatch'}
+          icon={isStopwatchRunning ? Square : Timer}
+          isIconFilled={isStopwatchRunning}
+          variant={isStopwatchRunning ? 'destructive' : 'secondary'}
+          onPress={() => setIsStopwatchRunning(!isStopwatchRunning)}
+        />
+      )}
+      <SheetActions confirmLabel="Done" onConfirm={() => confirmDuration(durationSec)} />
+    </>
+  );
+
   return (
-    <Sheet
-      title={title}
-      message={message}
-      footer={<SheetActions confirmLabel="Done" onConfirm={() => confirmDuration(durationSec)} />}
-    >
+    <Sheet title={title} message={message} footer={footer} isDismissible={!isStopwatchRunning}>
       {presetMinutes && (
         <OptionButtonGroup>
           {presetMinutes.map((minutes) => (
@@ -101,20 +117,7 @@ export function DurationSheet({
           ))}
         </OptionButtonGroup>
       )}
-      {isStopwatchRunning ? (
-        <DurationStopwatch onTick={(elapsedSec) => setFields(splitDuration(elapsedSec, maxSec))} />
-      ) : (
-        fieldInputs
-      )}
-      {hasStopwatch && (
-        <Button
-          label={isStopwatchRunning ? 'Stop' : 'Start the stopwatch'}
-          icon={isStopwatchRunning ? Square : Timer}
-          isIconFilled={isStopwatchRunning}
-          variant={isStopwatchRunning ? 'destructive' : 'secondary'}
-          onPress={() => setIsStopwatchRunning(!isStopwatchRunning)}
-        />
-      )}
+      {isStopwatchRunning ? <AppText variant="notes">{stopwatchText}</AppText> : fieldInputs}
     </Sheet>
   );
 }

@@ -1,9 +1,8 @@
 import dayjs from 'dayjs';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
 import { formatDuration } from '@/lib/duration';
 
 import { AppText } from './app-text';
@@ -29,18 +28,12 @@ export function DurationStopwatch({ onTick }: { onTick: (elapsedSec: number) => 
   }, []);
 
   return (
-    <View style={styles.stopwatch}>
-      <AppText role="timer" variant="digits" isTabular>
-        {formatDuration(elapsedSec)}
-      </AppText>
-      <AppText variant="secondary" color="foregroundMuted" style={styles.hint}>
-        Say it out loud. Leave room for laughs.
-      </AppText>
-    </View>
+    <AppText role="timer" variant="digits" isTabular style={styles.digits}>
+      {formatDuration(elapsedSec)}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  stopwatch: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.lg },
-  hint: { textAlign: 'center' },
+  digits: { textAlign: 'center' },
 });

@@ -12,9 +12,12 @@ type VirtualListProps<T> = LegendListProps<T> & {
 /** A long list that fills its parent. Rows are recycled, so they must hold no state of their own. */
 export function VirtualList<T extends { id: string }>({ scrollResetKey, ...props }: VirtualListProps<T>): ReactNode {
   const listRef = useRef<LegendListRef>(null);
+  const previousResetKeyRef = useRef(scrollResetKey);
   const paddingBottom = useScrollBottomPadding();
 
   useEffect(() => {
+    if (scrollResetKey === previousResetKeyRef.current) return;
+    previousResetKeyRef.current = scrollResetKey;
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 

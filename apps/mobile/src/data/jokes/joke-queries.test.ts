@@ -1,11 +1,14 @@
 import { buildJokeInput, createJokesWithTitles, createSetListWithJokes } from '@test/builders';
+import { createShowWithResults } from '@test/joke-history-builders';
+import { FUTURE_TIMESTAMP } from '@test/show-builders';
 import { createTestDatabase } from '@test/test-database';
 
 import type { Database } from '@/data/database/database';
 import { deleteSetList } from '@/data/set-lists/set-list-repository';
+import type { JokeSortOrder } from '@/lib/joke-sort-order';
 
-import { countJokesByStatus, countSetListsWithJoke, findJoke, listJokes, type JokeFilter } from './joke-queries';
-import { createJoke, deleteJoke } from './joke-repository';
+import { countJokesByStatus, countSetListsWithJokes, findJoke, listJokes, type JokeFilter } from './joke-queries';
+import { createJoke, deleteJoke, setJokeDuration } from './joke-repository';
 
 let database: Database;
 
@@ -13,8 +16,12 @@ beforeEach(async () => {
   database = await createTestDatabase();
 });
 
-function listTitles(filter: JokeFilter) {
-  return listJokes(database, filter).map((joke) => joke.title);
+function listTitles(filter: JokeFilter, sortOrder?: JokeSortOrder) {
+  return listJokes(database, filter, sortOrder).map((joke) => joke.title);
+}
+
+function createJokesWithDurations(durations: number[]) {
+  for (const durationSec of durations) createJoke(database, buildJokeInput({ title: `${durationSec} s`, durationSec }));
 }
 
 it.each([
@@ -44,6 +51,22 @@ it('combines a status with search text', () => {
   expect(listTitles({ searchText: 'dog', status: 'solid' })).toEqual(['Dog park']);
 });
 
+it('filters by topic, ignoring case', () => {
+  createJoke(database, buildJokeInput({ title: 'Tipping', topics: ['Clean', 'Café'] }));
+  createJoke(database, buildJokeInput({ title: 'Camping', topics: ['Clean'] }));
+
+  expect(listTitles({ topic: 'CAFÉ' })).toEqual(['Tipping']);
+});
+
+it.each([
+  [60, ['60 s']],
+  [0, []],
+])('lists the timed jokes of at most %i s', (maxDurationSec, expected) => {
+  createJokesWithDurations([0, 60, 61]);
+
+  expect(listTitles({ maxDurationSec })).toEqual(expected);
+});
+
 it('omits the jokes of the excluded set list', () => {
   const [jokeId] = createJokesWithTitles(database, ['A', 'B']);
   const setList = createSetListWithJokes(database, [jokeId]);
@@ -71,9 +94,51 @@ it('counts only the live set lists that contain a joke', () => {
   createSetListWithJokes(database, [otherJokeId]);
   deleteSetList(database, createSetListWithJokes(database, [jokeId]).id);
 
-  expect(countSetListsWithJoke(database, jokeId)).toBe(1);
+  expect(countSetListsWithJokes(database, [jokeId])).toBe(1);
+});
+
+it('counts a set list once for several of its jokes', () => {
+  const jokeIds = createJokesWithTitles(database, ['A', 'B']);
+  createSetListWithJokes(database, jokeIds);
+
+  expect(countSetListsWithJokes(database, jokeIds)).toBe(1);
 });
 
 it('finds no joke for an unknown id', () => {
   expect(findJoke(database, 'unknown')).toBeNull();
+});
+
+describe('sorting', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('orders titles ignoring case and accents', () => {
+    createJokesWithTitles(database, ['Zoo', 'Ex-wife', 'Éclair', 'airport']);
+
+    expect(listTitles({}, 'title')).toEqual(['airport', 'Éclair', 'Ex-wife', 'Zoo']);
+  });
+
+  it('lists the shortest joke first and untimed jokes last', () => {
+    createJokesWithDurations([30, 0, 150]);
+
+    expect(listTitles({}, 'duration')).toEqual(['30 s', '150 s', '0 s']);
+  });
+
+  it('lists the last edited joke first', () => {
+    jest.useFakeTimers();
+    const [, id] = createJokesWithTitles(database, ['A', 'B', 'C']);
+    jest.advanceTimersByTime(1000);
+
+    setJokeDuration(database, { id, durationSec: 30 });
+
+    expect(listTitles({}, 'updatedAt')).toEqual(['B', 'A', 'C']);
+  });
+
+  it('lists unperformed jokes first, then the least recently performed', () => {
+    const [recentId, oldId, upcomingId] = createJokesWithTitles(database, ['Recent', 'Old', 'Upcoming', 'Never']);
+    createShowWithResults(database, [{ jokeId: recentId }, { jokeId: oldId }], { performedAt: '2020-01-01T20:00:00Z' });
+    createShowWithResults(database, [{ jokeId: recentId }], { performedAt: '2025-01-01T20:00:00Z' });
+    createShowWithResults(database, [{ jokeId: upcomingId }], { performedAt: FUTURE_TIMESTAMP });
+
+    expect(listTitles({}, 'lastPerformedAt')).toEqual(['Upcoming', 'Never', 'Old', 'Recent']);
+  });
 });

@@ -1,13 +1,33 @@
 import type { Joke, JokeStatus } from '@setlight/schema';
-import { and, between, count, eq, inArray, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  between,
+  count,
+  countDistinct,
+  desc,
+  eq,
+  inArray,
+  isNull,
+  notInArray,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import sortBy from 'lodash/sortBy';
 
 import type { Database } from '@/data/database/database';
+import { inIdList } from '@/data/database/in-id-list';
 import { jokes, jokeTexts, jokeTopics, setListItems, setLists } from '@/data/database/tables';
+import type { JokeSortOrder } from '@/lib/joke-sort-order';
 import { normalizeSearchText } from '@/lib/search-text';
-import { getTopicKey } from '@/lib/topics';
+
+import { selectLastPerformedAt } from './joke-history-queries';
+import { selectJokeIdsWithTopic } from './topic-queries';
 
 export interface JokeSummary extends Pick<Joke, 'id' | 'title' | 'status' | 'durationSec'> {
   notesPreview: string;
+  /** Selected only for the sort order of this name. Null if the joke was never performed. */
+  lastPerformedAt?: string | null;
 }
 
 export interface JokeFilter {
@@ -23,15 +43,12 @@ export interface JokeFilter {
 
 export type JokeCounts = Record<JokeStatus | 'all', number>;
 
-function buildFilterConditions({ orm }: Database, filter: JokeFilter): SQL[] {
+function buildFilterConditions(database: Database, filter: JokeFilter): SQL[] {
+  const { orm } = database;
   const conditions = [isNull(jokes.deletedAt)];
   if (filter.status) conditions.push(eq(jokes.status, filter.status));
   if (filter.maxDurationSec !== undefined) conditions.push(between(jokes.durationSec, 1, filter.maxDurationSec));
-
-  if (filter.topic) {
-    const hasTopic = eq(jokeTopics.topicKey, getTopicKey(filter.topic));
-    conditions.push(inArray(jokes.id, orm.select({ id: jokeTopics.jokeId }).from(jokeTopics).where(hasTopic)));
-  }
+  if (filter.topic) conditions.push(inArray(jokes.id, selectJokeIdsWithTopic(database, filter.topic)));
 
   const searchText = normalizeSearchText(filter.searchText ?? '').trim();
   if (searchText) {
@@ -49,20 +66,37 @@ function buildFilterConditions({ orm }: Database, filter: JokeFilter): SQL[] {
   return conditions;
 }
 
-/** Lists the live jokes that match `filter`, in the user's order. */
-export function listJokes(database: Database, filter: JokeFilter = {}): JokeSummary[] {
-  return database.orm
+/** Lists the live jokes that match `filter`. Jokes that are equal in `sortOrder` keep the user's order. */
+export function listJokes(
+  database: Database,
+  filter: JokeFilter = {},
+  sortOrder: JokeSortOrder = 'manual',
+): JokeSummary[] {
+  const lastPerformedAt = selectLastPerformedAt(database).as('last_performed_at');
+  const isUntimed = eq(jokes.durationSec, 0);
+  const sortTerms: Record<JokeSortOrder, SQL[]> = {
+    manual: [],
+    updatedAt: [desc(jokes.updatedAt)],
+    title: [],
+    duration: [asc(isUntimed), asc(jokes.durationSec)],
+    lastPerformedAt: [asc(lastPerformedAt)],
+  };
+
+  const rows = database.orm
     .select({
       id: jokes.id,
       title: jokes.title,
       status: jokes.status,
       durationSec: jokes.durationSec,
       notesPreview: jokes.notesPreview,
+      ...(sortOrder === 'lastPerformedAt' && { lastPerformedAt }),
     })
     .from(jokes)
     .where(and(...buildFilterConditions(database, filter)))
-    .orderBy(jokes.sortIndex)
+    .orderBy(...sortTerms[sortOrder], jokes.sortIndex)
     .all();
+  // SQLite has no collation that ignores accents.
+  return sortOrder === 'title' ? sortBy(rows, (joke) => normalizeSearchText(joke.title)) : rows;
 }
 
 export function countJokesByStatus(database: Database, filter: Omit<JokeFilter, 'status'> = {}): JokeCounts {
@@ -81,13 +115,13 @@ export function countJokesByStatus(database: Database, filter: Omit<JokeFilter, 
   return counts;
 }
 
-/** Deleted set lists are not counted. */
-export function countSetListsWithJoke({ orm }: Database, jokeId: string): number {
+/** Counts the live set lists that contain any of the jokes. */
+export function countSetListsWithJokes({ orm }: Database, jokeIds: readonly string[]): number {
   const row = orm
-    .select({ setListCount: count() })
+    .select({ setListCount: countDistinct(setLists.id) })
     .from(setListItems)
     .innerJoin(setLists, eq(setLists.id, setListItems.setListId))
-    .where(and(eq(setListItems.jokeId, jokeId), isNull(setLists.deletedAt)))
+    .where(and(inIdList(setListItems.jokeId, jokeIds), isNull(setLists.deletedAt)))
     .get();
   return row?.setListCount ?? 0;
 }

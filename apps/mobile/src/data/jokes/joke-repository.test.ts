@@ -1,12 +1,21 @@
 import { buildJokeInput, createJokesWithTitles, createSetListWithJokes } from '@test/builders';
 import { createTestDatabase } from '@test/test-database';
 import { sql } from 'drizzle-orm';
+import times from 'lodash/times';
 
 import type { Database } from '@/data/database/database';
-import { listSetListItems } from '@/data/set-lists/set-list-queries';
+import { findSetList, listSetListItems } from '@/data/set-lists/set-list-queries';
 
 import { findJoke, listJokes } from './joke-queries';
-import { createJoke, deleteJoke, moveJoke, setJokeDuration, updateJoke } from './joke-repository';
+import {
+  createJoke,
+  deleteJoke,
+  deleteJokes,
+  moveJoke,
+  setJokeDuration,
+  setJokesStatus,
+  updateJoke,
+} from './joke-repository';
 
 let database: Database;
 
@@ -92,4 +101,55 @@ it('removes a deleted joke from its set list', () => {
   deleteJoke(database, deletedJokeId);
 
   expect(listSetListItems(database, setList.id)).toMatchObject([{ jokeId: remainingJokeId, position: 0 }]);
+});
+
+it('renumbers each set list that loses jokes in one deletion', () => {
+  const [idA, idB, idC, idD] = createJokesWithTitles(database, ['A', 'B', 'C', 'D']);
+  const setLists = [
+    createSetListWithJokes(database, [idA, idB, idC, idD]),
+    createSetListWithJokes(database, [idC, idD]),
+  ];
+
+  deleteJokes(database, [idA, idC]);
+
+  expect(setLists.map(({ id }) => listSetListItems(database, id))).toMatchObject([
+    [
+      { title: 'B', position: 0 },
+      { title: 'D', position: 1 },
+    ],
+    [{ title: 'D', position: 0 }],
+  ]);
+});
+
+it('does not change a set list that has none of the deleted jokes', () => {
+  const [deletedJokeId, remainingJokeId] = createJokesWithTitles(database, ['A', 'B']);
+  const setList = createSetListWithJokes(database, [remainingJokeId]);
+
+  deleteJokes(database, [deletedJokeId]);
+
+  expect(findSetList(database, setList.id)).toEqual(setList);
+});
+
+it('sets the status of the given jokes only', () => {
+  const [idA, , idC] = createJokesWithTitles(database, ['A', 'B', 'C']);
+
+  setJokesStatus(database, { jokeIds: [idA, idC], status: 'solid' });
+
+  expect(listJokes(database).map((joke) => joke.status)).toEqual(['solid', 'working', 'solid']);
+});
+
+it('does not change a joke that already has the status', () => {
+  const joke = createJoke(database, buildJokeInput({ status: 'solid' }));
+
+  setJokesStatus(database, { jokeIds: [joke.id], status: 'solid' });
+
+  expect(findJoke(database, joke.id)).toEqual(joke);
+});
+
+it('accepts more ids than SQLite has bound variables', () => {
+  const jokeIds = [...times(33_000, String), ...createJokesWithTitles(database, ['A'])];
+
+  deleteJokes(database, jokeIds);
+
+  expect(listJokes(database)).toEqual([]);
 });

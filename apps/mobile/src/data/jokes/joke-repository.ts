@@ -1,17 +1,23 @@
-import { jokeInputSchema, type Joke, type JokeInput } from '@setlight/schema';
-import { eq } from 'drizzle-orm';
+import { jokeInputSchema, type Joke, type JokeInput, type JokeStatus } from '@setlight/schema';
+import { and, eq, isNull, ne } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
+import { inIdList } from '@/data/database/in-id-list';
 import { insertRows } from '@/data/database/insert-rows';
 import { moveSortedRecord, renumberSortIndexes, reserveFirstSortIndexes } from '@/data/database/sort-indexes';
 import { jokes, jokeTexts, jokeTopics } from '@/data/database/tables';
-import { createRecordTimestamps, getCurrentTimestamp } from '@/data/database/timestamps';
+import { createRecordTimestamps, getCurrentTimestamp, getNextUpdatedAt } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
-import { removeJokeFromAllSetLists } from '@/data/set-lists/set-list-item-repository';
+import { removeJokesFromAllSetLists } from '@/data/set-lists/joke-removal';
 import type { MoveRequest } from '@/lib/ordering';
 
 import { buildNotesPreview, buildTextRow, buildTopicRows, insertJokeRows } from './joke-rows';
+
+export interface SetStatusRequest {
+  jokeIds: readonly string[];
+  status: JokeStatus;
+}
 
 /** Inserts the joke first in the user's order. */
 export function createJoke(database: Database, input: JokeInput): Joke {
@@ -43,14 +49,32 @@ export function setJokeDuration(database: Database, { id, durationSec }: Pick<Jo
   runWrite(database, () => updateRecord(database, jokes, id, changes));
 }
 
+export function setJokesStatus(database: Database, { jokeIds, status }: SetStatusRequest): void {
+  runWrite(database, () => {
+    database.orm
+      .update(jokes)
+      .set({ status, updatedAt: getNextUpdatedAt(jokes) })
+      .where(and(inIdList(jokes.id, jokeIds), ne(jokes.status, status)))
+      .run();
+  });
+}
+
 export function moveJoke(database: Database, request: MoveRequest): void {
   runWrite(database, () => moveSortedRecord(database, jokes, request));
 }
 
-export function deleteJoke(database: Database, id: string): void {
+export function deleteJokes(database: Database, jokeIds: readonly string[]): void {
   runWrite(database, () => {
-    removeJokeFromAllSetLists(database, id);
-    updateRecord(database, jokes, id, { deletedAt: getCurrentTimestamp() });
+    removeJokesFromAllSetLists(database, jokeIds);
+    database.orm
+      .update(jokes)
+      .set({ deletedAt: getCurrentTimestamp(), updatedAt: getNextUpdatedAt(jokes) })
+      .where(and(inIdList(jokes.id, jokeIds), isNull(jokes.deletedAt)))
+      .run();
     renumberSortIndexes(database, jokes);
   });
+}
+
+export function deleteJoke(database: Database, id: string): void {
+  deleteJokes(database, [id]);
 }

@@ -1,7 +1,8 @@
-import { count, desc, eq, isNull, sql } from 'drizzle-orm';
+import { count, desc, eq, isNull, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { jokes, jokeTopics } from '@/data/database/tables';
+import { getTopicKey } from '@/lib/topics';
 
 export interface TopicSummary {
   name: string;
@@ -18,4 +19,12 @@ export function listTopics({ orm }: Database): TopicSummary[] {
     .groupBy(jokeTopics.topicKey)
     .orderBy(desc(count()), jokeTopics.topicKey)
     .all();
+}
+
+/** A subquery for `inArray`. `topic` is matched ignoring case. */
+export function selectJokeIdsWithTopic({ orm }: Database, topic: string): SQLWrapper {
+  return orm
+    .select({ id: jokeTopics.jokeId })
+    .from(jokeTopics)
+    .where(eq(jokeTopics.topicKey, getTopicKey(topic)));
 }

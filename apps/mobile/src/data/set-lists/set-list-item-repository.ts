@@ -61,9 +61,3 @@ export function removeJokeFromSetList(database: Database, { setListId, jokeId }:
     saveItemOrder(database, setListId, listSetListItems(database, setListId));
   });
 }
-
-/** Includes deleted set lists, so that no item refers to a deleted joke. */
-export function removeJokeFromAllSetLists(database: Database, jokeId: string): void {
-  const items = database.orm.select().from(setListItems).where(eq(setListItems.jokeId, jokeId)).all();
-  runWrite(database, () => items.forEach((item) => removeJokeFromSetList(database, item)));
-}

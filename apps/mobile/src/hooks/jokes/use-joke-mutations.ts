@@ -1,7 +1,14 @@
 import type { Joke } from '@setlight/schema';
 
 import type { JokeFilter } from '@/data/jokes/joke-queries';
-import { deleteJoke, moveJoke, setJokeDuration } from '@/data/jokes/joke-repository';
+import {
+  deleteJokes,
+  moveJoke,
+  setJokeDuration,
+  setJokesStatus,
+  type SetStatusRequest,
+} from '@/data/jokes/joke-repository';
+import { addTopicToJokes, type AddTopicRequest, type AddTopicResult } from '@/data/jokes/topic-repository';
 import { useDatabaseMutation, type DatabaseMutation } from '@/hooks/database/use-database-mutation';
 import { useMoveMutation } from '@/hooks/database/use-move-mutation';
 import type { MoveRequest } from '@/lib/ordering';
@@ -12,11 +19,19 @@ export function useSetJokeDuration(): DatabaseMutation<Pick<Joke, 'id' | 'durati
   return useDatabaseMutation(setJokeDuration);
 }
 
-export function useDeleteJoke(): DatabaseMutation<string> {
-  return useDatabaseMutation(deleteJoke);
+export function useSetJokesStatus(): DatabaseMutation<SetStatusRequest> {
+  return useDatabaseMutation(setJokesStatus);
+}
+
+export function useAddTopicToJokes(): DatabaseMutation<AddTopicRequest, AddTopicResult> {
+  return useDatabaseMutation(addTopicToJokes);
+}
+
+export function useDeleteJokes(): DatabaseMutation<readonly string[]> {
+  return useDatabaseMutation(deleteJokes);
 }
 
 /** `filter` identifies the displayed list, which is reordered without waiting for the write. */
 export function useMoveJoke(filter: JokeFilter): (request: MoveRequest) => void {
-  return useMoveMutation(getJokeListKey(filter), moveJoke);
+  return useMoveMutation(getJokeListKey(filter, 'manual'), moveJoke);
 }

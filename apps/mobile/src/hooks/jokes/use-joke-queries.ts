@@ -1,8 +1,11 @@
+import type { Joke } from '@setlight/schema';
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 
+import { listJokeHistory, type JokeHistoryEntry } from '@/data/jokes/joke-history-queries';
 import {
   countJokesByStatus,
-  countSetListsWithJoke,
+  countSetListsWithJokes,
+  findJoke,
   listJokes,
   type JokeCounts,
   type JokeFilter,
@@ -10,21 +13,30 @@ import {
 } from '@/data/jokes/joke-queries';
 import { listTopics, type TopicSummary } from '@/data/jokes/topic-queries';
 import { useDatabaseQuery } from '@/hooks/database/use-database-query';
+import type { JokeSortOrder } from '@/lib/joke-sort-order';
 
-export function getJokeListKey(filter: JokeFilter): QueryKey {
-  return ['jokes', filter];
+export function getJokeListKey(filter: JokeFilter, sortOrder: JokeSortOrder): QueryKey {
+  return ['jokes', filter, sortOrder];
 }
 
-export function useJokeList(filter: JokeFilter): UseQueryResult<JokeSummary[]> {
-  return useDatabaseQuery(getJokeListKey(filter), (database) => listJokes(database, filter));
+export function useJokeList(filter: JokeFilter, sortOrder: JokeSortOrder = 'manual'): UseQueryResult<JokeSummary[]> {
+  return useDatabaseQuery(getJokeListKey(filter, sortOrder), (database) => listJokes(database, filter, sortOrder));
 }
 
 export function useJokeCounts(filter: Omit<JokeFilter, 'status'>): UseQueryResult<JokeCounts> {
   return useDatabaseQuery(['jokeCounts', filter], (database) => countJokesByStatus(database, filter));
 }
 
-export function useJokeSetListCount(jokeId: string): UseQueryResult<number> {
-  return useDatabaseQuery(['jokeSetListCount', jokeId], (database) => countSetListsWithJoke(database, jokeId));
+export function useJokeSetListCount(jokeIds: readonly string[]): UseQueryResult<number> {
+  return useDatabaseQuery(['jokeSetListCount', jokeIds], (database) => countSetListsWithJokes(database, jokeIds));
+}
+
+export function useJoke(jokeId: string): UseQueryResult<Joke | null> {
+  return useDatabaseQuery(['joke', jokeId], (database) => findJoke(database, jokeId));
+}
+
+export function useJokeHistory(jokeId: string): UseQueryResult<JokeHistoryEntry[]> {
+  return useDatabaseQuery(['jokeHistory', jokeId], (database) => listJokeHistory(database, jokeId));
 }
 
 export function useTopics(): UseQueryResult<TopicSummary[]> {

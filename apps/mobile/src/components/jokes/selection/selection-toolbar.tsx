@@ -1,0 +1,108 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hash from 'lucide-react-native/icons/hash';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { GUTTER, MIN_TOUCH_TARGET, SPACING, type ColorToken } from '@/constants/theme';
+import type { JokeSelection } from '@/hooks/jokes/use-joke-selection';
+import { useAndroidBackButton } from '@/hooks/navigation/use-android-back-button';
+import { createStylesHook } from '@/hooks/ui/use-theme';
+import { formatInteger } from '@/lib/text';
+
+import { useSelectionActions } from './use-selection-actions';
+
+// The four controls share one line.
+const MAX_FONT_SCALE = 1.3;
+
+interface ToolbarButtonProps extends TouchableProps {
+  icon: LucideIcon;
+  label: string;
+  color?: ColorToken;
+}
+
+function ToolbarButton({ icon, label, color, ...props }: ToolbarButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable {...props} style={styles.button}>
+      <Icon icon={icon} color={color} />
+      <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function SelectionToolbar({ selection, onClose }: { selection: JokeSelection; onClose: () => void }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const actions = useSelectionActions(selection.jokeIds, onClose);
+  useAndroidBackButton(onClose);
+
+  const isEmpty = selection.jokeIds.length === 0;
+  const countLabel = `${formatInteger(selection.jokeIds.length)} selected`;
+  const toggleLabel = selection.isAllSelected ? 'Deselect all' : 'Select all';
+  return (
+    <View role="toolbar" style={[styles.toolbar, { marginBottom: insets.bottom }]}>
+      <Touchable
+        aria-label={`${countLabel}, ${toggleLabel}`}
+        isRepeatable
+        onPress={selection.toggleAll}
+        style={styles.summary}
+      >
+        <AppText variant="secondaryStrong" isTabular numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {countLabel}
+        </AppText>
+        <AppText variant="secondaryStrong" color="link" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {toggleLabel}
+        </AppText>
+      </Touchable>
+      <ToolbarButton
+        icon={CircleCheck}
+        label="Status"
+        aria-label="Set status"
+        disabled={isEmpty}
+        onPress={actions.openStatusMenu}
+      />
+      <ToolbarButton
+        icon={Hash}
+        label="Topic"
+        aria-label="Add a topic"
+        disabled={isEmpty}
+        onPress={actions.openTopicSheet}
+      />
+      <ToolbarButton
+        icon={Trash}
+        label="Delete"
+        aria-label="Delete selected bits"
+        color="error"
+        disabled={isEmpty}
+        onPress={actions.confirmDeletion}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  toolbar: {
+    flexDirection: 'row',
+    paddingLeft: GUTTER,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.separator,
+  },
+  summary: { flex: 1, justifyContent: 'center' },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+    minWidth: 56,
+    minHeight: MIN_TOUCH_TARGET,
+  },
+}));

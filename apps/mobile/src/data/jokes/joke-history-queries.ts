@@ -1,0 +1,55 @@
+import type { Show } from '@setlight/schema';
+import { and, desc, eq, gt, isNull, lte, max, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import type { Database } from '@/data/database/database';
+import { jokes, performedJokes, shows } from '@/data/database/tables';
+import { getCurrentTimestamp } from '@/data/database/timestamps';
+import type { JokeResult } from '@/lib/joke-history';
+import type { Venue } from '@/lib/venue';
+
+/** A show, with one joke's result there. */
+export type JokeHistoryEntry = Pick<Show, 'id' | 'performedAt' | 'audioUri'> & Venue & JokeResult;
+
+function buildPastShowCondition(): SQL | undefined {
+  return and(isNull(shows.deletedAt), lte(shows.performedAt, getCurrentTimestamp()));
+}
+
+/** Lists the live, past shows that include the joke, newest first. */
+export function listJokeHistory({ orm }: Database, jokeId: string): JokeHistoryEntry[] {
+  const laterJokes = alias(performedJokes, 'later_jokes');
+  const nextStartSec = orm
+    .select({ startSec: laterJokes.startSec })
+    .from(laterJokes)
+    .where(and(eq(laterJokes.showId, performedJokes.showId), gt(laterJokes.position, performedJokes.position)))
+    .orderBy(laterJokes.position)
+    .limit(1);
+
+  return orm
+    .select({
+      id: shows.id,
+      performedAt: shows.performedAt,
+      audioUri: shows.audioUri,
+      venueName: shows.venueName,
+      city: shows.city,
+      state: shows.state,
+      rating: performedJokes.rating,
+      startSec: performedJokes.startSec,
+      nextStartSec: sql<number | null>`${nextStartSec}`,
+    })
+    .from(performedJokes)
+    .innerJoin(shows, eq(shows.id, performedJokes.showId))
+    .where(and(eq(performedJokes.jokeId, jokeId), buildPastShowCondition()))
+    .orderBy(desc(shows.performedAt), desc(shows.createdAt))
+    .all();
+}
+
+/** A subquery for a select from `jokes`: the date of the row's latest history entry, or null. */
+export function selectLastPerformedAt({ orm }: Database): SQL<string | null> {
+  const lastPerformedAt = orm
+    .select({ performedAt: max(shows.performedAt) })
+    .from(performedJokes)
+    .innerJoin(shows, eq(shows.id, performedJokes.showId))
+    .where(and(eq(performedJokes.jokeId, jokes.id), buildPastShowCondition()));
+  return sql`${lastPerformedAt}`;
+}

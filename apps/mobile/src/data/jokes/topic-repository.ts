@@ -1,0 +1,50 @@
+import { MAX_TOPIC_COUNT, topicSchema } from '@setlight/schema';
+import { and, eq, lt, notInArray, sql } from 'drizzle-orm';
+
+import type { Database } from '@/data/database/database';
+import { inIdList } from '@/data/database/in-id-list';
+import { jokes, jokeTopics } from '@/data/database/tables';
+import { getNextUpdatedAt } from '@/data/database/timestamps';
+import { runWrite } from '@/data/database/transaction';
+import { getTopicKey } from '@/lib/topics';
+
+import { selectJokeIdsWithTopic } from './topic-queries';
+
+export interface AddTopicRequest {
+  jokeIds: readonly string[];
+  topic: string;
+}
+
+export interface AddTopicResult {
+  /** The number of jokes that still lack the topic, because they have `MAX_TOPIC_COUNT` others. */
+  skippedCount: number;
+}
+
+/** Appends the topic to each of the jokes that lacks it. */
+export function addTopicToJokes(database: Database, { jokeIds, topic }: AddTopicRequest): AddTopicResult {
+  const { orm } = database;
+  const name = topicSchema.parse(topic);
+  const topicCount = orm.$count(jokeTopics, eq(jokeTopics.jokeId, jokes.id));
+  const lacksTopic = and(inIdList(jokes.id, jokeIds), notInArray(jokes.id, selectJokeIdsWithTopic(database, name)));
+  const acceptsTopic = and(lacksTopic, lt(topicCount, MAX_TOPIC_COUNT));
+  const newTopicRows = orm
+    .select({
+      jokeId: jokes.id,
+      topicKey: sql`${getTopicKey(name)}`.as('topic_key'),
+      name: sql`${name}`.as('name'),
+      position: topicCount.as('position'),
+    })
+    .from(jokes)
+    .where(acceptsTopic);
+
+  return runWrite(database, () => {
+    // The insert changes which rows the conditions match, so the order of these statements matters.
+    orm
+      .update(jokes)
+      .set({ updatedAt: getNextUpdatedAt(jokes) })
+      .where(acceptsTopic)
+      .run();
+    orm.insert(jokeTopics).select(newTopicRows).run();
+    return { skippedCount: orm.select({ id: jokes.id }).from(jokes).where(lacksTopic).all().length };
+  });
+}

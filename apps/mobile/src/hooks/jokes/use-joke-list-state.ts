@@ -1,0 +1,47 @@
+import type { JokeStatus } from '@setlight/schema';
+import { useState } from 'react';
+
+import { usePreference } from '@/hooks/settings/use-preference';
+import type { JokeSortOrder } from '@/lib/joke-sort-order';
+
+type JokeListMode = 'browse' | 'reorder' | 'select';
+
+export interface JokeListState {
+  filter: { searchText: string; status?: JokeStatus; topic?: string };
+  sortOrder: JokeSortOrder;
+  mode: JokeListMode;
+  setSearchText: (searchText: string) => void;
+  setStatus: (status: JokeStatus | undefined) => void;
+  setTopic: (topic: string | undefined) => void;
+  clearFilter: () => void;
+  changeSortOrder: (sortOrder: JokeSortOrder) => void;
+  changeMode: (mode: JokeListMode) => void;
+}
+
+/** The filter, sort order and mode of the Jokes list. In the reorder mode, the sort order is always manual. */
+export function useJokeListState(): JokeListState {
+  const [searchText, setSearchText] = useState('');
+  const [status, setStatus] = useState<JokeStatus>();
+  const [topic, setTopic] = useState<string>();
+  const [sortOrder, setSortOrder] = usePreference('jokeSortOrder');
+  const [mode, setMode] = useState<JokeListMode>('browse');
+
+  function clearFilter(): void {
+    setSearchText('');
+    setStatus(undefined);
+    setTopic(undefined);
+  }
+
+  function changeSortOrder(newSortOrder: JokeSortOrder): void {
+    if (mode === 'reorder' && newSortOrder !== 'manual') setMode('browse');
+    setSortOrder(newSortOrder);
+  }
+
+  function changeMode(newMode: JokeListMode): void {
+    if (newMode === 'reorder') setSortOrder('manual');
+    setMode(newMode);
+  }
+
+  const filter = { searchText, status, topic };
+  return { filter, sortOrder, mode, setSearchText, setStatus, setTopic, clearFilter, changeSortOrder, changeMode };
+}
