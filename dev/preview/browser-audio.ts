@@ -14,7 +14,8 @@ export function createBrowserAudioPlayer({ uri, onStatusChange, onError }: Playe
   const abortController = new AbortController();
   const { signal } = abortController;
 
-  const emitStatus = (): void => onStatusChange({ isPlaying: !audio.paused, positionSec: audio.currentTime });
+  const emitStatus = (): void =>
+    onStatusChange({ isPlaying: !audio.paused && !audio.error, positionSec: audio.currentTime });
   for (const eventName of ['play', 'pause', 'seeking', 'timeupdate']) {
     audio.addEventListener(eventName, emitStatus, { signal });
   }

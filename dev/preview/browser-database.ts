@@ -41,7 +41,7 @@ export async function openBrowserDatabase(): Promise<SqliteOrm> {
       openDatabase: async () => orm,
       createUuid: () => crypto.randomUUID(),
     });
-    insertSampleLibrary(database, documentFiles, sampleName);
+    await insertSampleLibrary(database, documentFiles, sampleName);
   }
   return orm;
 }

@@ -1,23 +1,29 @@
-import clamp from 'lodash/clamp';
 import times from 'lodash/times';
 
 import type { Database } from '@/data/database/database';
+import { assembleRecording } from '@/data/recordings/assemble-recording';
 import { attachRecording } from '@/data/shows/recording-repository';
+import { normalizeLevel } from '@/lib/audio-levels';
 import type { FileStore } from '@/platform/files';
 
 import { createAdtsBytes, getSpeechLevelDbfs } from '../fakes/synthetic-audio';
 
 const LEVEL_COUNT = 120;
 
-/** The audio stays in ADTS, which Chromium can seek, because remuxing it would delay the preview's start. */
-export function attachSampleRecording(database: Database, files: FileStore, showId: string, durationSec: number): void {
-  const audioUri = `recordings/${showId}.aac`;
-  const file = files.createFile(audioUri);
-  file.writeBytes(0, createAdtsBytes(durationSec));
-  file.close();
+export async function attachSampleRecording(
+  database: Database,
+  files: FileStore,
+  showId: string,
+  durationSec: number,
+): Promise<void> {
+  const segmentPath = `Audio/recording-${showId}.aac`;
+  const segment = files.createFile(segmentPath);
+  segment.writeBytes(0, createAdtsBytes(durationSec));
+  segment.close();
+  const recording = await assembleRecording(files, [segmentPath]);
+  if (!recording) throw new Error(`durationSec ${durationSec} is shorter than one frame`);
+  files.deleteFile(segmentPath);
 
-  const levels = times(LEVEL_COUNT, (index) =>
-    clamp(1 + getSpeechLevelDbfs((index * durationSec) / LEVEL_COUNT) / 55, 0, 1),
-  );
-  attachRecording(database, showId, { audioUri, durationSec, levels });
+  const levels = times(LEVEL_COUNT, (index) => normalizeLevel(getSpeechLevelDbfs((index * durationSec) / LEVEL_COUNT)));
+  attachRecording(database, showId, { audioUri: recording.path, durationSec, levels });
 }
