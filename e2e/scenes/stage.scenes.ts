@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getControl, tapControl } from '../support/controls';
 import { defineScene } from '../support/scenes';
-import { advanceClock, runRecorder, runTimer, startTouchOnDigits, stopTimer } from '../support/stage';
+import { advanceClock, runRecorder, runTimer, startTouchOnDigits, stopTimer, tapDigits } from '../support/stage';
 
 const METER_FILL_DURATION_MS = 6_000;
 
@@ -76,7 +76,7 @@ definePerformScene('stage-timer-extreme', 'fortyJokes', async (page) => {
 definePerformScene('stage-timer-paused', 'typical', async (page) => {
   await runTimer(page, 292);
   await page.waitForTimeout(450);
-  await (await startTouchOnDigits(page)).release();
+  await tapDigits(page);
 });
 definePerformScene('stage-timer-confirmation', 'typical', async (page) => {
   await runTimer(page, 292);

@@ -9,11 +9,16 @@ export async function advanceClock(page: Page, durationSec: number) {
   await page.clock.setFixedTime(nowMs + durationSec * 1000);
 }
 
+export async function tapDigits(page: Page) {
+  const { x, y } = await getCenter(page.getByRole('timer'));
+  await page.touchscreen.tap(x, y);
+}
+
 /** Starts where "Time it" opens the stage, and ends with the timer running at exactly `durationSec`. */
 export async function runTimer(page: Page, durationSec: number) {
   await tapControl(page, 'Time it');
   await advanceClock(page, 0);
-  await tapControl(page, 'Start timer');
+  await tapDigits(page);
   await getControl(page, 'Timing', 'heading').waitFor();
   await advanceClock(page, durationSec);
 }

@@ -2,8 +2,7 @@ import { SECONDS_PER_MINUTE } from '@/lib/duration';
 import { RECORDING_BITS_PER_SEC } from '@/platform/audio';
 import type { FileStore } from '@/platform/files';
 
-export const RECORDING_BYTES_PER_SEC = RECORDING_BITS_PER_SEC / 8;
-
+const RECORDING_BYTES_PER_SEC = RECORDING_BITS_PER_SEC / 8;
 const LOW_STORAGE_BYTES = 50_000_000;
 // The segments and the remuxed file exist together until the save is committed.
 const COPY_COUNT = 2;

@@ -1,12 +1,9 @@
-import sumBy from 'lodash/sumBy';
-
 import type { Database } from '@/data/database/database';
 import { assembleRecording } from '@/data/recordings/assemble-recording';
 import type { ActivePerformance } from '@/lib/active-performance';
 import type { FileStore } from '@/platform/files';
 
 import { completeRecording } from './performance-repository';
-import { RECORDING_BYTES_PER_SEC } from './recording-storage';
 
 /** Never throws: a leftover file costs only space, and must not fail a save that is already committed. */
 export function deleteAudioFiles(files: FileStore, paths: string[]): void {
@@ -31,11 +28,7 @@ export async function saveRecording(
 ): Promise<{ showId: string; durationSec: number } | null> {
   const { segmentPaths, levels } = performance;
   const audio = await assembleRecording(files, segmentPaths, onProgress);
-  if (!audio) {
-    const sizeBytes = sumBy(segmentPaths, (path) => files.getSizeBytes(path) ?? 0);
-    if (sizeBytes > RECORDING_BYTES_PER_SEC) throw new Error(`Segments of ${sizeBytes} bytes have no readable frame`);
-    return null;
-  }
+  if (!audio) return null;
 
   const durationSec = Math.round(audio.durationSec);
   try {
