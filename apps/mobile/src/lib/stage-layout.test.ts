@@ -11,7 +11,7 @@ it.each([
 it.each([
   [360, 12, 30],
   [360, 40, 31],
-  [120, 12, 20],
+  [120, 12, 18],
 ])('divides a height of %i among %i jokes into rows of %i', (listHeight, jokeCount, expected) => {
   expect(calculateJokeRowHeight(listHeight, jokeCount)).toBe(expected);
 });

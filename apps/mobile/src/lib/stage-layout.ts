@@ -9,7 +9,7 @@ const MIN_SCALE = 0.7;
 const MAX_SCALE = 1.5;
 
 const MAX_UNSCROLLED_JOKE_COUNT = 12;
-const MIN_JOKE_ROW_HEIGHT = 20;
+const MIN_JOKE_ROW_HEIGHT = 18;
 
 /** The factor by which the stage's controls and text grow or shrink with the window. */
 export function calculateStageScale({ width, height }: Size): number {

@@ -28,8 +28,6 @@ async function runRecorder() {
   return showContext;
 }
 
-afterEach(() => jest.clearAllTimers());
-
 describe('with the microphone denied', () => {
   async function openDeniedRecorder() {
     const showContext = await createShowContext();
@@ -181,10 +179,17 @@ it('offers to retry a failed save', async () => {
 
 it('reports a recovered recording on its show after a relaunch', async () => {
   const showContext = await runRecorder();
-  await emitAppState('background');
 
   await relaunchApp(showContext);
 
   expect(await screen.findByText(/It recovered 0:03 of audio/)).toBeOnTheScreen();
   expect(await screen.findByRole('heading', { name: 'Laugh Cellar' })).toBeOnTheScreen();
+});
+
+it('releases the microphone when the root remounts within one process', async () => {
+  const showContext = await runRecorder();
+
+  await relaunchApp(showContext);
+
+  expect(showContext.microphone.recorders[0].state).toBe('stopped');
 });

@@ -7,17 +7,25 @@ import type { Size } from '@/lib/digit-layout';
 import { Countdown } from './countdown';
 import { ElapsedDigits } from './elapsed-digits';
 
-const MIN_DIGITS_HEIGHT = 100;
+const MIN_DIGITS_HEIGHT = 60;
+const MIN_DIGITS_HEIGHT_ABOVE_JOKES = 100;
 const COUNTDOWN_HEIGHT = 42;
 
+interface StageClockProps {
+  isPaused: boolean;
+  hasCountdown: boolean;
+  /** A joke list below takes all the height that the clock does not reserve. */
+  isAboveJokes: boolean;
+}
+
 /** Fills the free space with the elapsed time and the countdown. */
-export function StageClock({ isPaused, hasCountdown }: { isPaused: boolean; hasCountdown: boolean }): ReactNode {
+export function StageClock({ isPaused, hasCountdown, isAboveJokes }: StageClockProps): ReactNode {
   const windowSize = useWindowDimensions();
   const scale = useStageScale();
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
   const { width, height } = measuredSize ?? windowSize;
   const countdownHeight = hasCountdown ? COUNTDOWN_HEIGHT * scale : 0;
-  const minHeight = MIN_DIGITS_HEIGHT * scale + countdownHeight;
+  const minHeight = (isAboveJokes ? MIN_DIGITS_HEIGHT_ABOVE_JOKES : MIN_DIGITS_HEIGHT) * scale + countdownHeight;
 
   return (
     <View

@@ -8,12 +8,15 @@ import { DISPLAY_FONTS } from '@/constants/typography';
 import { useStageScale } from '@/hooks/stage/use-stage-scale';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 import type { PerformancePlan } from '@/lib/active-performance';
+import type { Size } from '@/lib/digit-layout';
 import { calculateJokeRowHeight } from '@/lib/stage-layout';
 
 import { getFontSizeStyle } from './stage-style';
 
 const MAX_ROW_HEIGHT = 46;
 const MAX_FONT_SIZE = 27;
+// Fits a title of about 25 characters.
+const FONT_SIZE_PER_WIDTH = 0.07;
 const FONT_SIZE_PER_ROW_HEIGHT = 0.76;
 const ROW_COUNT_ABOVE_CURRENT = 2;
 
@@ -32,9 +35,11 @@ export function StageJokeList({ jokes, currentIndex, isScrollEnabled, pressProps
   const isMotionReduced = useReducedMotion();
   const scale = Math.max(1, useStageScale());
   const preferredHeight = jokes.length * MAX_ROW_HEIGHT * scale;
-  const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
-  const rowHeight = calculateJokeRowHeight(measuredHeight ?? preferredHeight, jokes.length);
-  const fontSizeStyle = getFontSizeStyle(Math.min(rowHeight * FONT_SIZE_PER_ROW_HEIGHT, MAX_FONT_SIZE * scale));
+  const windowWidth = useWindowDimensions().width;
+  const [listSize, setListSize] = useState<Size>({ width: windowWidth, height: preferredHeight });
+  const rowHeight = calculateJokeRowHeight(listSize.height, jokes.length);
+  const maxFontSize = Math.min(listSize.width * FONT_SIZE_PER_WIDTH, MAX_FONT_SIZE * scale);
+  const fontSizeStyle = getFontSizeStyle(Math.min(rowHeight * FONT_SIZE_PER_ROW_HEIGHT, maxFontSize));
 
   useEffect(() => {
     const y = Math.max(0, currentIndex - ROW_COUNT_ABOVE_CURRENT) * rowHeight;
@@ -46,7 +51,7 @@ export function StageJokeList({ jokes, currentIndex, isScrollEnabled, pressProps
       ref={scrollViewRef}
       scrollEnabled={isScrollEnabled}
       alwaysBounceVertical={false}
-      onLayout={(event) => setMeasuredHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => setListSize(event.nativeEvent.layout)}
       style={[styles.list, { flexBasis: preferredHeight }]}
     >
       <Pressable accessible={false} focusable={false} {...pressProps}>

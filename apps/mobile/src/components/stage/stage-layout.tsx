@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, SPACING } from '@/constants/theme';
+import { GUTTER, MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { useActivePerformance } from '@/hooks/stage/use-active-performance';
 import { useClockTicks } from '@/hooks/stage/use-stage-clock';
 import { useStageScale } from '@/hooks/stage/use-stage-scale';
@@ -13,8 +13,6 @@ import { StageBorder } from './stage-border';
 import { StageClock } from './stage-clock';
 import { StageHeader } from './stage-header';
 import { StageJokeList } from './stage-joke-list';
-
-const MAX_CONTROL_WIDTH = 560;
 
 interface StageLayoutProps extends LockProps {
   setup: PerformanceSetup;
@@ -37,10 +35,19 @@ export function StageLayout({
   const performance = useActivePerformance();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const gap = SPACING.sm * useStageScale();
+  const scale = useStageScale();
   const status = getPerformanceStatus(performance);
   const isLandscape = width > height;
   useClockTicks();
+
+  // Each margin clears both the safe area and StageBorder.
+  const gutter = GUTTER * Math.max(1, scale);
+  const margins = {
+    marginTop: Math.max(top + SPACING.sm, SPACING.md),
+    marginBottom: Math.max(bottom + SPACING.sm, SPACING.md),
+    marginLeft: left + gutter,
+    marginRight: right + gutter,
+  };
 
   const jokeList = setup.jokes.length > 0 && (
     <StageJokeList
@@ -54,16 +61,17 @@ export function StageLayout({
   return (
     <>
       <StageBorder isPaused={status === 'paused'} />
-      <View style={[styles.layout, { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }]}>
-        <View style={[styles.column, { gap }]}>
+      <View style={[styles.layout, margins]}>
+        <View style={[styles.column, { gap: SPACING.sm * scale }]}>
           <StageHeader setup={setup} status={status} {...lockProps} />
           <StageClock
+            isAboveJokes={!isLandscape && setup.jokes.length > 0}
             isPaused={status === 'paused'}
             hasCountdown={status !== 'ready' && setup.targetLengthSec !== null}
           />
           {indicator && <View style={styles.centered}>{indicator}</View>}
           {!isLandscape && jokeList}
-          <View style={[styles.centered, styles.controls, { gap }]}>{children}</View>
+          <View style={[styles.centered, styles.controls, { gap: SPACING.md * scale }]}>{children}</View>
         </View>
         {isLandscape && jokeList && <View style={styles.column}>{jokeList}</View>}
       </View>
@@ -76,11 +84,9 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     gap: SPACING.xl,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACING.sm,
     pointerEvents: 'box-none',
   },
   column: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
-  centered: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTROL_WIDTH, pointerEvents: 'box-none' },
+  centered: { alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH, pointerEvents: 'box-none' },
   controls: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { rejectWrites } from '@test/test-database';
 
 import { deleteJoke } from '@/data/jokes/joke-repository';
 import { listPerformedJokes } from '@/data/shows/performed-joke-queries';
+import { disableSetListSync } from '@/data/shows/performed-joke-sync';
 import { attachRecording } from '@/data/shows/recording-repository';
 import { listShows } from '@/data/shows/show-queries';
 import { deleteShow, updateShow } from '@/data/shows/show-repository';
@@ -109,6 +110,15 @@ describe.each([
 
     expect(listPerformedJokes(database, show.id).map((joke) => joke.title)).toEqual(expected);
   });
+});
+
+it('plans the jokes of a manually edited show, not those of its set list', async () => {
+  const { database, show, jokeIds } = await createStageContext();
+  disableSetListSync(database, show.id);
+
+  deleteJoke(database, jokeIds[0]);
+
+  expect(findShowPlan(database, show.id)?.jokes.map((joke) => joke.title)).toEqual(['A', 'B', 'C']);
 });
 
 describe('without a show', () => {

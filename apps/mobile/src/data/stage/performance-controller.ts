@@ -39,6 +39,8 @@ export interface PerformanceController
   discard: () => Promise<void>;
   enterBackground: () => Promise<void>;
   enterForeground: () => Promise<void>;
+  /** Ends the controller's use of the microphone, and leaves the stored performance for the next one to recover. */
+  release: () => Promise<void>;
 }
 
 export function createPerformanceController(database: Database, services: RecordingServices): PerformanceController {
@@ -102,6 +104,11 @@ export function createPerformanceController(database: Database, services: Record
     await handlePause(performance, 'background');
   }
 
+  async function handleRelease(performance: ActivePerformance): Promise<void> {
+    await recorder.endSegment(performance, Date.now());
+    performance$.set(null);
+  }
+
   function handleSegmentEnd(reason: SegmentEndReason): void {
     enqueueIfActive((performance) =>
       reason === 'systemStop' ? handleStop(performance, Date.now()) : handlePause(performance, reason),
@@ -123,5 +130,6 @@ export function createPerformanceController(database: Database, services: Record
     enterBackground: () => enqueueIfActive(handleBackground),
     enterForeground: () =>
       enqueueIfActive((performance) => store.update(recorder.alignElapsed(performance, Date.now()))),
+    release: () => enqueueIfActive(handleRelease),
   };
 }

@@ -2,6 +2,7 @@ import { showInputSchema, type ShowInput } from '@setlight/schema';
 
 import type { Database } from '@/data/database/database';
 import { findSetList, listSetListItems } from '@/data/set-lists/set-list-queries';
+import { isSetListSyncDisabled } from '@/data/shows/performed-joke-sync';
 import { findShowDetail, isShowPerformed } from '@/data/shows/show-queries';
 import type { PerformancePlan } from '@/lib/active-performance';
 import { UNNAMED_VENUE_NAME } from '@/lib/venue';
@@ -32,17 +33,18 @@ export function buildNewShowPlan(database: Database, showInput: ShowInput): Perf
   };
 }
 
-/** Returns null unless the show is live. An unperformed show takes the current jokes of its set list. */
+/** Returns null unless the show is live. Its jokes are those that it will have once the performance starts. */
 export function findShowPlan(database: Database, showId: string): PerformancePlan | null {
   const show = findShowDetail(database, showId);
   if (!show) return null;
 
   const setListPlan = findSetListPlan(database, show.setListId);
+  const followsSetList = !isShowPerformed(database, showId) && !isSetListSyncDisabled(database, showId);
   return {
     showId,
     showInput: showInputSchema.parse(show),
     previousDurationSec: show.durationSec,
-    jokes: setListPlan && !isShowPerformed(database, showId) ? setListPlan.jokes : pickJokeFields(show.performedJokes),
+    jokes: setListPlan && followsSetList ? setListPlan.jokes : pickJokeFields(show.performedJokes),
     targetLengthSec: setListPlan?.targetLengthSec ?? null,
   };
 }

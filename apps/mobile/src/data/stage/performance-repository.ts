@@ -1,15 +1,16 @@
+import type { Show } from '@setlight/schema';
+
 import type { Database } from '@/data/database/database';
 import { deleteDeviceState, readDeviceState, writeDeviceState } from '@/data/database/device-state';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { runTransaction, runWrite } from '@/data/database/transaction';
+import { listPerformedJokes } from '@/data/shows/performed-joke-queries';
 import { clearStartTimes, setPerformedJokeStart } from '@/data/shows/performed-joke-repository';
 import { syncShowWithSetList } from '@/data/shows/performed-joke-sync';
-import { listPerformedJokes } from '@/data/shows/performed-joke-queries';
 import { attachRecording, type Recording } from '@/data/shows/recording-repository';
 import { findShow, isShowPerformed } from '@/data/shows/show-queries';
 import { createShow, deleteShow, updateShow } from '@/data/shows/show-repository';
 import { activePerformanceSchema, type ActivePerformance } from '@/lib/active-performance';
-import type { Show } from '@setlight/schema';
 
 const ACTIVE_PERFORMANCE_KEY = 'activePerformance';
 
