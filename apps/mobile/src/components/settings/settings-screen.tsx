@@ -1,4 +1,6 @@
+import FileInput from 'lucide-react-native/icons/file-input';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Mail from 'lucide-react-native/icons/mail';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -20,6 +22,13 @@ export function SettingsScreen(): ReactNode {
       <ScreenScrollView>
         <CloudBackupGroup />
         <ListGroup title="Your material">
+          <ButtonRow
+            icon={Mail}
+            iconTint="blue"
+            label="Export by e-mail"
+            onPress={() => pushScreen('/settings/export')}
+          />
+          <ButtonRow icon={FileInput} iconTint="amber" label="Import bits" onPress={() => pushScreen('/import')} />
           <ButtonRow icon={Trash} iconTint="red" label="Trash" onPress={() => pushScreen('/settings/trash')} />
         </ListGroup>
         <BackupFileGroup />
