@@ -21,6 +21,7 @@ export const failureReasonSchema = z.enum([
   // A Snapshot's content.
   'newerSchema',
   'notSnapshot',
+  'notUtf8',
   'truncatedSnapshot',
   'invalidSnapshot',
   'fileTooLarge',

@@ -19,6 +19,7 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   remoteChanged: 'Another device has a newer backup.',
   newerSchema: 'The backup is from a newer Setlight. Update the app to use it.',
   notSnapshot: 'That isn’t a Setlight backup.',
+  notUtf8: 'That isn’t a Setlight backup, or it is no longer UTF-8 text.',
   truncatedSnapshot: 'The backup is cut short. It may not have finished copying.',
   invalidSnapshot: 'The backup is damaged.',
   fileTooLarge: 'That file is too big to be a Setlight backup.',

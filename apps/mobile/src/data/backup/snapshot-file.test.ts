@@ -15,7 +15,7 @@ it.each([
 it.each([
   ['an empty file', '', 'notSnapshot'],
   ['a CSV file', 'title,notes\nAirport bit,TSA', 'notSnapshot'],
-  ['an image', Buffer.from([0xff, 0xd8, 0xff, 0xe0]), 'notSnapshot'],
+  ['a file saved as Latin-1', Buffer.from(json, 'latin1'), 'notUtf8'],
   ['other JSON', '{"jokes":[]}', 'notSnapshot'],
   ['a truncated file', json.slice(0, 500), 'truncatedSnapshot'],
   ['an item without its joke', JSON.stringify({ ...snapshot, jokes: [] }), 'invalidSnapshot'],

@@ -17,12 +17,20 @@ export async function shareSnapshotFile(
   // The receiving app may read a file after the share sheet closes, so each file stays until the next one.
   for (const oldPath of cacheFiles.listFiles(OUTPUT_DIRECTORY)) cacheFiles.deleteFile(oldPath);
 
-  const path = `${OUTPUT_DIRECTORY}/setlight-backup-${dayjs(snapshot.exportedAt).format('YYYY-MM-DD-HHmm')}.json`;
+  const path = `${OUTPUT_DIRECTORY}/Setlight-backup-${dayjs(snapshot.exportedAt).format('YYYY-MM-DD-HHmm')}.json`;
   await cacheFiles.writeText(path, JSON.stringify(snapshot));
   await shareSheet.shareFile({ uri: cacheFiles.getUri(path), mimeType: 'application/json' });
 }
 
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new BackupError('notUtf8', { cause });
+  }
+}
+
 export async function readSnapshotFile(document: PickedDocument): Promise<Snapshot> {
   if (document.sizeBytes > MAX_FILE_SIZE_BYTES) throw new BackupError('fileTooLarge');
-  return parseSnapshot(new TextDecoder().decode(await document.readBytes()));
+  return parseSnapshot(decodeText(await document.readBytes()));
 }
