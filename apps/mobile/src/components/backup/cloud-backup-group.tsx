@@ -25,7 +25,9 @@ function AccountRow(): ReactNode {
   const { pushScreen } = useScreenNavigation();
 
   if (isSignedIn && accountEmail !== null) {
-    return <ButtonRow icon={UserRound} label={accountEmail} onPress={() => pushScreen('/settings/account')} />;
+    return (
+      <ButtonRow icon={UserRound} label={accountEmail} isSingleLine onPress={() => pushScreen('/settings/account')} />
+    );
   }
   return (
     <ButtonRow

@@ -62,6 +62,7 @@ export function CodeForm({ codeRequest, onCodeSent, onChangeEmail }: CodeFormPro
         control={control}
         name="code"
         label="Code"
+        placeholder={'•'.repeat(SIGN_IN_CODE_LENGTH)}
         variant="screenTitle"
         inputMode="numeric"
         autoComplete="one-time-code"

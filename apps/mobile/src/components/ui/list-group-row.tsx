@@ -15,6 +15,8 @@ import { Touchable } from './touchable';
 
 interface RowContentProps {
   label: string;
+  /** Shortens the label in the middle instead of wrapping it. */
+  isSingleLine?: boolean;
   description?: string;
   icon?: LucideIcon;
   iconTint?: keyof typeof ICON_TINTS;
@@ -31,6 +33,7 @@ function getAccessibleLabel({ label, valueLabel, description }: RowContentProps)
 /** A row of a `ListGroup` that only displays information. */
 export function StaticRow({
   label,
+  isSingleLine = false,
   description,
   icon,
   iconTint = 'gray',
@@ -46,7 +49,12 @@ export function StaticRow({
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="bodyMedium" color={isDestructive ? 'error' : 'foreground'}>
+        <AppText
+          variant="bodyMedium"
+          color={isDestructive ? 'error' : 'foreground'}
+          numberOfLines={isSingleLine ? 1 : undefined}
+          ellipsizeMode="middle"
+        >
           {label}
         </AppText>
         {description !== undefined && (
