@@ -12,6 +12,12 @@ import { parsePrecondition } from './precondition';
 import { findSnapshot, findSnapshotMeta, saveSnapshot } from './snapshot-repository';
 import { validateSnapshot } from './validate-snapshot';
 
+// Each chunk costs a round trip to the thread pool, and the default is 16 KB.
+const ZLIB_OPTIONS = { level: zlib.constants.Z_BEST_SPEED, chunkSize: 1024 * 1024 };
+
+// @fastify/compress sends the stored gzip bytes as they are, or inflates them for a client without gzip.
+const DOWNLOAD_COMPRESSION = { inflateIfDeflated: true, threshold: 0, zlibOptions: ZLIB_OPTIONS };
+
 const gzip = promisify(zlib.gzip);
 
 function createNotFoundError(): ApiError {
@@ -29,15 +35,14 @@ export const snapshotRoutes: FastifyPluginAsync<{ database: Database }> = async 
     const { body = Buffer.alloc(0), headers, session } = request;
     const precondition = parsePrecondition(headers);
     const meta = { ...validateSnapshot(body), revision: randomUUID() };
-    const gzippedJson = await gzip(body, { level: zlib.constants.Z_BEST_SPEED });
+    const gzippedJson = await gzip(body, ZLIB_OPTIONS);
 
     const isSaved = await saveSnapshot(database, { ...meta, userId: session.userId, gzippedJson }, precondition);
     if (!isSaved) throw new ApiError('revision_mismatch', 'The stored revision does not match the precondition');
     return meta;
   });
 
-  // @fastify/compress sends the stored gzip bytes as they are, or inflates them for a client without gzip.
-  app.get('/snapshot', { compress: { inflateIfDeflated: true, threshold: 0 } }, async (request, reply) => {
+  app.get('/snapshot', { compress: DOWNLOAD_COMPRESSION }, async (request, reply) => {
     const snapshot = await findSnapshot(database, request.session.userId);
     if (!snapshot) throw createNotFoundError();
     return reply
