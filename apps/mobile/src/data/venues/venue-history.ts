@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, max, sql } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { performedJokes, shows } from '@/data/database/tables';
@@ -12,8 +12,8 @@ export type VenueHistory = Record<string, string>;
 export function getVenueHistory(database: Database, venue: Venue): VenueHistory {
   if (isUnnamedVenue(venue)) return {};
 
-  const rows = database.orm
-    .select({ jokeId: performedJokes.jokeId, lastPerformedAt: sql<string>`max(${shows.performedAt})` })
+  const latestShows = database.orm
+    .select({ jokeId: performedJokes.jokeId, lastPerformedAt: max(shows.performedAt).as('last_performed_at') })
     .from(shows)
     .innerJoin(performedJokes, eq(performedJokes.showId, shows.id))
     .where(
@@ -24,6 +24,12 @@ export function getVenueHistory(database: Database, venue: Venue): VenueHistory 
       ),
     )
     .groupBy(performedJokes.jokeId)
-    .all();
-  return Object.fromEntries(rows.map((row) => [row.jokeId, row.lastPerformedAt]));
+    .as('latest_shows');
+
+  // SQLite builds the object, which is faster than reading a row for each joke.
+  const row = database.orm
+    .select({ json: sql<string>`json_group_object(${latestShows.jokeId}, ${latestShows.lastPerformedAt})` })
+    .from(latestShows)
+    .get();
+  return JSON.parse(row?.json ?? '{}');
 }
