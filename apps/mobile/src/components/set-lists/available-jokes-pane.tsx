@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import omit from 'lodash/omit';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,10 +19,10 @@ import type { JokeDrag } from '@/hooks/set-lists/use-joke-drag';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { calculateRemainingSec } from '@/lib/set-length';
 
+import { ActiveFilterButtons } from './active-filter-buttons';
 import { AvailableFilterSheet, formatDurationLimit } from './available-filter-sheet';
 import { AvailableJokeRow } from './available-joke-row';
 import type { EditorPaneProps } from './editor-pane-props';
-import { FilterSummary } from './filter-summary';
 import { NoAvailableJokes } from './no-available-jokes';
 
 interface AvailableJokesPaneProps extends EditorPaneProps {
@@ -48,10 +49,10 @@ export function AvailableJokesPane({
   const maxDurationSec = isLimitedToRemainingTime && remainingSec !== null ? remainingSec : undefined;
   const jokeFilter = { searchText, status, topic, maxDurationSec, excludedSetListId: setList.id };
   const jokesQuery = useJokeList(jokeFilter);
-  const filterLabels = compact([
-    maxDurationSec !== undefined && formatDurationLimit(maxDurationSec),
-    !hasWidePanes && status && JOKE_STATUS_LABELS[status],
-    topic,
+  const activeFilters = compact([
+    maxDurationSec !== undefined && { key: 'isLimitedToRemainingTime', label: formatDurationLimit(maxDurationSec) },
+    !hasWidePanes && status && { key: 'status', label: JOKE_STATUS_LABELS[status] },
+    topic && { key: 'topic', label: topic },
   ]);
 
   function openFilterSheet(): void {
@@ -75,7 +76,9 @@ export function AvailableJokesPane({
         extraData={[drag, venueHistory]}
         scrollResetKey={JSON.stringify([searchText, filter])}
         estimatedItemSize={ESTIMATED_JOKE_ROW_HEIGHT}
-        ListHeaderComponent={<FilterSummary labels={filterLabels} onClear={clearFilter} />}
+        ListHeaderComponent={
+          <ActiveFilterButtons filters={activeFilters} onRemove={(key) => onFilterChange(omit(filter, key))} />
+        }
         renderItem={({ item }) => (
           <AvailableJokeRow joke={item} lastPerformedAt={venueHistory[item.id]} drag={drag} onAdd={onAdd} />
         )}
@@ -96,7 +99,7 @@ export function AvailableJokesPane({
         <IconButton
           icon={ListFilter}
           label="Filter bits"
-          variant={filterLabels.length > 0 ? 'primary' : 'secondary'}
+          variant={activeFilters.length > 0 ? 'primary' : 'secondary'}
           onPress={openFilterSheet}
         />
       </View>

@@ -14,7 +14,7 @@ const JOKE_INPUTS = [
   { title: 'Banking', durationSec: 60 },
   { title: 'Camping', durationSec: 121, topics: ['Travel'] },
   { title: 'Dentist', durationSec: 120 },
-  { title: 'Elevator', durationSec: 30 },
+  { title: 'Elevator', durationSec: 30, topics: ['Travel'] },
   { title: 'Ferry', durationSec: 0, topics: ['Travel'] },
 ];
 
@@ -142,7 +142,17 @@ it('keeps a topic filter after a change of pane', async () => {
   await pressControl('Set 2', 'radio');
   await pressControl('Available 4', 'radio');
 
-  expect(getAvailableTitles()).toEqual(['Camping', 'Ferry']);
+  expect(getAvailableTitles()).toEqual(['Camping', 'Elevator', 'Ferry']);
+});
+
+it('removes one of two filters', async () => {
+  await renderEditor();
+  await selectFilter('Travel', 'button');
+  await selectFilter('Fits in 2:00', 'radio');
+
+  await pressControl('Stop filtering by Travel');
+
+  expect(getAvailableTitles()).toEqual(['Dentist', 'Elevator']);
 });
 
 it('opens a duplicate for editing', async () => {

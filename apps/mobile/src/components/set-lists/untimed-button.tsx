@@ -6,7 +6,20 @@ import { Badge } from '@/components/ui/badge';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { useSetJokeDuration } from '@/hooks/jokes/use-joke-mutations';
+import { useJoke } from '@/hooks/jokes/use-joke-queries';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
+
+interface UntimedJokeSheetProps {
+  jokeId: string;
+  title: string;
+  onConfirm: (durationSec: number) => void;
+}
+
+/** Loads the joke's notes when it opens, so that the set's rows run no query. */
+function UntimedJokeSheet({ jokeId, title, onConfirm }: UntimedJokeSheetProps): ReactNode {
+  const { data: joke } = useJoke(jokeId);
+  return <JokeDurationSheet jokeTitle={title} notes={joke?.notes} initialSec={0} onConfirm={onConfirm} />;
+}
 
 /** Flags a joke that has no duration, and opens its duration picker. */
 export function UntimedButton({ jokeId, title }: { jokeId: string; title: string }): ReactNode {
@@ -15,9 +28,9 @@ export function UntimedButton({ jokeId, title }: { jokeId: string; title: string
 
   function openDurationSheet(): void {
     openSheet(
-      <JokeDurationSheet
-        jokeTitle={title}
-        initialSec={0}
+      <UntimedJokeSheet
+        jokeId={jokeId}
+        title={title}
         onConfirm={(durationSec) => setJokeDuration({ id: jokeId, durationSec })}
       />,
     );

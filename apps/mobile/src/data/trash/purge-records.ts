@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
+import { inIdList } from '@/data/database/in-id-list';
 import { jokes, performedJokes, setLists, shows } from '@/data/database/tables';
 import { runWrite } from '@/data/database/transaction';
 import type { FileStore } from '@/platform/files';
@@ -11,7 +12,7 @@ type TrashItemKey = Pick<TrashItem, 'recordType' | 'id'>;
 
 /** Matches no live record: a sync can put one back while the confirmation is open. */
 function buildPurgeCondition(table: typeof jokes | typeof setLists | typeof shows, ids: string[]): SQL {
-  return sql`${isNotNull(table.deletedAt)} and ${table.id} in (select value from json_each(${JSON.stringify(ids)}))`;
+  return sql`${isNotNull(table.deletedAt)} and ${inIdList(table.id, ids)}`;
 }
 
 function purgeJokes({ orm }: Database, ids: string[]): void {

@@ -6,24 +6,34 @@ import type { SetListItemSummary } from '@/data/set-lists/set-list-queries';
 export interface AppendScroll {
   /** Call it before the joke is appended to the set. */
   requestScroll: (jokeId: string) => void;
-  listProps: Pick<FlatListProps<SetListItemSummary>, 'onContentSizeChange' | 'onViewableItemsChanged'>;
+  listProps: Pick<
+    FlatListProps<SetListItemSummary>,
+    'onContentSizeChange' | 'onViewableItemsChanged' | 'onScrollBeginDrag'
+  >;
 }
 
-/** Scrolls the set to an appended joke. A virtualized list grows as it scrolls, so this repeats until the joke is visible. */
+/** A virtualized list grows as it scrolls, so the scroll repeats until the appended joke is visible. */
 export function useAppendScroll(listRef: RefObject<FlatList | null>): AppendScroll {
   const pendingJokeIdRef = useRef<string | null>(null);
 
+  function requestScroll(jokeId: string): void {
+    pendingJokeIdRef.current = jokeId;
+  }
+
+  function clearRequest(): void {
+    pendingJokeIdRef.current = null;
+  }
+
   return {
-    requestScroll: (jokeId) => {
-      pendingJokeIdRef.current = jokeId;
-    },
+    requestScroll,
     listProps: {
       onContentSizeChange: (_width, height) => {
         if (pendingJokeIdRef.current) listRef.current?.scrollToOffset({ offset: height });
       },
       onViewableItemsChanged: ({ viewableItems }) => {
-        if (viewableItems.some(({ item }) => item.jokeId === pendingJokeIdRef.current)) pendingJokeIdRef.current = null;
+        if (viewableItems.some(({ item }) => item.jokeId === pendingJokeIdRef.current)) clearRequest();
       },
+      onScrollBeginDrag: clearRequest,
     },
   };
 }
