@@ -65,6 +65,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: 68,
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
   iconCircle: { padding: SPACING.md, borderRadius: RADIUS.capsule, backgroundColor: colors.controlFill },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
