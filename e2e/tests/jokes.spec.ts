@@ -66,6 +66,17 @@ test.describe('in a scrolled list', () => {
     await expect(page.getByRole('checkbox', { name: /^Camping, part 2/, checked: true })).toBeInViewport();
   });
 
+  test('starts a filtered list at its first row after leaving the reorder mode', async ({ page }) => {
+    const modeButtonName = /^(Reorder|Done)$/;
+    await tapControl(page, modeButtonName);
+    await tapControl(page, modeButtonName);
+    await expect(getControl(page, /^Camping, part 2/)).toBeInViewport();
+
+    await tapControl(page, /^Working/, 'radio');
+
+    await expect(getControl(page, /^The long one/)).toBeInViewport();
+  });
+
   test('keeps the scroll position through a reorder', async ({ page }) => {
     await tapControl(page, 'Reorder');
     const dragHandle = getControl(page, 'Reorder Camping, part 2');

@@ -2,18 +2,17 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { useDeleteJokes } from '@/hooks/jokes/use-joke-mutations';
+import { useDeleteJoke } from '@/hooks/jokes/use-joke-mutations';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 
 import { DeleteJokesDialog } from './delete-jokes-dialog';
 
 export function DeleteJokeButton({ jokeId, onDeleted }: { jokeId: string; onDeleted: () => void }): ReactNode {
   const openSheet = useOpenSheet();
-  const { mutate: deleteJokes } = useDeleteJokes();
+  const { mutate: deleteJoke } = useDeleteJoke();
 
   function confirmDeletion(): void {
-    const jokeIds = [jokeId];
-    openSheet(<DeleteJokesDialog jokeIds={jokeIds} onConfirm={() => deleteJokes(jokeIds, { onSuccess: onDeleted })} />);
+    openSheet(<DeleteJokesDialog jokeIds={[jokeId]} onConfirm={() => deleteJoke(jokeId, { onSuccess: onDeleted })} />);
   }
 
   return <IconButton icon={Trash} label="Delete joke" onPress={confirmDeletion} />;

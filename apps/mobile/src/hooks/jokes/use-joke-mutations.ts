@@ -2,6 +2,7 @@ import type { Joke } from '@setlight/schema';
 
 import type { JokeFilter } from '@/data/jokes/joke-queries';
 import {
+  deleteJoke,
   deleteJokes,
   moveJoke,
   setJokeDuration,
@@ -25,6 +26,10 @@ export function useSetJokesStatus(): DatabaseMutation<SetStatusRequest> {
 
 export function useAddTopicToJokes(): DatabaseMutation<AddTopicRequest, AddTopicResult> {
   return useDatabaseMutation(addTopicToJokes);
+}
+
+export function useDeleteJoke(): DatabaseMutation<string> {
+  return useDatabaseMutation(deleteJoke);
 }
 
 export function useDeleteJokes(): DatabaseMutation<readonly string[]> {

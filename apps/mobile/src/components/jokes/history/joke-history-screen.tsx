@@ -20,7 +20,7 @@ export function JokeHistoryScreen({ jokeId }: { jokeId: string }): ReactNode {
 
   function renderEntries(entries: JokeHistoryEntry[]): ReactNode {
     if (entries.length === 0) {
-      return <EmptyState icon={MicVocal} title="No shows yet" message="Log a show with this bit to see how it went." />;
+      return <EmptyState icon={MicVocal} title="No shows yet" message="Shows with this bit appear here." />;
     }
     return (
       <VirtualList

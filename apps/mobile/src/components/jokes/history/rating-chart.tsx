@@ -27,7 +27,7 @@ export function RatingChart({ results }: { results: readonly JokeResult[] }): Re
 }
 
 const useStyles = createStylesHook((colors) => ({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs, height: CHART_HEIGHT, maxWidth: 420 },
+  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs, height: CHART_HEIGHT },
   bar: { flex: 1, borderRadius: 5 },
   high: { height: CHART_HEIGHT, backgroundColor: colors.successFill },
   medium: { height: (CHART_HEIGHT * 2) / 3, backgroundColor: colors.foregroundMuted, opacity: 0.55 },

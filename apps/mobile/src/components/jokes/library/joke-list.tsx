@@ -7,6 +7,7 @@ import type { JokeSelection } from '@/hooks/jokes/use-joke-selection';
 import type { ScrollAnchor } from '@/hooks/jokes/use-scroll-anchor';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { playCommitFeedback } from '@/hooks/ui/haptics';
+import { useScrollBottomPadding } from '@/hooks/ui/use-scroll-bottom-padding';
 
 interface JokeListProps {
   jokes: JokeSummary[];
@@ -28,6 +29,9 @@ export function JokeList({
 }: JokeListProps): ReactNode {
   const { pushScreen } = useScreenNavigation();
   const [initialScrollIndex] = useState(scrollAnchor.getIndex);
+  const scrollBottomPadding = useScrollBottomPadding();
+  // The selection toolbar already keeps the list above the tab bar.
+  const paddingBottom = selection ? 0 : scrollBottomPadding;
 
   function handlePress(jokeId: string): void {
     if (selection) selection.toggleJoke(jokeId);
@@ -50,6 +54,7 @@ export function JokeList({
       estimatedItemSize={ESTIMATED_JOKE_ROW_HEIGHT}
       onFirstVisibleItemChanged={({ index }) => scrollAnchor.setIndex(index)}
       onItemSizeChanged={({ size }) => onRowHeightChange(size)}
+      contentContainerStyle={{ paddingBottom }}
       renderItem={({ item }) => (
         <JokeRow
           joke={item}
