@@ -1,8 +1,5 @@
 import type { Snapshot } from '@setlight/schema';
 import groupBy from 'lodash/groupBy';
-import isEqual from 'lodash/isEqual';
-import partition from 'lodash/partition';
-import sortBy from 'lodash/sortBy';
 
 const COLLECTION_NAMES = ['jokes', 'setLists', 'items', 'shows', 'performedJokes'] as const;
 
@@ -15,7 +12,13 @@ export interface RecordCounts {
   showCount: number;
 }
 
-function isLive(record: { deletedAt: string | null }): boolean {
+export interface SortedRecord {
+  id: string;
+  sortIndex: number;
+  deletedAt: string | null;
+}
+
+export function isLive(record: { deletedAt: string | null }): boolean {
   return record.deletedAt === null;
 }
 
@@ -27,10 +30,33 @@ export function countSnapshotRecords({ jokes, setLists, shows }: SnapshotRecords
   };
 }
 
+export function indexById<T extends { id: string }>(records: readonly T[]): Map<string, T> {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Compares two JSON values, apart from `ignoredFields` at any depth. */
+export function areValuesEqual(first: unknown, second: unknown, ignoredFields: readonly string[] = []): boolean {
+  if (first === second) return true;
+  if (!isObject(first) || !isObject(second)) return false;
+
+  const fieldNames = Object.keys(first);
+  if (fieldNames.length !== Object.keys(second).length) return false;
+  return fieldNames.every(
+    (name) =>
+      first[name] === second[name] ||
+      ignoredFields.includes(name) ||
+      areValuesEqual(first[name], second[name], ignoredFields),
+  );
+}
+
 function areCollectionsEqual(first: { id: string }[], second: { id: string }[]): boolean {
   if (first.length !== second.length) return false;
-  const secondById = new Map(second.map((record) => [record.id, record]));
-  return first.every((record) => isEqual(record, secondById.get(record.id)));
+  const secondById = indexById(second);
+  return first.every((record) => areValuesEqual(record, secondById.get(record.id)));
 }
 
 /** Ignores the order of the arrays, which carries no meaning. */
@@ -38,16 +64,25 @@ export function areRecordsEqual(first: SnapshotRecords, second: SnapshotRecords)
   return COLLECTION_NAMES.every((name) => areCollectionsEqual(first[name], second[name]));
 }
 
-function renumberLiveRecords<T extends { sortIndex: number; deletedAt: string | null }>(records: T[]): T[] {
-  const [liveRecords, deletedRecords] = partition(records, isLive);
-  const renumberedRecords = sortBy(liveRecords, 'sortIndex').map((record, sortIndex) => ({ ...record, sortIndex }));
-  return [...renumberedRecords, ...deletedRecords];
+export function listLiveRecordsInOrder<T extends SortedRecord>(records: T[]): T[] {
+  return records.filter(isLive).sort((first, second) => first.sortIndex - second.sortIndex);
+}
+
+export function sortByPosition<T extends { position: number }>(siblings: T[]): T[] {
+  return [...siblings].sort((first, second) => first.position - second.position);
+}
+
+export function assignPositions<T extends { position: number }>(siblings: T[]): T[] {
+  return siblings.map((record, position) => (record.position === position ? record : { ...record, position }));
+}
+
+function renumberLiveRecords<T extends SortedRecord>(records: T[]): T[] {
+  const renumberedRecords = listLiveRecordsInOrder(records).map((record, sortIndex) => ({ ...record, sortIndex }));
+  return [...renumberedRecords, ...records.filter((record) => !isLive(record))];
 }
 
 function renumberPositions<T extends { position: number }>(records: T[], getParentId: (record: T) => string): T[] {
-  return Object.values(groupBy(records, getParentId)).flatMap((siblings) =>
-    sortBy(siblings, 'position').map((record, position) => ({ ...record, position })),
-  );
+  return Object.values(groupBy(records, getParentId)).flatMap((siblings) => assignPositions(sortByPosition(siblings)));
 }
 
 /** Drops the set list items whose joke is not live, and renumbers each order from 0, as the repositories expect. */
