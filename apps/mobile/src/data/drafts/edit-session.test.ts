@@ -28,7 +28,7 @@ function storeDraft(recordId: string | null, edits: Partial<JokeInput>) {
 
 function commitDraft(recordId: string | null) {
   const session = startJokeSession(recordId);
-  return commitEditSession(database, session, session.initialValues);
+  return commitEditSession(database, session, session.initialValues).recordId;
 }
 
 it('starts from the record if it has no draft', () => {

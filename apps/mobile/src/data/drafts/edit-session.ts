@@ -5,6 +5,7 @@ import type * as z from 'zod';
 import type { Database } from '@/data/database/database';
 import { runTransaction } from '@/data/database/transaction';
 
+import { mergeDraft, type DraftConflict } from './draft-merge';
 import { deleteDraft, findDraft, writeDraft, type DraftKey } from './draft-repository';
 
 export type FormValues = Record<string, unknown>;
@@ -73,22 +74,24 @@ export function syncDraft<TValues extends FormValues>(
 }
 
 /**
- * Replaces the draft with a saved record, and returns the record's id. Only the edited fields are written, so that
- * a change made elsewhere since `baseValues` is kept. If the record has gone, `values` become a new record.
+ * Replaces the draft with a saved record. `values` are merged with the record's, so that a change made elsewhere
+ * since `baseValues` is kept. If the record has gone, `values` become a new record.
  */
 export function commitEditSession<TValues extends FormValues>(
   database: Database,
   { adapter, draftKey, baseValues }: EditSession<TValues>,
   values: TValues,
-): string {
+): { recordId: string; conflict?: DraftConflict } {
   return runTransaction(database, () => {
     deleteDraft(database, draftKey);
-    const { recordId } = draftKey;
+    const { recordType, recordId } = draftKey;
     const recordValues = recordId === null ? null : adapter.findValues(database, recordId);
-    if (recordId === null || recordValues === null) return adapter.createRecord(database, values).id;
+    if (recordId === null || recordValues === null) return { recordId: adapter.createRecord(database, values).id };
 
-    const mergedValues = { ...recordValues, ...pickDifferingValues(values, baseValues) };
+    const merge = mergeDraft(recordType, { base: baseValues, preferred: values, other: recordValues });
+    const mergedValues = { ...recordValues, ...merge.values };
     if (!isEqual(mergedValues, recordValues)) adapter.updateRecord(database, recordId, mergedValues);
-    return recordId;
+    if (merge.copyValues) adapter.createRecord(database, { ...recordValues, ...merge.copyValues });
+    return { recordId, conflict: merge.conflict };
   });
 }

@@ -12,7 +12,9 @@ import {
 } from '@/data/drafts/edit-session';
 import { useDatabase } from '@/hooks/database/use-database';
 import { useDatabaseMutation } from '@/hooks/database/use-database-mutation';
+import { useToaster } from '@/hooks/ui/use-toaster';
 
+import { describeDraftConflict } from './draft-conflict-message';
 import { useDraftPersistence } from './use-draft-persistence';
 
 /** Each action ends by continuing the navigation that was blocked. */
@@ -44,6 +46,7 @@ export interface DraftForm<TValues extends FormValues> {
 /** An editor's form, whose unsaved values survive process death. The options are read once, on mount. */
 export function useDraftForm<TValues extends FormValues>(options: DraftFormOptions<TValues>): DraftForm<TValues> {
   const database = useDatabase();
+  const { displayToast } = useToaster();
   // Read directly, because a cached query could start the form from stale values.
   const [session] = useState(() => startEditSession(database, options));
   const [isLeaving, setIsLeaving] = useState(false);
@@ -72,7 +75,12 @@ export function useDraftForm<TValues extends FormValues>(options: DraftFormOptio
   function saveAndLeave(navigate: (recordId: string) => void): void {
     if (isLeaving || saveMutation.isPending) return;
     const submitForm = form.handleSubmit((values) =>
-      saveMutation.mutate(values, { onSuccess: (recordId) => discardAndLeave(() => navigate(recordId)) }),
+      saveMutation.mutate(values, {
+        onSuccess: ({ recordId, conflict }) => {
+          discardAndLeave(() => navigate(recordId));
+          if (conflict) displayToast({ message: describeDraftConflict(conflict) });
+        },
+      }),
     );
     void submitForm();
   }
