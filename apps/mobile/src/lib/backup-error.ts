@@ -18,6 +18,7 @@ export const failureReasonSchema = z.enum([
   'noSnapshot',
   'choiceRequired',
   'remoteChanged',
+  'mergeDeferred',
   // A Snapshot's content.
   'newerSchema',
   'notSnapshot',
@@ -49,5 +50,5 @@ export function getFailureReason(error: unknown): FailureReason {
 
 /** Whether waiting cannot resolve the failure, and the user has no other way to learn of it. */
 export function requiresUserAction(reason: FailureReason): boolean {
-  return ['unauthorized', 'choiceRequired', 'remoteChanged', 'newerSchema', 'tooLarge'].includes(reason);
+  return ['unauthorized', 'choiceRequired', 'newerSchema', 'tooLarge'].includes(reason);
 }

@@ -1,6 +1,7 @@
 import type { CloudSnapshot } from '@/data/backup/base-repository';
 import {
   useIsPreparingCloudRestore,
+  useMergeCloudSnapshot,
   usePrepareCloudRestore,
   useReplaceCloudSnapshot,
 } from '@/hooks/backup/use-snapshot-mutations';
@@ -16,7 +17,15 @@ export function useQueuedBackupHandler(): (reason: FailureReason) => void {
   const { displayToast } = useToaster();
   const { reportQueuedBackup } = useFailureToasts();
   const isPreparingRestore = useIsPreparingCloudRestore();
+  const merge = useMergeCloudSnapshot();
   const replacement = useReplaceCloudSnapshot();
+
+  function mergeCloudSnapshot(cloudSnapshot: CloudSnapshot): void {
+    merge.mutate(cloudSnapshot, {
+      onSuccess: () => displayToast({ tone: 'success', message: 'Your material is combined.' }),
+      onError: (error) => reportQueuedBackup(getFailureReason(error)),
+    });
+  }
 
   function replaceCloudSnapshot(cloudSnapshot: CloudSnapshot): void {
     replacement.mutate(cloudSnapshot, {
@@ -26,7 +35,7 @@ export function useQueuedBackupHandler(): (reason: FailureReason) => void {
   }
 
   const { startRestore } = useRestoreFlow(usePrepareCloudRestore(), (props) => (
-    <ExistingBackupSheet {...props} onReplace={replaceCloudSnapshot} />
+    <ExistingBackupSheet {...props} onMerge={mergeCloudSnapshot} onReplace={replaceCloudSnapshot} />
   ));
 
   return (reason) => {

@@ -13,4 +13,6 @@ export interface BackupContext {
   networkMonitor: NetworkMonitor;
   /** Resolves once the user is neither editing nor on stage. Await it before any work on a whole Snapshot. */
   waitUntilIdle: () => Promise<void>;
+  /** False while an editor or the stage is open, even in the background. */
+  isMergeAllowed: () => boolean;
 }

@@ -3,6 +3,7 @@ import type { Snapshot } from '@setlight/schema';
 
 import { subscribeToChanges } from '@/data/database/transaction';
 import { createExclusiveRunner } from '@/lib/concurrency';
+import type { MergeSummary } from '@/lib/merge/merge-summary';
 
 import { deleteAccount, requestCode, signIn, signOut } from './account-workflow';
 import type { BackupContext } from './backup-context';
@@ -10,6 +11,7 @@ import { markQueueAnnounced, prepareAutomaticBackup, runBackup, type BackupTrigg
 import { createBackupScheduler, type BackupScheduler } from './backup-scheduler';
 import { loadBackupStore, type BackupState, type CodeRequest, type KeyValueStorage } from './backup-store';
 import { adoptBase, hasChangesSinceBase, type CloudSnapshot } from './base-repository';
+import { deleteMergeSummary, mergeCloudSnapshot, readMergeSummary } from './merge-workflow';
 import { prepareCloudRestore, readUndoExportedAt, restoreSnapshot, type RestoreCandidate } from './restore-workflow';
 import { readSnapshot } from './snapshot-queries';
 
@@ -17,11 +19,12 @@ interface BackupDependencies extends Pick<BackupContext, 'database' | 'api' | 't
   storage: KeyValueStorage;
 }
 
-/** What Settings shows besides the stored state. */
+/** What the screens show besides the stored state. */
 export interface LiveBackupState {
   isBackingUp: boolean;
   hasChanges: boolean;
   undoExportedAt: string | null;
+  mergeSummary: MergeSummary | null;
 }
 
 export interface BackupController {
@@ -37,7 +40,10 @@ export interface BackupController {
   backUpNow: () => Promise<void>;
   /** Backs up over `cloudSnapshot`, which the user has agreed to discard. */
   replaceCloudSnapshot: (cloudSnapshot: CloudSnapshot) => Promise<void>;
+  /** Merges `cloudSnapshot` into the local records, then backs up. */
+  mergeCloudSnapshot: (cloudSnapshot: CloudSnapshot) => Promise<void>;
   markQueueAnnounced: () => Promise<void>;
+  markMergeAnnounced: () => void;
   readSnapshot: () => Snapshot;
   prepareCloudRestore: () => Promise<RestoreCandidate>;
   restoreSnapshot: (candidate: RestoreCandidate) => Promise<void>;
@@ -48,14 +54,19 @@ export async function createBackupController(dependencies: BackupDependencies): 
   const { database, storage } = dependencies;
   const store = await loadBackupStore(storage, database.createUuid);
   const scheduler = createBackupScheduler(database, runTrigger);
-  const context: BackupContext = { ...dependencies, store, waitUntilIdle: scheduler.waitUntilIdle };
+  const { waitUntilIdle, isMergeAllowed } = scheduler;
+  const context: BackupContext = { ...dependencies, store, waitUntilIdle, isMergeAllowed };
   const runExclusively = createExclusiveRunner();
   const liveState$ = observable<LiveBackupState>(readLiveState());
   subscribeToChanges(database, () => liveState$.hasChanges.set(true));
 
   function readLiveState(): LiveBackupState {
-    const undoExportedAt = readUndoExportedAt(database);
-    return { isBackingUp: false, hasChanges: hasChangesSinceBase(database), undoExportedAt };
+    return {
+      isBackingUp: false,
+      hasChanges: hasChangesSinceBase(database),
+      undoExportedAt: readUndoExportedAt(database),
+      mergeSummary: readMergeSummary(database),
+    };
   }
 
   function runOperation<T>(operation: () => Promise<T>): Promise<T> {
@@ -65,6 +76,15 @@ export async function createBackupController(dependencies: BackupDependencies): 
   function startBackup(options: { isManual: boolean }): Promise<void> {
     liveState$.isBackingUp.set(true);
     return runBackup(context, options);
+  }
+
+  function backUpAfterChoice(applyChoice: () => void): Promise<void> {
+    return runOperation(async () => {
+      // Clears the reason `choiceRequired` first, which would suspend automatic backups after process death.
+      await store.updateState({ queueEntry: { reason: null, isAnnounced: false } });
+      applyChoice();
+      await startBackup({ isManual: true });
+    });
   }
 
   async function runTrigger(trigger: BackupTrigger): Promise<void> {
@@ -87,12 +107,13 @@ export async function createBackupController(dependencies: BackupDependencies): 
     deleteAccount: () => runOperation(() => deleteAccount(context)),
     setAutoBackup: (autoBackup) => store.updateState({ autoBackup }),
     backUpNow: () => runOperation(() => startBackup({ isManual: true })),
-    replaceCloudSnapshot: (cloudSnapshot) =>
-      runOperation(async () => {
-        adoptBase(database, cloudSnapshot);
-        await startBackup({ isManual: true });
-      }),
+    replaceCloudSnapshot: (cloudSnapshot) => backUpAfterChoice(() => adoptBase(database, cloudSnapshot)),
+    mergeCloudSnapshot: (cloudSnapshot) => backUpAfterChoice(() => mergeCloudSnapshot(context, cloudSnapshot)),
     markQueueAnnounced: () => markQueueAnnounced(context),
+    markMergeAnnounced: () => {
+      deleteMergeSummary(database);
+      liveState$.mergeSummary.set(null);
+    },
     readSnapshot: () => readSnapshot(database, store.getState().deviceId),
     prepareCloudRestore: () => runOperation(() => prepareCloudRestore(context)),
     restoreSnapshot: (candidate) => runOperation(() => restoreSnapshot(context, candidate)),

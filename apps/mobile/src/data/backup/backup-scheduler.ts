@@ -14,6 +14,7 @@ export interface BackupScheduler {
   /** Runs the work for `trigger` now, or defers it until the user is idle and resolves at once. */
   handleTrigger: (trigger: BackupTrigger) => Promise<void>;
   waitUntilIdle: () => Promise<void>;
+  isMergeAllowed: () => boolean;
 }
 
 export function createBackupScheduler(
@@ -57,5 +58,6 @@ export function createBackupScheduler(
     waitUntilIdle: async () => {
       await when(isIdle);
     },
+    isMergeAllowed: () => activity$.peek() === 'idle' && readActivePerformance(database) === null,
   };
 }

@@ -1,5 +1,5 @@
 import { SCHEMA_VERSION, type Joke, type Snapshot } from '@setlight/schema';
-import { count, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { count, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 
 import type { Database } from '@/data/database/database';
@@ -49,6 +49,11 @@ export function readSnapshot(database: Database, deviceId: string, baseRevisions
     baseRevisions,
     ...readRecords(database),
   };
+}
+
+export function listRecordedShowIds({ orm }: Database): string[] {
+  const rows = orm.select({ id: shows.id }).from(shows).where(isNotNull(shows.audioUri)).all();
+  return rows.map((show) => show.id);
 }
 
 export function countLocalRecords({ orm }: Database): RecordCounts {

@@ -1,5 +1,3 @@
-import type { Snapshot } from '@setlight/schema';
-
 import { getChangeCount } from '@/data/database/transaction';
 import { BackupError } from '@/lib/backup-error';
 import { parseSnapshot } from '@/lib/parse-snapshot';
@@ -8,12 +6,15 @@ import type { BackupContext } from './backup-context';
 import {
   adoptBase,
   clearBase,
+  confirmUpload,
+  descendsFromUnconfirmedUpload,
+  hasChangesSinceBase,
   readBase,
-  readUnconfirmedUploads,
-  writeBase,
-  writeUnconfirmedUploads,
+  readUnconfirmedUploadId,
+  writeUnconfirmedUpload,
   type CloudSnapshot,
 } from './base-repository';
+import { mergeCloudSnapshot } from './merge-workflow';
 import { readSnapshot } from './snapshot-queries';
 
 const MAX_RECONCILIATION_COUNT = 3;
@@ -30,42 +31,50 @@ async function attemptUpload({ database, api, store, waitUntilIdle }: BackupCont
   await waitUntilIdle();
   const base = readBase(database);
   const changeCount = getChangeCount(database);
-  const snapshot = readSnapshot(database, store.getState().deviceId, base?.lineage);
-  const earlierUploads = readUnconfirmedUploads(database);
-  writeUnconfirmedUploads(database, [...earlierUploads, snapshot.exportedAt]);
+  // The server chooses the revision, so only an id of the device's own identifies an upload whose response is lost.
+  const uploadId = database.createUuid();
+  const snapshot = readSnapshot(database, store.getState().deviceId, [uploadId, ...(base?.lineage ?? [])]);
+  writeUnconfirmedUpload(database, uploadId, snapshot);
 
   const meta = await api.putSnapshot(token, snapshot, base?.revision ?? null);
-  if (meta === null) {
-    writeUnconfirmedUploads(database, earlierUploads);
-    return false;
-  }
+  if (meta === null) return false;
 
-  await waitUntilIdle();
-  writeBase(database, { snapshot, revision: meta.revision }, changeCount);
+  confirmUpload(database, { snapshot, revision: meta.revision }, changeCount);
   return true;
 }
 
-function isUnconfirmedUpload({ database, store }: BackupContext, { deviceId, exportedAt }: Snapshot): boolean {
-  return deviceId === store.getState().deviceId && readUnconfirmedUploads(database).includes(exportedAt);
-}
-
-/** Brings the base up to the server's Snapshot, or throws the reason why that would lose data. */
+/** Brings the base up to the server's Snapshot, or throws the reason why that must wait. */
 async function reconcileBase(context: BackupContext, token: string): Promise<void> {
   const { database } = context;
   const cloudSnapshot = await downloadSnapshot(context, token);
-
   if (cloudSnapshot === null) return clearBase(database);
-  if (isUnconfirmedUpload(context, cloudSnapshot.snapshot)) return adoptBase(database, cloudSnapshot);
-  if (readBase(database) === null) throw new BackupError('choiceRequired');
-  throw new BackupError('remoteChanged');
+
+  const { snapshot } = cloudSnapshot;
+  const isOwnUpload = snapshot.baseRevisions[0] === readUnconfirmedUploadId(database);
+  if (isOwnUpload) return adoptBase(database, cloudSnapshot);
+
+  const isRelated = readBase(database) !== null || descendsFromUnconfirmedUpload(database, snapshot);
+  if (!isRelated) throw new BackupError('choiceRequired');
+  if (!context.isMergeAllowed()) throw new BackupError('mergeDeferred');
+  mergeCloudSnapshot(context, cloudSnapshot);
 }
 
-/** Uploads the local records. It never replaces a cloud Snapshot other than the base. */
+function isEqualToBase({ database }: BackupContext): boolean {
+  return readBase(database) !== null && !hasChangesSinceBase(database);
+}
+
+/** Resolves once the server has the local records. It never replaces a cloud Snapshot other than the base. */
 export async function uploadSnapshot(context: BackupContext, token: string): Promise<void> {
+  // One unconfirmed upload is stored, so its outcome must be known before the next one replaces it.
+  const hasBaseChanged =
+    readUnconfirmedUploadId(context.database) !== null && (await checkCloudRevision(context, token));
+  if (hasBaseChanged && isEqualToBase(context)) return;
+
   let reconciliationCount = 0;
   while (!(await attemptUpload(context, token))) {
     if (reconciliationCount === MAX_RECONCILIATION_COUNT) throw new BackupError('remoteChanged');
     await reconcileBase(context, token);
+    if (isEqualToBase(context)) return;
     reconciliationCount += 1;
   }
 }

@@ -19,7 +19,8 @@ export function useQueueAnnouncement(announceFailure: (reason: FailureReason) =>
   const isIdle = getUserActivity(usePathname()) === 'idle';
 
   const isDue = isInForeground && isIdle && !isBackingUp && queueEntry?.isAnnounced === false;
-  const dueReason = isDue ? queueEntry.reason : null;
+  // A deferred merge is no outage: it runs as soon as the user is idle.
+  const dueReason = isDue && queueEntry.reason !== 'mergeDeferred' ? queueEntry.reason : null;
 
   const handleDueReason = useEffectEvent((reason: FailureReason) => {
     // At launch, a tab is the current route until the stage reopens.

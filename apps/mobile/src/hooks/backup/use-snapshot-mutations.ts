@@ -11,6 +11,11 @@ import { useBackupMutation, type BackupMutation } from './use-backup-mutation';
 const CLOUD_RESTORE_KEY = ['prepareCloudRestore'];
 const RENDER_DELAY_MS = 50;
 
+/** A transaction on a whole Snapshot blocks the thread, so the busy state is drawn first. */
+function waitForRender(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
+}
+
 export function useBackUpNow(): BackupMutation {
   return useBackupMutation((controller) => controller.backUpNow());
 }
@@ -23,6 +28,13 @@ export function useReplaceCloudSnapshot(): BackupMutation<CloudSnapshot> {
   return useBackupMutation((controller, cloudSnapshot: CloudSnapshot) =>
     controller.replaceCloudSnapshot(cloudSnapshot),
   );
+}
+
+export function useMergeCloudSnapshot(): BackupMutation<CloudSnapshot> {
+  return useBackupMutation(async (controller, cloudSnapshot: CloudSnapshot) => {
+    await waitForRender();
+    await controller.mergeCloudSnapshot(cloudSnapshot);
+  });
 }
 
 export function useShareSnapshotFile(): BackupMutation {
@@ -56,8 +68,7 @@ export function usePrepareUndoRestore(): BackupMutation<void, RestoreCandidate> 
 
 export function useRestoreSnapshot(): BackupMutation<RestoreCandidate> {
   return useBackupMutation(async (controller, candidate: RestoreCandidate) => {
-    // The transaction blocks the thread, so the busy state is drawn first.
-    await new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
+    await waitForRender();
     await controller.restoreSnapshot(candidate);
   });
 }
