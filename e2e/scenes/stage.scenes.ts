@@ -91,7 +91,9 @@ defineScene('stage-timer-long-press', {
     await runTimer(page, 292);
     await page.clock.pauseAt(await page.evaluate(() => Date.now()));
     await startTouchOnDigits(page);
-    await page.clock.runFor(800);
+    await page.clock.runFor(450);
+    await getControl(page, 'Stopping', 'progressbar').waitFor();
+    await page.clock.runFor(400);
   },
 });
 defineScene('stage-performed-show', {

@@ -2,7 +2,7 @@ import { downsampleLevels, normalizeLevel } from './audio-levels';
 
 it.each([
   [-160, 0],
-  [-30, 0.25],
+  [-27.5, 0.5],
   [0, 1],
   [3, 1],
 ])('normalizes %p dBFS to %p', (levelDbfs, expected) => {

@@ -3,12 +3,12 @@ import mean from 'lodash/mean';
 import round from 'lodash/round';
 
 // About the noise floor of a quiet room.
-const MIN_VISIBLE_DBFS = -60;
+const MIN_VISIBLE_DBFS = -55;
 const STORED_DECIMAL_COUNT = 2;
 
-/** Maps dBFS to [0, 1]. Squaring separates speech and laughter, which are close together in decibels. */
+/** Maps dBFS to [0, 1]. */
 export function normalizeLevel(levelDbfs: number): number {
-  return clamp(1 - levelDbfs / MIN_VISIBLE_DBFS, 0, 1) ** 2;
+  return clamp(1 - levelDbfs / MIN_VISIBLE_DBFS, 0, 1);
 }
 
 /** Averages `levels` into at most `maxCount` evenly spaced ones. */

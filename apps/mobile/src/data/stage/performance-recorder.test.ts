@@ -102,7 +102,7 @@ it.each([
 
 it('stores a waveform that spans all segments', async () => {
   const { database, controller, microphone, show } = await runRecorder(0);
-  microphone.fixedLevelDbfs = -30;
+  microphone.fixedLevelDbfs = -27.5;
   jest.advanceTimersByTime(1_000);
   await controller.pause();
   await controller.resume();
@@ -111,7 +111,7 @@ it('stores a waveform that spans all segments', async () => {
 
   await stopAndSave(controller);
 
-  expect(listWaveformLevels(database, show.id)).toEqual([0.25, 0.25, 0.25, 0.25, 1, 1]);
+  expect(listWaveformLevels(database, show.id)).toEqual([0.5, 0.5, 0.5, 0.5, 1, 1]);
 });
 
 describe('when the microphone fails', () => {

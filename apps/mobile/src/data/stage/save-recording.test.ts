@@ -87,8 +87,11 @@ it('saves on a retry after the disk was full', async () => {
 });
 
 it('keeps the saved file if a segment cannot be deleted', async () => {
-  const { controller, documentFiles, getShow, getFilePaths } = await runRecorder(20);
-  jest.spyOn(documentFiles, 'deleteFile').mockImplementationOnce(throwDiskFullError);
+  const { controller, documentFiles, recorder, getShow, getFilePaths } = await runRecorder(20);
+  jest.spyOn(documentFiles, 'deleteFile').mockImplementation((path) => {
+    if (path === recorder.path) throw new Error('EBUSY');
+    documentFiles.files.delete(path);
+  });
 
   await stopAndSave(controller);
 
