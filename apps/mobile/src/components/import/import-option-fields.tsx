@@ -56,7 +56,7 @@ export function ImportOptionFields({ input, ambiguousDuration, onChange }: Impor
         <Card style={styles.question}>
           <AppText role="heading" variant="heading">{`Is “${ambiguousDuration}” minutes or seconds?`}</AppText>
           <AppText variant="secondary" color="foregroundMuted">
-            Your answer applies to every length written that way.
+            This goes for every length like it.
           </AppText>
           <OptionButtonGroup>
             {UNIT_OPTIONS.map(({ durationUnit, label }) => (

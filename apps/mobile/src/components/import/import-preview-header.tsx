@@ -12,6 +12,8 @@ import { formatCount, formatInteger } from '@/lib/text';
 
 import { ImportOptionFields } from './import-option-fields';
 
+const MAX_VISIBLE_NOTICE_COUNT = 5;
+
 export type CandidateFilter = 'all' | 'flagged';
 
 interface ImportPreviewHeaderProps {
@@ -20,6 +22,12 @@ interface ImportPreviewHeaderProps {
   flaggedCount: number;
   filter: CandidateFilter;
   onFilterChange: (filter: CandidateFilter) => void;
+}
+
+function formatNotices(notices: string[]): string {
+  const text = notices.slice(0, MAX_VISIBLE_NOTICE_COUNT).join('\n');
+  const hiddenCount = notices.length - MAX_VISIBLE_NOTICE_COUNT;
+  return hiddenCount > 0 ? `${text}\nAnd ${formatInteger(hiddenCount)} more like these.` : text;
 }
 
 export function ImportPreviewHeader({
@@ -41,9 +49,8 @@ export function ImportPreviewHeader({
   return (
     <View style={styles.header}>
       <ImportOptionFields input={input} ambiguousDuration={ambiguousDuration} onChange={session.previewInput} />
-      {error ? (
-        <AlertCard icon={FileX} tone="error" title={error.title} message={error.message} />
-      ) : (
+      {error && <AlertCard icon={FileX} tone="error" title={error.title} message={error.message} />}
+      {candidates.length > 0 && (
         <View>
           <View style={styles.summary}>
             <AppText role="heading" variant="heading" style={styles.count}>
@@ -56,7 +63,7 @@ export function ImportPreviewHeader({
           </View>
           {notices.length > 0 && (
             <AppText variant="secondary" color="foregroundMuted">
-              {notices.join('\n')}
+              {formatNotices(notices)}
             </AppText>
           )}
         </View>

@@ -36,7 +36,6 @@ export function ImportSourceForm({ session, text, onChangeText }: ImportSourceFo
         <Button
           label="Preview"
           isCompact
-          isBusy={session.isParsing}
           disabled={isReadingFiles || text.trim() === ''}
           onPress={() => session.previewText(text)}
         />

@@ -57,29 +57,40 @@ export function useImportSession(): ImportSession {
     displayResult(EMPTY_PREVIEW, cause);
   }
 
-  /** Sets the input before parsing, so that the user can choose another split mode after an error. */
-  async function parseSources(sources: ImportSource[], options: ImportOptions): Promise<void> {
-    setInput({ sources, options });
-    displayResult(buildImportPreview(sources, options, listJokeInputs(database)), null);
+  const parseMutation = useBlockingMutation({
+    run: ({ sources, options }: ImportInput) => {
+      try {
+        displayResult(buildImportPreview(sources, options, listJokeInputs(database)), null);
+      } catch (cause) {
+        displayImportError(cause);
+      }
+    },
+    errorMessage: 'Couldn’t read that. Try again.',
+  });
+
+  /** Keeps the input even if parsing fails, so that the user can choose another split mode. */
+  function previewInput(newInput: ImportInput): void {
+    setInput(newInput);
+    setError(null);
+    parseMutation.mutate(newInput);
   }
 
-  async function readFiles(): Promise<void> {
-    const sources = await readFileSources(await documentPicker.pickDocuments({ isMultiple: true }));
-    if (sources.length > 0) await parseSources(sources, getDefaultOptions(sources));
+  function previewSources(sources: ImportSource[]): void {
+    if (sources.length > 0) previewInput({ sources, options: getDefaultOptions(sources) });
   }
 
-  async function readText(text: string): Promise<void> {
-    const sources = [createPastedSource(text)];
-    await parseSources(sources, getDefaultOptions(sources));
+  function previewText(text: string): void {
+    try {
+      previewSources([createPastedSource(text)]);
+    } catch (cause) {
+      displayImportError(cause);
+    }
   }
 
   const fileMutation = useBlockingMutation({
-    run: () => readFiles().catch(displayImportError),
+    run: () =>
+      documentPicker.pickDocuments({ isMultiple: true }).then(readFileSources).then(previewSources, displayImportError),
     errorMessage: 'Couldn’t open that. If it’s in the cloud, download it to this device first.',
-  });
-  const parseMutation = useBlockingMutation({
-    run: (parse: () => Promise<void>) => parse().catch(displayImportError),
-    errorMessage: 'Couldn’t read that. Try again.',
   });
 
   return {
@@ -90,11 +101,8 @@ export function useImportSession(): ImportSession {
     isReadingFiles: fileMutation.isPending,
     isParsing: parseMutation.isPending,
     pickFiles: () => fileMutation.mutate(),
-    previewText: (text) => parseMutation.mutate(() => readText(text)),
-    previewInput: (newInput) => {
-      setInput(newInput);
-      parseMutation.mutate(() => parseSources(newInput.sources, newInput.options));
-    },
+    previewText,
+    previewInput,
     setSelection,
     closePreview: () => {
       setInput(null);

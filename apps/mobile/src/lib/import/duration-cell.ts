@@ -16,8 +16,7 @@ type ClockParts = [first: number, second: number, third: number | null];
 const MAX_CELL_LENGTH = 40;
 const HOURS_PER_HALF_DAY = 12;
 
-// Exactly three digits after the separator could be a thousands group, so "1,200" is not a number here.
-const NUMBER = String.raw`(\d+|\d*[.,](?:\d{1,2}|\d{4,}))`;
+const NUMBER = String.raw`((?:\d*[.,])?\d+(?:e[+-]\d\d)?)`;
 const MINUTE_UNIT = String.raw`(?:m|mins?|minutes?|['’′])\.?`;
 const SECOND_UNIT = String.raw`(?:s|secs?|seconds?|["”]|['’′]{2})\.?`;
 const NUMBER_PATTERN = new RegExp(`^${NUMBER}$`);
@@ -40,6 +39,11 @@ function parseNumber(text = '0'): number {
   return Number(text.replace(',', '.'));
 }
 
+/** No joke lasts 1.2 seconds, so the separator in "1,200" or "1.200" groups thousands. */
+function parseSeconds(text = '0'): number {
+  return Math.round(parseNumber(text.replace(/^([1-9])[.,](\d{3})$/, '$1$2')));
+}
+
 /** Converts a 12-hour time of day to 24 hours, which restores the digits that were typed into the spreadsheet. */
 function parseClockParts(text: string): ClockParts | null {
   const match = CLOCK_PATTERN.exec(text);
@@ -57,7 +61,8 @@ function convertToSeconds(value: number, unit: DurationUnit | null): number | 'a
 }
 
 function convertClockParts([first, second, third]: ClockParts, clockUnit: DurationUnit | null): number | 'ambiguous' {
-  if (third !== null && third > 0) return first * SECONDS_PER_HOUR + second * SECONDS_PER_MINUTE + third;
+  const hasHours = third !== null && (third > 0 || clockUnit === 'minutes');
+  if (hasHours) return first * SECONDS_PER_HOUR + second * SECONDS_PER_MINUTE + third;
   if (third === 0 && first === 0) return convertToSeconds(second, clockUnit);
   // A spreadsheet rewrites 2:30 as 2:30:00.
   return first * SECONDS_PER_MINUTE + second;
@@ -81,7 +86,9 @@ export function inferColumnUnits(header: string, cells: string[]): ColumnUnits {
 /** Returns whole seconds, `ambiguous` if `units` lacks the unit that `cell` needs, or `invalid`. */
 export function parseDurationCell(cell: string, units: ColumnUnits): number | 'ambiguous' | 'invalid' {
   const text = normalizeCell(cell);
-  if (NUMBER_PATTERN.test(text)) return convertToSeconds(parseNumber(text), units.numberUnit);
+  if (NUMBER_PATTERN.test(text)) {
+    return units.numberUnit === 'seconds' ? parseSeconds(text) : convertToSeconds(parseNumber(text), units.numberUnit);
+  }
 
   const clockParts = parseClockParts(text);
   if (clockParts) return convertClockParts(clockParts, units.clockUnit);
@@ -90,5 +97,5 @@ export function parseDurationCell(cell: string, units: ColumnUnits): number | 'a
   if (minutesMatch) return Math.round(parseNumber(minutesMatch[1]) * SECONDS_PER_MINUTE + parseNumber(minutesMatch[2]));
 
   const secondsMatch = SECONDS_PATTERN.exec(text);
-  return secondsMatch ? Math.round(parseNumber(secondsMatch[1])) : 'invalid';
+  return secondsMatch ? parseSeconds(secondsMatch[1]) : 'invalid';
 }

@@ -79,7 +79,7 @@ export function buildImportPreview(
       const id = String(preview.candidates.length);
       preview.candidates.push({ ...parsedJoke, id, isDuplicate: isDuplicate(parsedJoke.joke) });
     }
-    preview.notices.push(...parsedSource.notices);
+    preview.notices = preview.notices.concat(parsedSource.notices);
     preview.ambiguousDuration ??= parsedSource.ambiguousDuration;
   }
 

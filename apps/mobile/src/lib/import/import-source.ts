@@ -19,6 +19,7 @@ export interface ImportSource {
 // Some Android providers report a name with no extension.
 const SUPPORTED_EXTENSIONS = ['', 'txt', 'text', 'md', 'markdown', 'csv', 'tsv'];
 const SPREADSHEET_EXTENSIONS = ['xlsx', 'xls', 'numbers', 'ods', 'gsheet'];
+const CLOSING_FENCE = '\n```';
 
 function getExtension(fileName: string): string {
   return /\.([a-z][a-z\d]*)$/.exec(fileName.toLowerCase())?.[1] ?? '';
@@ -48,8 +49,17 @@ function decodeText(bytes: Uint8Array, fileName: string): string {
   }
 }
 
+/** Chat apps wrap copied text in a Markdown code fence. */
+function removeCodeFence(text: string): string {
+  const content = text.trim();
+  const openingFence = /^```\w*\r?\n/.exec(content)?.[0];
+  return openingFence && content.endsWith(CLOSING_FENCE)
+    ? content.slice(openingFence.length, -CLOSING_FENCE.length)
+    : text;
+}
+
 async function readFileSource({ name, readBytes }: PickedDocument): Promise<ImportSource> {
-  const text = decodeText(await readBytes(), name);
+  const text = removeCodeFence(decodeText(await readBytes(), name));
   // NUL is valid UTF-8, but SQLite ends a string at it.
   if (text.includes('\0')) throw createEncodingError(name);
 
@@ -70,7 +80,8 @@ export async function readFileSources(documents: PickedDocument[]): Promise<Impo
   return sources;
 }
 
-export function createPastedSource(text: string): ImportSource {
-  assertImportSize(text.length);
+export function createPastedSource(pastedText: string): ImportSource {
+  assertImportSize(pastedText.length);
+  const text = removeCodeFence(pastedText);
   return { fileName: null, text, delimiter: detectDelimiter(text), isTableFile: false };
 }

@@ -2,9 +2,17 @@ import { inferColumnUnits, parseDurationCell, type DurationUnit } from './durati
 import { ImportError } from './import-error';
 import { assertJokeCount } from './import-limits';
 import type { ParsedSource } from './parsed-joke';
-import { findHeaderIndex, mapColumns } from './table-columns';
+import { mapColumns } from './table-columns';
 import { parseTableJoke, quoteCell } from './table-joke';
 import { hasContent, parseTableRows, type TableRow } from './table-rows';
+import { splitTableSections } from './table-sections';
+
+const PREFIX_LENGTH = 1_000_000;
+
+/** Refuses a table far over the limit without parsing all of it. Halving allows for rows that are not jokes. */
+function assertPrefixRowCount(text: string, delimiter: string): void {
+  if (text.length > PREFIX_LENGTH) assertJokeCount(parseTableRows(text.slice(0, PREFIX_LENGTH), delimiter).length / 2);
+}
 
 function assertClosedQuotes(rows: TableRow[]): void {
   const invalidRow = rows.find((row) => row.hasUnclosedQuote);
@@ -20,15 +28,14 @@ function describeSkippedRow({ rowNumber, cells }: TableRow): string {
 }
 
 export function parseTable(text: string, delimiter: string, selectedUnit: DurationUnit | null): ParsedSource {
+  assertPrefixRowCount(text, delimiter);
   const rows = parseTableRows(text, delimiter);
   assertClosedQuotes(rows);
 
-  const headerIndex = findHeaderIndex(rows);
-  const skippedRows = rows.slice(0, Math.max(headerIndex, 0));
-  const dataRows = rows.slice(headerIndex + 1);
+  const { headers, dataRows, skippedRows } = splitTableSections(rows);
   assertJokeCount(dataRows.length);
 
-  const columns = mapColumns(rows[headerIndex]?.cells ?? [], dataRows);
+  const columns = mapColumns(headers, dataRows);
   const durationColumn = columns.find((column) => column.field === 'duration');
   const durationCells = durationColumn ? dataRows.map((row) => row.cells[durationColumn.index] ?? '') : [];
   const inferredUnits = inferColumnUnits(durationColumn?.header ?? '', durationCells);

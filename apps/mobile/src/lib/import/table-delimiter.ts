@@ -1,3 +1,4 @@
+import minBy from 'lodash/minBy';
 import Papa from 'papaparse';
 
 import { countNamedFields, MAX_HEADER_SEARCH_ROWS } from './table-columns';
@@ -22,11 +23,17 @@ function isCopiedFromSpreadsheet(text: string): boolean {
   return tabularRows.length > rows.length / 2;
 }
 
+/** The earliest header wins, because a later one may be text inside a cell. */
+function findHeaderDelimiter(text: string): string | undefined {
+  return minBy(
+    DELIMITERS,
+    (delimiter) => parseSampleRows(text, delimiter).find((row) => countNamedFields(row) > 1)?.rowNumber,
+  );
+}
+
 /** Returns null unless `text` is evidently a table: prose has commas too. */
 export function detectDelimiter(text: string): string | null {
-  const delimiter =
-    DELIMITER_DECLARATION_PATTERN.exec(text)?.[1] ??
-    DELIMITERS.find((candidate) => parseSampleRows(text, candidate).some((row) => countNamedFields(row) > 1));
+  const delimiter = DELIMITER_DECLARATION_PATTERN.exec(text)?.[1] ?? findHeaderDelimiter(text);
   return delimiter ?? (isCopiedFromSpreadsheet(text) ? '\t' : null);
 }
 
