@@ -1,3 +1,4 @@
+import { tapControl } from '../support/controls';
 import { composeExportMail } from '../support/export';
 import { defineScene } from '../support/scenes';
 
@@ -10,4 +11,11 @@ defineScene('export-invalid-address', { url: TYPICAL_URL, arrange: (page) => com
 defineScene('export-no-mail', {
   url: `${TYPICAL_URL}&mail=none`,
   arrange: (page) => composeExportMail(page, 'me@example.com'),
+});
+defineScene('export-set-list', {
+  url: '/set-lists?sample=typical',
+  arrange: async (page) => {
+    await tapControl(page, /^Club ten/);
+    await tapControl(page, 'Share set list');
+  },
 });
