@@ -15,13 +15,16 @@ export function ImportScreen(): ReactNode {
   const session = useImportSession();
   const openSheet = useOpenSheet();
   const [pastedText, setPastedText] = useState('');
+  const [isLeaving, setIsLeaving] = useState(false);
 
-  const allowRemoval = usePreventRemove(session.input !== null || pastedText.trim() !== '', ({ repeat }) => {
+  const hasInput = session.input !== null || pastedText.trim() !== '';
+  const allowRemoval = usePreventRemove(hasInput && !isLeaving, ({ repeat }) => {
     if (session.input) session.closePreview();
     else confirmDiscard(repeat);
   });
 
   function leaveScreen(navigate: () => void): void {
+    setIsLeaving(true);
     allowRemoval();
     navigate();
   }

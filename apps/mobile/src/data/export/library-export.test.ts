@@ -53,7 +53,7 @@ it('restores any library from its CSV', async () => {
   await fc.assert(property, { seed: 1, numRuns: 50 });
 });
 
-it.each(['One, two', 'He said "no"', 'One\n\nTwo\n', 'One\r\nTwo', '🎤👩‍👩‍👧', '- tag\n- tag', '  indented '])(
+it.each(['One, two', 'He said "no"', 'One\n\nTwo\n', 'One\r\nTwo', '🎤👩‍👩‍👧', '- tag\n- tag', '  indented ', '\n'])(
   'restores the notes %j',
   async (notes) => {
     const csv = await exportCsv(await createLibrary([buildJokeInput({ notes })]));

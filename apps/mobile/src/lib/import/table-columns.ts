@@ -76,7 +76,7 @@ function resolveConflict(columns: TableColumn[], field: JokeField, otherField: J
 /** Returns the columns that have a value in some row of `dataRows`. */
 export function mapColumns(headers: string[], dataRows: TableRow[]): TableColumn[] {
   const isColumnUsed: boolean[] = [];
-  for (const { cells } of dataRows) cells.forEach((cell, index) => (isColumnUsed[index] ||= hasContent(cell)));
+  for (const { cells } of dataRows) cells.forEach((cell, index) => (isColumnUsed[index] ||= cell !== ''));
 
   const columns = times(isColumnUsed.length)
     .filter((index) => isColumnUsed[index])
