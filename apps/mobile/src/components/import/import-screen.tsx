@@ -19,17 +19,10 @@ export function ImportScreen(): ReactNode {
 
   const hasInput = session.input !== null || pastedText.trim() !== '';
   const allowRemoval = usePreventRemove(hasInput && !isLeaving, ({ repeat }) => {
-    if (session.input) session.closePreview();
-    else confirmDiscard(repeat);
-  });
-
-  function leaveScreen(navigate: () => void): void {
-    setIsLeaving(true);
-    allowRemoval();
-    navigate();
-  }
-
-  function confirmDiscard(navigate: () => void): void {
+    if (session.input) {
+      session.closePreview();
+      return;
+    }
     openSheet(
       <ConfirmDialog
         title="Discard this text?"
@@ -37,9 +30,18 @@ export function ImportScreen(): ReactNode {
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive
-        onConfirm={() => leaveScreen(navigate)}
+        onConfirm={() => {
+          setIsLeaving(true);
+          repeat();
+        }}
       />,
     );
+  });
+
+  function openJokesTab(): void {
+    setIsLeaving(true);
+    allowRemoval();
+    router.dismissTo('/');
   }
 
   if (!session.input) {
@@ -52,11 +54,7 @@ export function ImportScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Check your bits" />
-      <ImportPreviewList
-        session={session}
-        input={session.input}
-        onImported={() => leaveScreen(() => router.dismissTo('/'))}
-      />
+      <ImportPreviewList session={session} input={session.input} onImported={openJokesTab} />
     </Screen>
   );
 }
