@@ -19,15 +19,10 @@ export function ShareSetListButton({ setList }: { setList: Pick<SetList, 'id' | 
         <MenuItem
           icon={MessageSquareText}
           label="Share as text"
-          description="For a message or your notes app"
+          description="For a message or a note"
           onPress={shareSetList}
         />
-        <MenuItem
-          icon={Printer}
-          label="Print"
-          description="Large type, to read from the stool"
-          onPress={printSetList}
-        />
+        <MenuItem icon={Printer} label="Print" description="Large type for the stage" onPress={printSetList} />
       </MenuSheet>,
     );
   }

@@ -4,9 +4,8 @@ import { eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '@/data/database/database';
 import { jokes, jokeTexts, jokeTopics } from '@/data/database/tables';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
-import { countJokesByStatus } from '@/data/jokes/joke-queries';
-import { findSetList, listSetListItems, listSetLists, listSetListSummaries } from '@/data/set-lists/set-list-queries';
-import type { ExportedLibrary, LibraryCounts } from '@/lib/export/library-text';
+import { findSetList, listSetListItems, listSetListSummaries } from '@/data/set-lists/set-list-queries';
+import type { ExportedLibrary } from '@/lib/export/library-text';
 import type { ExportedSetList } from '@/lib/export/set-list-text';
 
 /** Lists the live jokes with their notes and topics, in the user's order. */
@@ -29,10 +28,6 @@ export function listJokeInputs({ orm }: Database): JokeInput[] {
     .where(isNull(jokes.deletedAt))
     .orderBy(jokes.sortIndex)
     .all();
-}
-
-export function countLibraryRecords(database: Database): LibraryCounts {
-  return { jokeCount: countJokesByStatus(database).all, setListCount: listSetLists(database).length };
 }
 
 export function readExportedLibrary(database: Database): ExportedLibrary {

@@ -5,7 +5,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import * as z from 'zod';
 
-import { countLibraryRecords } from '@/data/export/export-queries';
+import { countLocalRecords } from '@/data/backup/snapshot-queries';
 import { composeLibraryMail, shareLibraryFile, type ExportFormat } from '@/data/export/library-export';
 import { useDatabase } from '@/hooks/database/use-database';
 import { useDatabaseQuery } from '@/hooks/database/use-database-query';
@@ -29,7 +29,7 @@ interface LibraryExport {
 }
 
 export function useLibraryCounts(): UseQueryResult<LibraryCounts> {
-  return useDatabaseQuery(['exportCounts'], countLibraryRecords);
+  return useDatabaseQuery(['exportCounts'], countLocalRecords);
 }
 
 export function useLibraryExport(): LibraryExport {
