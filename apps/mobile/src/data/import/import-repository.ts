@@ -1,9 +1,10 @@
 import { jokeInputSchema, type JokeInput } from '@setlight/schema';
-import { and, count, eq, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, notInArray, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 
 import type { Database } from '@/data/database/database';
 import { deleteDeviceState, readDeviceState, writeDeviceState } from '@/data/database/device-state';
+import { inIdList } from '@/data/database/in-id-list';
 import { renumberSortIndexes, reserveFirstSortIndexes } from '@/data/database/sort-indexes';
 import { jokes, performedJokes, setListItems } from '@/data/database/tables';
 import { createRecordTimestamps } from '@/data/database/timestamps';
@@ -25,7 +26,7 @@ export interface ImportSummary {
 }
 
 function buildImportedCondition({ jokeIds }: ImportRecord): SQL | undefined {
-  return and(isNull(jokes.deletedAt), sql`${jokes.id} in (select value from json_each(${JSON.stringify(jokeIds)}))`);
+  return and(isNull(jokes.deletedAt), inIdList(jokes.id, jokeIds));
 }
 
 function buildRemovableCondition({ orm }: Database, record: ImportRecord): SQL | undefined {
