@@ -1,3 +1,4 @@
+import { EXAMPLE_SOURCE_URL } from '../example-urls';
 import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY, spawnExpo } from '../expo-cli';
 import { assertPortIsFree, findLanAddress } from './network';
 import { registerShutdownHandlers, stopAllProcesses, superviseProcess } from './process-group';
@@ -24,7 +25,7 @@ function startMetro(apiUrl: string): void {
   const metroProcess = spawnExpo({
     projectDirectory: MOBILE_DIRECTORY,
     args: ['start', '--dev-client', '--port', String(METRO_PORT)],
-    environment: { EXPO_PUBLIC_API_URL: apiUrl },
+    environment: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_PUBLIC_SOURCE_URL: EXAMPLE_SOURCE_URL },
     // Expo prints its QR code only if it has the terminal.
     isInteractive: process.stdout.isTTY,
   });

@@ -7,9 +7,12 @@ import { BrowserDateTimeInput } from './browser-date-time-input';
 import { browserDocumentPicker, cacheFiles, documentFiles } from './browser-files';
 import { browserMailComposer, browserPrinter, browserShareSheet } from './browser-sharing';
 import { browserSystemSettings } from './browser-system-settings';
+import appConfig from '../../apps/mobile/app.json';
+import { EXAMPLE_SOURCE_URL } from '../example-urls';
 
 export const previewServices: PlatformServices = {
   ...browserBackupServices,
+  buildInfo: { version: appConfig.expo.version, sourceUrl: EXAMPLE_SOURCE_URL },
   openDatabase: openBrowserDatabase,
   createUuid: () => crypto.randomUUID(),
   documentFiles,

@@ -16,6 +16,7 @@ export function createTestServices(database: Database) {
 
   return {
     ...createBackupTestServices(),
+    buildInfo: { version: '1.2.3', sourceUrl: 'https://example.com/setlight' },
     openDatabase: jest.fn(async () => database.orm),
     createUuid: database.createUuid,
     documentFiles,

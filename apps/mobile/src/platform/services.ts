@@ -25,6 +25,7 @@ export interface DateTimeInputProps {
 
 /** Everything that runs only on a device. The entry point passes an implementation to `App`. */
 export interface PlatformServices extends AudioServices, BackupServices {
+  buildInfo: { version: string; sourceUrl: string };
   openDatabase: () => Promise<SqliteOrm>;
   createUuid: () => string;
   documentFiles: FileStore;

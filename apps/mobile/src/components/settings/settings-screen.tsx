@@ -14,6 +14,8 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 
+import { AboutGroup } from './about-group';
+
 export function SettingsScreen(): ReactNode {
   const { pushScreen } = useScreenNavigation();
   return (
@@ -36,6 +38,7 @@ export function SettingsScreen(): ReactNode {
           <ButtonRow icon={Lightbulb} iconTint="amber" label="On stage" onPress={() => pushScreen('/settings/stage')} />
           <ButtonRow icon={SunMoon} label="Appearance" onPress={() => pushScreen('/settings/appearance')} />
         </ListGroup>
+        <AboutGroup />
       </ScreenScrollView>
     </Screen>
   );

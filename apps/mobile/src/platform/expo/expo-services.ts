@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
 
@@ -19,6 +20,7 @@ const audioSession = createAudioSession();
 
 export const expoServices: PlatformServices = {
   ...expoBackupServices,
+  buildInfo: { version: Constants.expoConfig?.version ?? '', sourceUrl: process.env.EXPO_PUBLIC_SOURCE_URL ?? '' },
   openDatabase,
   createUuid: randomUUID,
   documentFiles: createFileStore(Paths.document),
