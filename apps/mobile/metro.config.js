@@ -1,3 +1,11 @@
 const { createMetroConfig } = require('./create-metro-config');
+const { readReleaseUrls } = require('./release-urls');
 
-module.exports = createMetroConfig(__dirname);
+const config = createMetroConfig(__dirname);
+
+if (process.env.NODE_ENV === 'production') {
+  // Cached modules have the addresses inlined, so other addresses need another cache.
+  config.cacheVersion = [config.cacheVersion, ...readReleaseUrls(process.env)].join(' ');
+}
+
+module.exports = config;
