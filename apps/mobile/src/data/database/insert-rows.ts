@@ -1,18 +1,26 @@
-import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import chunk from 'lodash/chunk';
 
 import type { Database } from './database';
 
-// Keeps a statement under SQLite's limit of 32,766 bound variables.
-const ROWS_PER_STATEMENT = 500;
+// Bounds the size of the JSON that one statement holds in memory.
+const ROWS_PER_STATEMENT = 1_000;
 
-/** Inserts any number of `rows`, zero included. */
+/**
+ * Inserts any number of `rows`, zero included. A missing field is stored as null. The rows are bound as one JSON
+ * value, because Drizzle takes far longer to build a parameter for each field than SQLite takes to insert it.
+ */
 export function insertRows<TTable extends SQLiteTable>(
   database: Database,
   table: TTable,
-  rows: SQLiteInsertValue<TTable>[],
+  rows: TTable['$inferInsert'][],
 ): void {
+  const fieldValues = Object.keys(getTableColumns(table)).map((fieldName) => `value ->> '${fieldName}'`);
   for (const rowChunk of chunk(rows, ROWS_PER_STATEMENT)) {
-    database.orm.insert(table).values(rowChunk).run();
+    database.orm
+      .insert(table)
+      .select(sql`select ${sql.raw(fieldValues.join(', '))} from jsonb_each(${JSON.stringify(rowChunk)})`)
+      .run();
   }
 }
