@@ -1,4 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
+import { setInterval } from 'node:timers';
 
 const PARENT_POLL_INTERVAL_MS = 250;
 
