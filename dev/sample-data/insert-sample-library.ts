@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import at from 'lodash/at';
 
+import { replaceRecords } from '@/data/backup/replace-records';
 import type { Database } from '@/data/database/database';
 import { insertRows } from '@/data/database/insert-rows';
 import { performedJokes, shows } from '@/data/database/tables';
@@ -13,11 +14,12 @@ import { getVenueKey } from '@/lib/venue';
 import type { FileStore } from '@/platform/files';
 
 import { extremeLibrary } from './extreme-library';
+import { generateLibrary } from './generated-library';
 import type { SampleLibrary, SampleShow } from './sample-library';
 import { attachSampleRecording } from './sample-recording';
 import { typicalLibrary } from './typical-library';
 
-const SAMPLE_LIBRARIES: Record<string, SampleLibrary> = { typical: typicalLibrary, extreme: extremeLibrary };
+const LARGE_LIBRARY_SEED = 1;
 
 // A joke runs this much longer on stage than its stored duration.
 const PERFORMED_DURATION_RATIO = 1.07;
@@ -45,14 +47,7 @@ function insertShow(database: Database, showId: string, sampleShow: SampleShow, 
   }
 }
 
-export async function insertSampleLibrary(
-  database: Database,
-  documentFiles: FileStore,
-  sampleName: string,
-): Promise<void> {
-  const library = SAMPLE_LIBRARIES[sampleName];
-  if (!library) throw new Error(`sampleName ${sampleName} is not one of ${Object.keys(SAMPLE_LIBRARIES).join(', ')}`);
-
+async function insertLibrary(database: Database, documentFiles: FileStore, library: SampleLibrary): Promise<void> {
   const setListIds = runWrite(database, () => {
     const jokeIds = createInOrder(library.jokes, (input) => createJoke(database, input).id);
     return createInOrder(library.setLists, ({ name, targetLengthSec, jokeIndexes, isDeleted }) => {
@@ -68,4 +63,15 @@ export async function insertSampleLibrary(
     runWrite(database, () => insertShow(database, showId, sampleShow, setListIds));
     if (hasRecording) await attachSampleRecording(database, documentFiles, showId, sampleShow.durationSec ?? 0);
   }
+}
+
+export async function insertSampleLibrary(
+  database: Database,
+  documentFiles: FileStore,
+  sampleName: string,
+): Promise<void> {
+  if (sampleName === 'typical') return insertLibrary(database, documentFiles, typicalLibrary);
+  if (sampleName === 'extreme') return insertLibrary(database, documentFiles, extremeLibrary);
+  if (sampleName === 'large') return replaceRecords(database, generateLibrary('large', LARGE_LIBRARY_SEED));
+  throw new Error(`sampleName ${sampleName} is not one of typical, extreme, large`);
 }
