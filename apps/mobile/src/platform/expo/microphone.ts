@@ -65,7 +65,8 @@ function wrapRecorder(recorder: AudioRecorder, session: AudioSession, options: R
   const subscription = recorder.addListener('recordingStatusUpdate', (event) => {
     if (hasEnded || !event.isFinished) return;
     hasEnded = true;
-    options.onUnsolicitedFinish({ hasError: event.hasError || event.mediaServicesDidReset === true });
+    // iOS has no system Stop button, and reports an unsuccessful finish or a media services reset without hasError.
+    options.onUnsolicitedFinish({ hasError: event.hasError || Platform.OS === 'ios' });
   });
 
   function getStatus(): RecorderStatus {
