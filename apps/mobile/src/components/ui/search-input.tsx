@@ -3,9 +3,11 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/ui/use-theme';
+import { useReportInteraction } from '@/hooks/ui/use-user-activity';
 
 import { AppTextInput } from './app-text-input';
 import { Icon } from './icon';
@@ -27,6 +29,8 @@ export function SearchInput({ label, searchText, onSearch, style }: SearchInputP
   const styles = useStyles();
   const [pendingText, setPendingText] = useState<string | null>(null);
   const text = pendingText ?? searchText;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  useReportInteraction(isKeyboardVisible);
 
   const scheduleSearch = useMemo(
     () =>

@@ -1,10 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import type { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list';
 
 import { playDragFeedback } from '@/hooks/ui/haptics';
+import { useReportInteraction } from '@/hooks/ui/use-user-activity';
 import type { MoveRequest } from '@/lib/ordering';
 
 import { DragHandle } from './drag-handle';
@@ -13,6 +14,9 @@ import { SortableRow } from './sortable-row';
 const DRAGGED_ROW_ANIMATIONS = { opacity: 1, transform: [{ scale: 1.03 }] };
 // The pan cancels taps and swipes when it activates, so it needs as much movement as a scroll does.
 const DRAG_ACTIVATION_DISTANCE = 10;
+// Small batches keep the list responsive while it fills its window, which must be large: a dragged row that leaves
+// the window is unmounted.
+const ROWS_PER_BATCH = 4;
 
 interface SortableListProps<T> extends Omit<ReorderableListProps<T>, 'data' | 'renderItem' | 'onReorder'> {
   ref?: Ref<FlatList<T>>;
@@ -43,6 +47,15 @@ export function SortableList<T extends { id: string }>({
       .onTouchesCancelled(() => isTouchActive.set(false)),
   );
 
+  useReportInteraction(true);
+
+  // Read through a ref, so that a change to `items` re-renders only the rows that it affects.
+  const itemsRef = useRef(items);
+  useLayoutEffect(() => {
+    itemsRef.current = items;
+  });
+  const itemCount = items.length;
+
   function handleDragStart({ index }: { index: number }): void {
     'worklet';
     draggedIndex.set(index);
@@ -54,8 +67,8 @@ export function SortableList<T extends { id: string }>({
   }
 
   function moveByIndex(fromIndex: number, toIndex: number): void {
-    const item = items[fromIndex];
-    const targetItem = items[toIndex];
+    const item = itemsRef.current[fromIndex];
+    const targetItem = itemsRef.current[toIndex];
     if (!item || !targetItem || item === targetItem) return;
     playDragFeedback();
     onMove({ id: item.id, targetId: targetItem.id });
@@ -64,6 +77,9 @@ export function SortableList<T extends { id: string }>({
   return (
     <ReorderableList
       keyboardShouldPersistTaps="handled"
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      // Without it, FlatList re-renders every row whenever it renders.
+      strictMode
       {...listProps}
       data={items}
       keyExtractor={(item) => item.id}
@@ -78,7 +94,7 @@ export function SortableList<T extends { id: string }>({
           <DragHandle
             itemLabel={getItemLabel(item)}
             index={index}
-            itemCount={items.length}
+            itemCount={itemCount}
             isTouchActive={isTouchActive}
             onMove={moveByIndex}
           />
