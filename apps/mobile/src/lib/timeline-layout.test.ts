@@ -33,3 +33,9 @@ it('ends a set that matches its target at the tick, despite untimed segments', (
 
   expect(leftPercent + widthPercent).toBeCloseTo(95);
 });
+
+it('merges 5,000 items into 100 segments', () => {
+  const { segments } = calculateLayout(new Array(5_000).fill(60), null);
+
+  expect(segments.map((segment) => segment.widthPercent)).toEqual(new Array(100).fill(1));
+});

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 
 import { addStartTimes } from './set-length';
@@ -5,13 +6,18 @@ import { addStartTimes } from './set-length';
 const UNTIMED_WIDTH_RATIO = 0.02;
 // Keeps the target tick clear of the end of the track.
 const TARGET_MARGIN_RATIO = 0.05;
+// More segments than this would be under three points wide on a phone.
+const MAX_SEGMENT_COUNT = 100;
 
 interface TimelineLayout<T> {
   segments: { item: T; leftPercent: number; widthPercent: number }[];
   targetPercent: number | null;
 }
 
-/** Positions `items` and the target on a track that is long enough for both. */
+/**
+ * Positions `items` and the target on a track that is long enough for both.
+ * Above `MAX_SEGMENT_COUNT` items, a segment spans several and is drawn as the first of them.
+ */
 export function calculateTimelineLayout<T extends { durationSec: number }>(
   items: readonly T[],
   targetLengthSec: number | null,
@@ -28,8 +34,12 @@ export function calculateTimelineLayout<T extends { durationSec: number }>(
   const targetOffset = targetSec + untimedItemsBeforeTarget.length * untimedWidth;
   const trackWidth = Math.max(spanSec, sumBy(intervals, 'durationSec'), targetOffset / (1 - TARGET_MARGIN_RATIO));
 
+  const mergedIntervals = chunk(intervals, Math.ceil(items.length / MAX_SEGMENT_COUNT)).flatMap((group) =>
+    group[0] ? { ...group[0], durationSec: sumBy(group, 'durationSec') } : [],
+  );
+
   return {
-    segments: intervals.map(({ item, startSec, durationSec }) => ({
+    segments: mergedIntervals.map(({ item, startSec, durationSec }) => ({
       item,
       leftPercent: (100 * startSec) / trackWidth,
       widthPercent: (100 * durationSec) / trackWidth,

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View, type PressableProps } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, Pressable, useWindowDimensions, type ListRenderItemInfo, type PressableProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/app-text';
@@ -19,9 +19,12 @@ const MAX_FONT_SIZE = 27;
 const FONT_SIZE_PER_WIDTH = 0.07;
 const FONT_SIZE_PER_ROW_HEIGHT = 0.76;
 const ROW_COUNT_ABOVE_CURRENT = 2;
+const INITIAL_ROW_COUNT = 20;
+
+type StageJoke = PerformancePlan['jokes'][number];
 
 interface StageJokeListProps {
-  jokes: PerformancePlan['jokes'];
+  jokes: StageJoke[];
   /** -1 before the first joke. */
   currentIndex: number;
   isScrollEnabled: boolean;
@@ -31,7 +34,7 @@ interface StageJokeListProps {
 /** Sizes its text to the space that it gets, and keeps the current joke and the next ones in view. */
 export function StageJokeList({ jokes, currentIndex, isScrollEnabled, pressProps }: StageJokeListProps): ReactNode {
   const styles = useStyles();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const listRef = useRef<FlatList<StageJoke>>(null);
   const isMotionReduced = useReducedMotion();
   const scale = Math.max(1, useStageScale());
   const preferredHeight = jokes.length * MAX_ROW_HEIGHT * scale;
@@ -42,37 +45,45 @@ export function StageJokeList({ jokes, currentIndex, isScrollEnabled, pressProps
   const fontSizeStyle = getFontSizeStyle(Math.min(rowHeight * FONT_SIZE_PER_ROW_HEIGHT, maxFontSize));
 
   useEffect(() => {
-    const y = Math.max(0, currentIndex - ROW_COUNT_ABOVE_CURRENT) * rowHeight;
-    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    const offset = Math.max(0, currentIndex - ROW_COUNT_ABOVE_CURRENT) * rowHeight;
+    listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   }, [currentIndex, rowHeight, isMotionReduced]);
 
+  function renderJoke({ item: { title }, index }: ListRenderItemInfo<StageJoke>): ReactElement {
+    const isCurrent = index === currentIndex;
+    return (
+      <Pressable
+        accessible={false}
+        focusable={false}
+        {...pressProps}
+        style={[styles.row, { minHeight: rowHeight }, isCurrent && styles.currentRow]}
+      >
+        <AppText
+          aria-label={isCurrent ? `Current bit: ${title}` : undefined}
+          variant="heading"
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[fontSizeStyle, isCurrent && styles.currentTitle, index < currentIndex && styles.pastTitle]}
+        >
+          {title}
+        </AppText>
+      </Pressable>
+    );
+  }
+
   return (
-    <ScrollView
-      ref={scrollViewRef}
+    <FlatList
+      ref={listRef}
+      data={jokes}
+      keyExtractor={(joke) => joke.jokeId}
+      renderItem={renderJoke}
+      getItemLayout={(_jokes, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+      initialNumToRender={INITIAL_ROW_COUNT}
       scrollEnabled={isScrollEnabled}
       alwaysBounceVertical={false}
       onLayout={(event) => setListSize(event.nativeEvent.layout)}
       style={[styles.list, { flexBasis: preferredHeight }]}
-    >
-      <Pressable accessible={false} focusable={false} {...pressProps}>
-        {jokes.map(({ jokeId, title }, index) => {
-          const isCurrent = index === currentIndex;
-          return (
-            <View key={jokeId} style={[styles.row, { minHeight: rowHeight }, isCurrent && styles.currentRow]}>
-              <AppText
-                aria-label={isCurrent ? `Current bit: ${title}` : undefined}
-                variant="heading"
-                allowFontScaling={false}
-                numberOfLines={1}
-                style={[fontSizeStyle, isCurrent && styles.currentTitle, index < currentIndex && styles.pastTitle]}
-              >
-                {title}
-              </AppText>
-            </View>
-          );
-        })}
-      </Pressable>
-    </ScrollView>
+    />
   );
 }
 
