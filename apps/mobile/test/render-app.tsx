@@ -49,8 +49,9 @@ export async function relaunchApp(testContext: TestContext) {
 
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  // React commits when act() ends. The queries of the components that it mounts deliver on a zero timeout.
-  for (let passIndex = 0; passIndex < 3; passIndex++) await act(() => jest.advanceTimersByTimeAsync(0));
+  // React commits when act() ends. The queries of the components that it mounts deliver on two nested zero
+  // timeouts, which take 1 ms on fake timers.
+  for (let passIndex = 0; passIndex < 3; passIndex++) await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
 /** Presses the control with this accessible name, and waits until the app has reacted. */

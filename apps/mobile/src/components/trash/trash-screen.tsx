@@ -80,7 +80,14 @@ export function TrashScreen(): ReactNode {
     <Screen>
       <StackHeader title="Trash">
         {items.length > 0 && (
-          <Button label="Empty" aria-label="Empty Trash" variant="secondary" isCompact onPress={confirmBulkPurge} />
+          <Button
+            label="Empty"
+            aria-label="Empty Trash"
+            variant="secondary"
+            isCompact
+            isBusy={purgeMutation.isPending}
+            onPress={confirmBulkPurge}
+          />
         )}
       </StackHeader>
       <QueryContent query={itemsQuery}>{renderItems}</QueryContent>

@@ -6,7 +6,7 @@ import { subscribeToChanges } from '@/data/database/transaction';
 import { waitForPreferences } from '@/data/settings/preferences';
 import { useServices } from '@/hooks/platform/use-services';
 
-import { getDatabaseQueryKey } from './query-client';
+import { invalidateDatabaseQueries } from './query-invalidation';
 
 /** An entry point that also runs a background task provides the connection that the task uses. */
 export const OpenConnectionContext = createContext(openDeviceConnection);
@@ -19,10 +19,7 @@ export function useDatabaseConnection(): UseQueryResult<DeviceConnection> {
 
   async function connectDatabase(): Promise<DeviceConnection> {
     const [connection] = await Promise.all([openConnection(services), waitForPreferences()]);
-    subscribeToChanges(
-      connection.database,
-      () => void queryClient.invalidateQueries({ queryKey: getDatabaseQueryKey() }),
-    );
+    subscribeToChanges(connection.database, () => invalidateDatabaseQueries(queryClient));
     return connection;
   }
 

@@ -10,7 +10,13 @@ import {
   type SetStatusRequest,
 } from '@/data/jokes/joke-repository';
 import { addTopicToJokes, type AddTopicRequest, type AddTopicResult } from '@/data/jokes/topic-repository';
-import { useDatabaseMutation, type DatabaseMutation } from '@/hooks/database/use-database-mutation';
+import { getDatabaseQueryKey } from '@/hooks/database/query-client';
+import { runWithoutRefetch } from '@/hooks/database/query-invalidation';
+import {
+  useBulkDatabaseMutation,
+  useDatabaseMutation,
+  type DatabaseMutation,
+} from '@/hooks/database/use-database-mutation';
 import { useMoveMutation } from '@/hooks/database/use-move-mutation';
 import type { MoveRequest } from '@/lib/ordering';
 
@@ -21,11 +27,11 @@ export function useSetJokeDuration(): DatabaseMutation<Pick<Joke, 'id' | 'durati
 }
 
 export function useSetJokesStatus(): DatabaseMutation<SetStatusRequest> {
-  return useDatabaseMutation(setJokesStatus);
+  return useBulkDatabaseMutation(setJokesStatus);
 }
 
 export function useAddTopicToJokes(): DatabaseMutation<AddTopicRequest, AddTopicResult> {
-  return useDatabaseMutation(addTopicToJokes);
+  return useBulkDatabaseMutation(addTopicToJokes);
 }
 
 export function useDeleteJoke(): DatabaseMutation<string> {
@@ -33,10 +39,14 @@ export function useDeleteJoke(): DatabaseMutation<string> {
 }
 
 export function useDeleteJokes(): DatabaseMutation<readonly string[]> {
-  return useDatabaseMutation(deleteJokes);
+  return useBulkDatabaseMutation(deleteJokes);
 }
 
 /** `filter` identifies the displayed list, which is reordered without waiting for the write. */
 export function useMoveJoke(filter: JokeFilter): (request: MoveRequest) => void {
-  return useMoveMutation(getJokeListKey(filter, 'manual'), moveJoke);
+  const listKey = getJokeListKey(filter, 'manual');
+  const displayedList = { queryKey: getDatabaseQueryKey(listKey), exact: true };
+  return useMoveMutation(listKey, (database, request) =>
+    runWithoutRefetch(displayedList, () => moveJoke(database, request)),
+  );
 }

@@ -1,5 +1,5 @@
 import type { Joke } from '@setlight/schema';
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import type { QueryFilters, QueryKey, UseQueryResult } from '@tanstack/react-query';
 
 import { listJokeHistory, type JokeHistoryEntry } from '@/data/jokes/joke-history-queries';
 import {
@@ -12,15 +12,21 @@ import {
   type JokeSummary,
 } from '@/data/jokes/joke-queries';
 import { listTopics, type TopicSummary } from '@/data/jokes/topic-queries';
-import { useDatabaseQuery } from '@/hooks/database/use-database-query';
+import { getDatabaseQueryKey } from '@/hooks/database/query-client';
+import { useDatabaseQuery, useLongListQuery } from '@/hooks/database/use-database-query';
 import type { JokeSortOrder } from '@/lib/joke-sort-order';
 
 export function getJokeListKey(filter: JokeFilter, sortOrder: JokeSortOrder): QueryKey {
   return ['jokes', filter, sortOrder];
 }
 
+/** Matches the available jokes that the editor of the set list displays. */
+export function getAvailableJokesQueryFilters(setListId: string): QueryFilters {
+  return { queryKey: getDatabaseQueryKey(getJokeListKey({ excludedSetListId: setListId }, 'manual')), type: 'active' };
+}
+
 export function useJokeList(filter: JokeFilter, sortOrder: JokeSortOrder = 'manual'): UseQueryResult<JokeSummary[]> {
-  return useDatabaseQuery(getJokeListKey(filter, sortOrder), (database) => listJokes(database, filter, sortOrder));
+  return useLongListQuery(getJokeListKey(filter, sortOrder), (database) => listJokes(database, filter, sortOrder));
 }
 
 export function useJokeCounts(filter: Omit<JokeFilter, 'status'>): UseQueryResult<JokeCounts> {

@@ -1,12 +1,15 @@
 import type { Joke } from '@setlight/schema';
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 
+import type { JokeSummary } from '@/data/jokes/joke-queries';
 import { addJokeToSetList, moveSetListItem, removeJokeFromSetList } from '@/data/set-lists/set-list-item-repository';
 import { listSetListItems, type SetListItemSummary } from '@/data/set-lists/set-list-queries';
+import { runWithoutRefetch } from '@/hooks/database/query-invalidation';
 import { useDatabaseMutation } from '@/hooks/database/use-database-mutation';
 import { useDatabaseQuery } from '@/hooks/database/use-database-query';
 import { useMoveMutation } from '@/hooks/database/use-move-mutation';
+import { getAvailableJokesQueryFilters } from '@/hooks/jokes/use-joke-queries';
 import { useToaster } from '@/hooks/ui/use-toaster';
 import type { MoveRequest } from '@/lib/ordering';
 
@@ -20,10 +23,16 @@ export function useSetListItems(setListId: string): UseQueryResult<SetListItemSu
 
 /** Returns the function that inserts `joke` at `position`, or last. */
 export function useAddSetListItem(setListId: string): (joke: Pick<Joke, 'id' | 'title'>, position?: number) => void {
-  const { mutate } = useDatabaseMutation(addJokeToSetList);
+  const queryClient = useQueryClient();
+  const { mutate } = useDatabaseMutation((database, { jokeId, position }: { jokeId: string; position?: number }) => {
+    const filters = getAvailableJokesQueryFilters(setListId);
+    runWithoutRefetch(filters, () => addJokeToSetList(database, { setListId, jokeId, position }));
+    queryClient.setQueriesData<JokeSummary[]>(filters, (jokes) => jokes?.filter((joke) => joke.id !== jokeId));
+  });
+
   return (joke, position) =>
     mutate(
-      { setListId, jokeId: joke.id, position },
+      { jokeId: joke.id, position },
       { onSuccess: () => AccessibilityInfo.announceForAccessibility(`Added ${joke.title}`) },
     );
 }

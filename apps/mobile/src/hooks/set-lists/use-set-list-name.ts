@@ -6,7 +6,6 @@ import { useAppStateChange } from '@/hooks/platform/use-app-state-change';
 
 import { useUpdateSetList } from './use-set-lists';
 
-// Every write reloads the available jokes, which is too much work for each keystroke.
 const SAVE_DELAY_MS = 250;
 
 interface SetListName {

@@ -9,15 +9,17 @@ import {
   moveSetList,
   updateSetList,
 } from '@/data/set-lists/set-list-repository';
+import { runWithoutRefetch } from '@/hooks/database/query-invalidation';
 import { useDatabaseMutation, type DatabaseMutation } from '@/hooks/database/use-database-mutation';
-import { useDatabaseQuery } from '@/hooks/database/use-database-query';
+import { useDatabaseQuery, useLongListQuery } from '@/hooks/database/use-database-query';
 import { useMoveMutation } from '@/hooks/database/use-move-mutation';
+import { getAvailableJokesQueryFilters } from '@/hooks/jokes/use-joke-queries';
 import type { MoveRequest } from '@/lib/ordering';
 
 const SUMMARIES_KEY = ['setListSummaries'];
 
 export function useSetListSummaries(): UseQueryResult<SetListSummary[]> {
-  return useDatabaseQuery(SUMMARIES_KEY, listSetListSummaries);
+  return useLongListQuery(SUMMARIES_KEY, listSetListSummaries);
 }
 
 export function useSetList(id: string): UseQueryResult<SetList | null> {
@@ -33,7 +35,9 @@ export function useDuplicateSetList(): DatabaseMutation<string, SetList> {
 }
 
 export function useUpdateSetList(id: string): DatabaseMutation<Partial<SetListInput>> {
-  return useDatabaseMutation((database, changes) => updateSetList(database, id, changes));
+  return useDatabaseMutation((database, changes) =>
+    runWithoutRefetch(getAvailableJokesQueryFilters(id), () => updateSetList(database, id, changes)),
+  );
 }
 
 export function useMoveSetList(): (request: MoveRequest) => void {

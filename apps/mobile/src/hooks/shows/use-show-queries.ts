@@ -10,12 +10,12 @@ import {
   type ShowDetail,
   type ShowSummary,
 } from '@/data/shows/show-queries';
-import { useDatabaseQuery } from '@/hooks/database/use-database-query';
+import { useDatabaseQuery, useLongListQuery } from '@/hooks/database/use-database-query';
 import type { Venue } from '@/lib/venue';
 
 /** The result carries its own `searchText`, because the previous result stays on screen while the next one loads. */
 export function useShows(searchText: string): UseQueryResult<{ shows: ShowSummary[]; searchText: string }> {
-  return useDatabaseQuery(['shows', searchText], (database) => ({
+  return useLongListQuery(['shows', searchText], (database) => ({
     shows: listShows(database, searchText),
     searchText,
   }));

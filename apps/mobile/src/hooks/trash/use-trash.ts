@@ -3,12 +3,16 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { purgeTrashItems } from '@/data/trash/purge-records';
 import { listTrashItems, type TrashItem } from '@/data/trash/trash-queries';
 import { undeleteTrashItem } from '@/data/trash/undelete-records';
-import { useDatabaseMutation, type DatabaseMutation } from '@/hooks/database/use-database-mutation';
-import { useDatabaseQuery } from '@/hooks/database/use-database-query';
+import {
+  useBulkDatabaseMutation,
+  useDatabaseMutation,
+  type DatabaseMutation,
+} from '@/hooks/database/use-database-mutation';
+import { useLongListQuery } from '@/hooks/database/use-database-query';
 import { useServices } from '@/hooks/platform/use-services';
 
 export function useTrashItems(): UseQueryResult<TrashItem[]> {
-  return useDatabaseQuery(['trashItems'], listTrashItems);
+  return useLongListQuery(['trashItems'], listTrashItems);
 }
 
 export function useUndeleteTrashItem(): DatabaseMutation<TrashItem> {
@@ -17,5 +21,5 @@ export function useUndeleteTrashItem(): DatabaseMutation<TrashItem> {
 
 export function usePurgeTrashItems(): DatabaseMutation<TrashItem[]> {
   const { documentFiles } = useServices();
-  return useDatabaseMutation((database, items) => purgeTrashItems(database, documentFiles, items));
+  return useBulkDatabaseMutation((database, items) => purgeTrashItems(database, documentFiles, items));
 }

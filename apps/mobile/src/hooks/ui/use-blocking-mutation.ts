@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { waitForNextPaint } from './next-paint';
 import { useToaster } from './use-toaster';
 
 interface BlockingMutationOptions<TVariables, TResult> {
@@ -8,10 +9,6 @@ interface BlockingMutationOptions<TVariables, TResult> {
   errorMessage: string;
   /** Also called if the component has unmounted. */
   onSuccess?: (result: TResult) => void;
-}
-
-function waitForAnimationFrame(): Promise<number> {
-  return new Promise((resolve) => requestAnimationFrame(resolve));
 }
 
 /** A mutation that may block the JavaScript thread. `run` starts once the pending state has been drawn. */
@@ -23,9 +20,7 @@ export function useBlockingMutation<TVariables = void, TResult = void>({
   const { displayToast } = useToaster();
   return useMutation({
     mutationFn: async (variables: TVariables) => {
-      // React commits the pending state by the first frame, and the second one draws it.
-      await waitForAnimationFrame();
-      await waitForAnimationFrame();
+      await waitForNextPaint();
       return run(variables);
     },
     onSuccess: (result) => onSuccess?.(result),

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hash from 'lucide-react-native/icons/hash';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
@@ -12,7 +12,7 @@ import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { GUTTER, MIN_TOUCH_TARGET, SPACING, type ColorToken } from '@/constants/theme';
 import type { JokeSelection } from '@/hooks/jokes/use-joke-selection';
 import { useAndroidBackButton } from '@/hooks/navigation/use-android-back-button';
-import { createStylesHook } from '@/hooks/ui/use-theme';
+import { createStylesHook, useColors } from '@/hooks/ui/use-theme';
 import { formatInteger } from '@/lib/text';
 
 import { useSelectionActions } from './use-selection-actions';
@@ -40,11 +40,12 @@ function ToolbarButton({ icon, label, color, ...props }: ToolbarButtonProps): Re
 
 export function SelectionToolbar({ selection, onClose }: { selection: JokeSelection; onClose: () => void }): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const actions = useSelectionActions(selection.jokeIds, onClose);
   useAndroidBackButton(onClose);
 
-  const isEmpty = selection.jokeIds.length === 0;
+  const isDisabled = selection.jokeIds.length === 0 || actions.isPending;
   const countLabel = `${formatInteger(selection.jokeIds.length)} selected`;
   const toggleLabel = selection.isAllSelected ? 'Deselect all' : 'Select all';
   return (
@@ -62,18 +63,19 @@ export function SelectionToolbar({ selection, onClose }: { selection: JokeSelect
           {toggleLabel}
         </AppText>
       </Touchable>
+      {actions.isPending && <ActivityIndicator aria-label="Saving" color={colors.foregroundMuted} />}
       <ToolbarButton
         icon={CircleCheck}
         label="Status"
         aria-label="Set status"
-        disabled={isEmpty}
+        disabled={isDisabled}
         onPress={actions.openStatusMenu}
       />
       <ToolbarButton
         icon={Hash}
         label="Topic"
         aria-label="Add a topic"
-        disabled={isEmpty}
+        disabled={isDisabled}
         onPress={actions.openTopicSheet}
       />
       <ToolbarButton
@@ -81,7 +83,7 @@ export function SelectionToolbar({ selection, onClose }: { selection: JokeSelect
         label="Delete"
         aria-label="Delete selected bits"
         color="error"
-        disabled={isEmpty}
+        disabled={isDisabled}
         onPress={actions.confirmDeletion}
       />
     </View>

@@ -12,6 +12,7 @@ import { useToaster } from '@/hooks/ui/use-toaster';
 import { formatCount } from '@/lib/text';
 
 interface SelectionActions {
+  isPending: boolean;
   openStatusMenu: () => void;
   openTopicSheet: () => void;
   confirmDeletion: () => void;
@@ -63,6 +64,7 @@ export function useSelectionActions(jokeIds: readonly string[], onComplete: () =
   }
 
   return {
+    isPending: statusMutation.isPending || topicMutation.isPending || deleteMutation.isPending,
     openStatusMenu,
     openTopicSheet: () => openSheet(<AddTopicSheet message={`For ${countLabel}.`} onAdd={addTopic} />),
     confirmDeletion: () => openSheet(<DeleteJokesDialog jokeIds={jokeIds} onConfirm={deleteJokes} />),
