@@ -53,9 +53,13 @@ function writeBaseRevision(
   deleteDeviceState(database, CAN_REPLACE_CLOUD_KEY);
 }
 
-/** Makes a downloaded Snapshot the base. The device then has changes only if its records differ from it. */
-export function adoptBase(database: Database, cloudSnapshot: CloudSnapshot): void {
-  const isUnchanged = areRecordsEqual(readRecords(database), cloudSnapshot.snapshot);
+/** Makes a downloaded Snapshot the base. The device then has changes only if `localRecords` differ from it. */
+export function adoptBase(
+  database: Database,
+  cloudSnapshot: CloudSnapshot,
+  localRecords = readRecords(database),
+): void {
+  const isUnchanged = areRecordsEqual(localRecords, cloudSnapshot.snapshot);
   // An open transaction that changed records increments the change count when it commits.
   const changeCount = getChangeCount(database) + (database.transaction?.hasChanges ? 1 : 0);
   runTransaction(database, () => {

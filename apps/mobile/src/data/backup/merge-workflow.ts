@@ -54,7 +54,7 @@ export function mergeCloudSnapshot({ database, store }: BackupContext, cloudSnap
       createUuid: database.createUuid,
     });
     replaceRecords(database, snapshot);
-    adoptBase(database, cloudSnapshot);
+    adoptBase(database, cloudSnapshot, snapshot);
     appendMergeSummary(database, summary);
   });
 }
