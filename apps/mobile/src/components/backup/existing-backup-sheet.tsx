@@ -13,7 +13,8 @@ import { formatBackupTime } from '@/lib/backup-status';
 import { RecordCountTable } from './record-count-table';
 import type { RestoreDialogProps } from './restore-dialogs';
 
-const TITLE = 'This account has a backup';
+// Three buttons share a row in the widest sheet, and two on a phone.
+const MIN_BUTTON_WIDTH = 116;
 
 interface ExistingBackupSheetProps extends RestoreDialogProps {
   onMerge: (cloudSnapshot: CloudSnapshot) => void;
@@ -26,6 +27,7 @@ export function ExistingBackupSheet({ candidate, onConfirm, onMerge, onReplace }
   const closeSheet = useCloseSheet();
   const { snapshot, download, localCounts } = candidate;
   const time = formatBackupTime(snapshot.exportedAt);
+  const hasLocalRecords = Object.values(localCounts).some((count) => count > 0);
 
   function closeAndRun(action: () => void): void {
     closeSheet();
@@ -47,51 +49,45 @@ export function ExistingBackupSheet({ candidate, onConfirm, onMerge, onReplace }
     );
   }
 
-  const details = (
-    <>
-      <RecordCountTable candidate={candidate} />
+  const footer = (
+    <View style={styles.buttons}>
       {download?.isReplaceable && (
-        <TextButton label="Replace cloud backup" color="error" onPress={() => confirmReplacement(download.revision)} />
+        <TextButton
+          label="Replace cloud backup"
+          color="error"
+          onPress={() => confirmReplacement(download.revision)}
+          style={styles.fullWidth}
+        />
       )}
-    </>
+      <Button label="Not now" variant="secondary" onPress={closeSheet} style={styles.button} />
+      <Button
+        label="Restore"
+        variant={hasLocalRecords ? 'secondary' : 'primary'}
+        onPress={() => closeAndRun(onConfirm)}
+        style={styles.button}
+      />
+      {hasLocalRecords && download && (
+        <Button
+          label="Combine"
+          onPress={() => closeAndRun(() => onMerge({ snapshot, revision: download.revision }))}
+          style={styles.button}
+        />
+      )}
+    </View>
   );
+  const explanation = hasLocalRecords
+    ? 'Combine keeps everything from both. Restore replaces what is on this device.'
+    : 'Restore it to bring your material to this device.';
 
-  const isDeviceEmpty = Object.values(localCounts).every((count) => count === 0);
-  if (isDeviceEmpty || !download) {
-    return (
-      <ConfirmDialog
-        title={TITLE}
-        message={`From ${time}. Restore it to bring your material to this device.`}
-        confirmLabel="Restore"
-        cancelLabel="Not now"
-        onConfirm={onConfirm}
-      >
-        {details}
-      </ConfirmDialog>
-    );
-  }
-
-  const cloudSnapshot = { snapshot, revision: download.revision };
   return (
-    <Sheet
-      title={TITLE}
-      message={`From ${time}. Combine keeps everything from both. Restore replaces what is on this device.`}
-      footer={
-        <>
-          <Button label="Combine" onPress={() => closeAndRun(() => onMerge(cloudSnapshot))} />
-          <View style={styles.buttonRow}>
-            <Button label="Not now" variant="secondary" onPress={closeSheet} style={styles.button} />
-            <Button label="Restore" variant="secondary" onPress={() => closeAndRun(onConfirm)} style={styles.button} />
-          </View>
-        </>
-      }
-    >
-      {details}
+    <Sheet title="This account has a backup" message={`From ${time}. ${explanation}`} footer={footer}>
+      <RecordCountTable candidate={candidate} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  buttonRow: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACING.sm },
+  button: { flexGrow: 1, minWidth: MIN_BUTTON_WIDTH },
+  fullWidth: { width: '100%' },
 });

@@ -80,6 +80,7 @@ export async function createBackupController(dependencies: BackupDependencies): 
 
   function backUpAfterChoice(applyChoice: () => void): Promise<void> {
     return runOperation(async () => {
+      liveState$.isBackingUp.set(true);
       // Clears the reason `choiceRequired` first, which would suspend automatic backups after process death.
       await store.updateState({ queueEntry: { reason: null, isAnnounced: false } });
       applyChoice();

@@ -11,11 +11,6 @@ import { useBackupMutation, type BackupMutation } from './use-backup-mutation';
 const CLOUD_RESTORE_KEY = ['prepareCloudRestore'];
 const RENDER_DELAY_MS = 50;
 
-/** A transaction on a whole Snapshot blocks the thread, so the busy state is drawn first. */
-function waitForRender(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
-}
-
 export function useBackUpNow(): BackupMutation {
   return useBackupMutation((controller) => controller.backUpNow());
 }
@@ -31,10 +26,7 @@ export function useReplaceCloudSnapshot(): BackupMutation<CloudSnapshot> {
 }
 
 export function useMergeCloudSnapshot(): BackupMutation<CloudSnapshot> {
-  return useBackupMutation(async (controller, cloudSnapshot: CloudSnapshot) => {
-    await waitForRender();
-    await controller.mergeCloudSnapshot(cloudSnapshot);
-  });
+  return useBackupMutation((controller, cloudSnapshot: CloudSnapshot) => controller.mergeCloudSnapshot(cloudSnapshot));
 }
 
 export function useShareSnapshotFile(): BackupMutation {
@@ -68,7 +60,8 @@ export function usePrepareUndoRestore(): BackupMutation<void, RestoreCandidate> 
 
 export function useRestoreSnapshot(): BackupMutation<RestoreCandidate> {
   return useBackupMutation(async (controller, candidate: RestoreCandidate) => {
-    await waitForRender();
+    // The transaction blocks the thread, so the busy state is drawn first.
+    await new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
     await controller.restoreSnapshot(candidate);
   });
 }
