@@ -13,7 +13,7 @@ export const ACCOUNT_EMAIL = 'comic@example.com';
 
 type DeviceParts = ReturnType<typeof createBackupTestServices> & { database: Database; storage: KeyValueStorage };
 
-function createMemoryStorage(): KeyValueStorage {
+export function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
   return {
     getItem: async (key) => values.get(key) ?? null,
@@ -58,6 +58,23 @@ export async function createBackedUpDevice(titles: string[] = []) {
 
 export async function restoreFromCloud({ controller }: TestDevice) {
   await controller.restoreSnapshot(await controller.prepareCloudRestore());
+}
+
+/** A further device of the account, with the records of its backup. */
+export async function createRestoredDevice(server: FakeServer) {
+  const device = await createSignedInDevice([], server);
+  await restoreFromCloud(device);
+  return device;
+}
+
+export async function downloadCloudSnapshot({ controller }: TestDevice) {
+  const { snapshot, download } = await controller.prepareCloudRestore();
+  return { snapshot, revision: download.revision };
+}
+
+/** Chooses "Combine". */
+export async function mergeWithCloud(device: TestDevice) {
+  await device.controller.mergeCloudSnapshot(await downloadCloudSnapshot(device));
 }
 
 /** Runs "Backup now", and resolves whether or not it succeeds. */

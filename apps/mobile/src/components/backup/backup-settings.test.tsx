@@ -1,4 +1,4 @@
-import { createBackedUpContext } from '@test/backup-app';
+import { clearToastMessages, createBackedUpContext, listToastMessages } from '@test/backup-app';
 import { ACCOUNT_EMAIL, listCloudTitles, listLocalTitles, listRequestRoutes } from '@test/backup-device';
 import { createJokesWithTitles } from '@test/builders';
 import { advanceTime, createTestContext, emitAppState, pressControl, relaunchApp, renderApp } from '@test/render-app';
@@ -6,16 +6,11 @@ import { createShowWithJokes } from '@test/show-builders';
 import { buildSnapshotDocument, readFixture } from '@test/snapshot-fixture';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo } from 'react-native';
 
 const OFFLINE_TOAST = 'Backup queued. You’re offline.';
 const AUTO_BACKUP_INTERVAL_MS = 600_000;
 
-beforeEach(() => jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear());
-
-function listToastMessages() {
-  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
-}
+beforeEach(() => clearToastMessages());
 
 async function leaveAndReturn() {
   jest.setSystemTime(Date.now() + AUTO_BACKUP_INTERVAL_MS);

@@ -76,17 +76,33 @@ describe('sign-in', () => {
     expect(screen.getByRole('button', { name: ACCOUNT_EMAIL })).toBeOnTheScreen();
   });
 
-  it('offers only to restore the account’s existing backup', async () => {
+  it('offers an empty device only to restore the account’s backup', async () => {
     const testContext = await createTestContext();
     testContext.services.server.storeSnapshot(ACCOUNT_EMAIL, readSnapshotFixture());
     await submitEmail(testContext);
     await enterMailedCode(testContext);
     await screen.findByRole('heading', { name: 'This account has a backup' });
-    expect(screen.queryByRole('button', { name: 'Replace cloud backup' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Combine|Replace cloud backup/ })).toBeNull();
 
     await pressControl('Restore');
 
     expect(listLocalTitles(testContext)).toEqual(['Airport bit', 'Café order ☕']);
+  });
+
+  it.each([
+    ['Combine', ['A', 'Airport bit', 'Café order ☕']],
+    ['Restore', ['Airport bit', 'Café order ☕']],
+  ])('offers a device with data both counts and %s', async (buttonName, expectedTitles) => {
+    const testContext = await createTestContext();
+    createJokesWithTitles(testContext.database, ['A']);
+    testContext.services.server.storeSnapshot(ACCOUNT_EMAIL, readSnapshotFixture());
+    await submitEmail(testContext);
+    await enterMailedCode(testContext);
+    await screen.findByLabelText('Jokes: 1 here, 2 in the backup');
+
+    await pressControl(buttonName);
+
+    expect(listLocalTitles(testContext)).toEqual(expectedTitles);
   });
 });
 
