@@ -1,6 +1,6 @@
 import type { JokeInput } from '@setlight/schema';
 import type { ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -9,10 +9,14 @@ import { SPACING } from '@/constants/theme';
 import { JokeDurationButton } from './joke-duration-button';
 import { JOKE_STATUS_OPTIONS } from './joke-status';
 
-export function JokeAttributeFields({ control }: { control: Control<JokeInput> }): ReactNode {
+interface JokeAttributeFieldsProps {
+  control: Control<JokeInput>;
+  getNotes: () => string;
+}
+
+export function JokeAttributeFields({ control, getNotes }: JokeAttributeFieldsProps): ReactNode {
   const { field: statusField } = useController({ control, name: 'status' });
   const { field: durationField } = useController({ control, name: 'durationSec' });
-  const notes = useWatch({ control, name: 'notes' });
   return (
     <View style={styles.row}>
       <SegmentedControl
@@ -22,7 +26,7 @@ export function JokeAttributeFields({ control }: { control: Control<JokeInput> }
         onChange={statusField.onChange}
         style={styles.status}
       />
-      <JokeDurationButton durationSec={durationField.value} notes={notes} onChange={durationField.onChange} />
+      <JokeDurationButton durationSec={durationField.value} getNotes={getNotes} onChange={durationField.onChange} />
     </View>
   );
 }

@@ -14,18 +14,18 @@ import { JokeDurationSheet } from './joke-duration-sheet';
 
 interface JokeDurationButtonProps {
   durationSec: number;
-  notes: string;
+  getNotes: () => string;
   onChange: (durationSec: number) => void;
 }
 
-export function JokeDurationButton({ durationSec, notes, onChange }: JokeDurationButtonProps): ReactNode {
+export function JokeDurationButton({ durationSec, getNotes, onChange }: JokeDurationButtonProps): ReactNode {
   const styles = useStyles();
   const openSheet = useOpenSheet();
   const isTimed = durationSec > 0;
   const label = isTimed ? formatJokeDuration(durationSec) : 'untimed';
 
   function openDurationSheet(): void {
-    openSheet(<JokeDurationSheet notes={notes} initialSec={durationSec} onConfirm={onChange} />);
+    openSheet(<JokeDurationSheet notes={getNotes()} initialSec={durationSec} onConfirm={onChange} />);
   }
 
   return (

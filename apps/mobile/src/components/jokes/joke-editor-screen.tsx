@@ -25,7 +25,7 @@ import { JokeTopicsField } from './topics/joke-topics-field';
 export function JokeEditorScreen({ jokeId }: { jokeId: string | null }): ReactNode {
   const { goBack } = useScreenNavigation();
   const editor = useJokeForm(jokeId, useUnsavedChangesDialog());
-  const { control, setFocus } = editor.form;
+  const { control, getValues, setFocus } = editor.form;
 
   if (editor.isMissing) return <NotFoundScreen title="This bit isn’t here" />;
   return (
@@ -41,7 +41,7 @@ export function JokeEditorScreen({ jokeId }: { jokeId: string | null }): ReactNo
           {editor.isDraftRestored && <RestoredDraftNotice />}
           <JokeTitleField control={control} autoFocus={jokeId === null} onSubmit={() => setFocus('notes')} />
           <View style={styles.attributes}>
-            <JokeAttributeFields control={control} />
+            <JokeAttributeFields control={control} getNotes={() => getValues('notes')} />
             <JokeTopicsField control={control} />
             <Separator />
           </View>
