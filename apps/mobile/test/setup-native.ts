@@ -16,8 +16,13 @@ afterEach(() => {
   if (messages.length > 0) throw new Error(`Unexpected console.error:\n${messages.join('\n')}`);
 });
 
+const IGNORED_WARNINGS = [
+  // react-native-toast-notifications uses SafeAreaView.
+  'SafeAreaView has been deprecated',
+  '[Reanimated] measure() cannot be used with Jest',
+];
+
 const printWarning = console.warn;
 console.warn = (...values) => {
-  // react-native-toast-notifications uses SafeAreaView.
-  if (!format(...values).startsWith('SafeAreaView has been deprecated')) printWarning(...values);
+  if (!IGNORED_WARNINGS.some((prefix) => format(...values).startsWith(prefix))) printWarning(...values);
 };
