@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -11,6 +11,11 @@ import { MAX_STAGE_FONT_SCALE } from './stage-style';
 
 export function StageNotice({ message }: { message: string }): ReactNode {
   const styles = useStyles();
+  // Neither iOS nor Android announces a view for its alert role.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <View role="alert" accessible style={styles.notice}>
       <Icon icon={TriangleAlert} color="warning" />
