@@ -1,6 +1,7 @@
 import { showInputSchema } from '@setlight/schema';
 import * as z from 'zod';
 
+import { waveformSchema } from './audio-levels';
 import { getStopwatchSec, stopwatchSchema } from './stopwatch';
 
 const performancePlanSchema = z.object({
@@ -34,8 +35,8 @@ export const activePerformanceSchema = performanceSetupSchema.extend({
   jokeStartSecs: z.array(z.number()),
   /** Relative to the document directory, in recording order. */
   segmentPaths: z.array(z.string()),
-  /** The waveform of all segments. Empty while one is being recorded. */
-  levels: z.array(z.number()),
+  /** Of all segments. While one is being recorded, it ends at the last checkpoint. */
+  waveform: waveformSchema,
 });
 
 /** What the show and its set list contribute to a performance. */

@@ -1,4 +1,4 @@
-import { downsampleLevels, normalizeLevel } from './audio-levels';
+import { downsampleLevels, normalizeLevel, padWaveform } from './audio-levels';
 
 it.each([
   [-160, 0],
@@ -18,4 +18,13 @@ it.each([
   ],
 ])('downsamples %j to at most two levels, %j', (levels, expected) => {
   expect(downsampleLevels(levels, 2)).toEqual(expected);
+});
+
+it.each([
+  [[0.9, 0.2], 20, [0.9, 0.2, 0.2, 0.2]],
+  [[0.9, 0.2], 12, [0.9, 0.2]],
+  [[0.9, 0.2], 9, [0.9, 0.2]],
+  [[], 20, []],
+])('pads the levels %j of 10 s to %p s', (levels, durationSec, expected) => {
+  expect(padWaveform({ levels, durationSec: 10 }, durationSec).levels).toEqual(expected);
 });

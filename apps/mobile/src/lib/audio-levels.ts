@@ -1,10 +1,18 @@
 import clamp from 'lodash/clamp';
 import mean from 'lodash/mean';
 import round from 'lodash/round';
+import times from 'lodash/times';
+import * as z from 'zod';
 
 // About the noise floor of a quiet room.
 const MIN_VISIBLE_DBFS = -55;
 const STORED_DECIMAL_COUNT = 2;
+const MAX_WAVEFORM_LEVEL_COUNT = 300;
+
+/** `levels` are in [0, 1], evenly spaced over the first `durationSec` of a recording. */
+export const waveformSchema = z.object({ levels: z.array(z.number()), durationSec: z.number() });
+
+export type Waveform = z.infer<typeof waveformSchema>;
 
 /** Maps dBFS to [0, 1]. */
 export function normalizeLevel(levelDbfs: number): number {
@@ -18,4 +26,17 @@ export function downsampleLevels(levels: readonly number[], maxCount: number): n
   return Array.from({ length: count }, (_, index) =>
     round(mean(levels.slice(getBoundary(index), getBoundary(index + 1))), STORED_DECIMAL_COUNT),
   );
+}
+
+export function buildWaveform(levels: readonly number[], durationSec: number): Waveform {
+  return { levels: downsampleLevels(levels, MAX_WAVEFORM_LEVEL_COUNT), durationSec };
+}
+
+/** Pads `waveform` to `durationSec` with its lowest level, so that the measured levels keep their positions. */
+export function padWaveform(waveform: Waveform, durationSec: number): Waveform {
+  const { levels } = waveform;
+  if (levels.length === 0) return waveform;
+  const missingCount = Math.floor(((durationSec - waveform.durationSec) * levels.length) / waveform.durationSec);
+  const minLevel = Math.min(...levels);
+  return buildWaveform([...levels, ...times(missingCount, () => minLevel)], durationSec);
 }

@@ -18,7 +18,7 @@ export function startPerformance(setup: PerformanceSetup, nowMs: number): Active
     stoppedAtMs: null,
     jokeStartSecs: [],
     segmentPaths: [],
-    levels: [],
+    waveform: { levels: [], durationSec: 0 },
   };
 }
 
@@ -67,7 +67,7 @@ export function startNextJoke(performance: ActivePerformance, nowMs: number): Ac
 }
 
 export function addSegment(performance: ActivePerformance, path: string): ActivePerformance {
-  return { ...performance, segmentPaths: [...performance.segmentPaths, path], levels: [] };
+  return { ...performance, segmentPaths: [...performance.segmentPaths, path] };
 }
 
 /** Sets the running interval to `segmentSec`, which excludes any time during which the system held the microphone. */

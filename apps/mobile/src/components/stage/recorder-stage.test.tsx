@@ -2,6 +2,7 @@ import { advanceTime, createTestContext, emitAppState, pressControl, relaunchApp
 import { createShowWithJokes } from '@test/show-builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { updateSetList } from '@/data/set-lists/set-list-repository';
 import { findShow } from '@/data/shows/show-queries';
@@ -103,6 +104,15 @@ it('says why it paused in the background', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/^You left Setlight or locked the screen/);
 });
 
+it('announces an interruption to screen readers', async () => {
+  const { microphone } = await runRecorder();
+
+  microphone.recorders[0].interrupt();
+  await advanceTime(100);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/^A call/));
+});
+
 it('keeps recording in the background once that is switched on', async () => {
   await (await createShowContext()).openRecorder();
   await pressControl('Keep recording when the screen is locked', 'switch');
@@ -162,19 +172,44 @@ it('keeps recording while Close asks what to do', async () => {
   expect(microphone.recorders[0].state).toBe('recording');
 });
 
-it('offers to retry a failed save', async () => {
-  const { documentFiles, getShow } = await runRecorder();
-  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  const createFile = jest.spyOn(documentFiles, 'createFile').mockImplementation(() => {
-    throw new Error('ENOSPC');
+describe('after a failed save', () => {
+  async function failSave() {
+    const showContext = await runRecorder();
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const createFile = jest.spyOn(showContext.documentFiles, 'createFile').mockImplementation(() => {
+      throw new Error('ENOSPC');
+    });
+    await pressControl('Stop');
+    createFile.mockRestore();
+    warn.mockRestore();
+    return showContext;
+  }
+
+  it('offers a retry', async () => {
+    const { getShow } = await failSave();
+
+    await pressControl('Try again');
+
+    expect(getShow()?.audioDurationSec).toBe(3);
   });
-  await pressControl('Stop');
-  createFile.mockRestore();
-  warn.mockRestore();
 
-  await pressControl('Try again');
+  it('offers the timer', async () => {
+    await failSave();
 
-  expect(getShow()?.audioDurationSec).toBe(3);
+    await pressControl('Use the timer for now');
+    await pressControl('Start timer');
+
+    expect(screen.getByRole('heading', { name: 'Timing' })).toBeOnTheScreen();
+  });
+
+  it('offers to discard the audio', async () => {
+    const { documentFiles } = await failSave();
+
+    await pressControl('Discard this recording');
+    await pressControl('Discard');
+
+    expect(documentFiles.files.size).toBe(0);
+  });
 });
 
 it('reports a recovered recording on its show after a relaunch', async () => {

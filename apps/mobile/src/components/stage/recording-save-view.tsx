@@ -1,4 +1,4 @@
-import { usePreventRemove } from 'expo-router';
+import { router, usePreventRemove } from 'expo-router';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ import { createStylesHook } from '@/hooks/ui/use-theme';
 import { DiscardRecordingDialog } from './discard-recording-dialog';
 import { StagePage } from './stage-page';
 
-/** Saves the stopped recording. A postponed save is retried when the stage next opens, or at the next launch. */
+/** Saves the stopped recording. A postponed save is retried when the recorder next opens, or at the next launch. */
 export function RecordingSaveView({ onPostpone }: { onPostpone: () => void }): ReactNode {
   const styles = useStyles();
   const { progress, hasFailed, retrySave } = useRecordingSave();
@@ -27,7 +27,9 @@ export function RecordingSaveView({ onPostpone }: { onPostpone: () => void }): R
   usePreventRemove(!hasFailed);
 
   function confirmDiscard(): void {
-    openSheet(<DiscardRecordingDialog onConfirm={() => runCommand((controller) => controller.discard())} />);
+    openSheet(
+      <DiscardRecordingDialog onConfirm={() => runCommand((controller) => controller.discardUnsavedRecording())} />,
+    );
   }
 
   if (hasFailed) {
@@ -39,6 +41,11 @@ export function RecordingSaveView({ onPostpone }: { onPostpone: () => void }): R
           message="Your audio is still on this device. Free up some space, then try again. Setlight also tries each time it starts."
         >
           <Button label="Try again" onPress={retrySave} />
+          <Button
+            label="Use the timer for now"
+            variant="secondary"
+            onPress={() => router.setParams({ mode: 'timer' })}
+          />
           <TextButton label="Discard this recording" color="error" onPress={confirmDiscard} />
         </EmptyState>
       </StagePage>

@@ -5,6 +5,7 @@ import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { QueryContent } from '@/components/ui/query-content';
 import { useActivePerformance, usePerformanceOutcome } from '@/hooks/stage/use-active-performance';
 import { usePerformanceSetup } from '@/hooks/stage/use-performance-setup';
+import { useHasUnsavedRecording } from '@/hooks/stage/use-recorder';
 import { useStageNavigation } from '@/hooks/stage/use-stage-navigation';
 import { getPerformanceStatus, type PerformanceMode } from '@/lib/active-performance';
 
@@ -25,12 +26,15 @@ interface StageScreenProps {
 function StageContent({ mode, showId }: StageScreenProps): ReactNode {
   const performance = useActivePerformance();
   const outcome = usePerformanceOutcome();
+  const hasUnsavedRecording = useHasUnsavedRecording();
   const { planQuery, setup: newSetup, changeTarget } = usePerformanceSetup(mode, showId);
   const { releaseEditor, leaveStage } = useStageNavigation(showId);
 
   if (outcome?.status === 'saved' && outcome.needsVenue) return <VenuePrompt outcome={outcome} onLeave={leaveStage} />;
   if (outcome) return <StageExit outcome={outcome} onLeave={leaveStage} />;
-  if (performance?.mode === 'recorder' && getPerformanceStatus(performance) === 'stopped') {
+
+  const isRecorder = (performance?.mode ?? mode) === 'recorder';
+  if (isRecorder && (hasUnsavedRecording || getPerformanceStatus(performance) === 'stopped')) {
     return <RecordingSaveView onPostpone={() => leaveStage(null)} />;
   }
 

@@ -1,10 +1,9 @@
 import { observable, type Observable } from '@legendapp/state';
 
-import { downsampleLevels, normalizeLevel } from '@/lib/audio-levels';
+import { buildWaveform, normalizeLevel, type Waveform } from '@/lib/audio-levels';
 
 const RECENT_LEVEL_COUNT = 56;
 const PEAKS_PER_SECOND = 4;
-const MAX_WAVEFORM_LEVEL_COUNT = 300;
 const DIGITAL_SILENCE_DBFS = -160;
 const SIGNAL_TIMEOUT_SEC = 4;
 
@@ -19,8 +18,8 @@ export interface LevelMeter {
   readonly reading$: Observable<MeterReading>;
   /** `positionSec` is the position in the whole recording. */
   addSample: (positionSec: number, levelDbfs: number) => void;
-  /** Evenly spaced levels. A stretch without samples, as in the background on Android, has level 0. */
-  getWaveform: (durationSec: number) => number[];
+  /** An interval without samples, as in the background on Android, has level 0. */
+  getWaveform: (durationSec: number) => Waveform;
   reset: () => void;
 }
 
@@ -44,10 +43,10 @@ export function createLevelMeter(): LevelMeter {
     });
   }
 
-  function getWaveform(durationSec: number): number[] {
+  function getWaveform(durationSec: number): Waveform {
     const length = Math.floor(durationSec * PEAKS_PER_SECOND);
     const peaks = Array.from({ length }, (_, index) => peaksByIndex.get(index) ?? 0);
-    return downsampleLevels(peaks, MAX_WAVEFORM_LEVEL_COUNT);
+    return buildWaveform(peaks, durationSec);
   }
 
   function resetMeter(): void {

@@ -1,5 +1,3 @@
-import noop from 'lodash/noop';
-
 import type { Database } from '@/data/database/database';
 import {
   getPerformanceStatus,
@@ -7,6 +5,8 @@ import {
   type PauseReason,
   type PerformanceSetup,
 } from '@/lib/active-performance';
+import type { Waveform } from '@/lib/audio-levels';
+import { createExclusiveRunner } from '@/lib/concurrency';
 import {
   addSegment,
   cancelStop,
@@ -28,6 +28,7 @@ import type { RecordingServices, SegmentEndReason } from './record-segment';
  */
 export interface PerformanceController
   extends PerformanceState, Pick<PerformanceRecorder, 'meterReading$' | 'inputName$'> {
+  /** Rejects a recording while `unsavedRecording$` has a value. */
   start: (setup: PerformanceSetup) => Promise<void>;
   pause: () => Promise<void>;
   resume: () => Promise<void>;
@@ -37,27 +38,29 @@ export interface PerformanceController
   cancelStop: () => Promise<void>;
   save: () => Promise<void>;
   discard: () => Promise<void>;
+  saveUnsavedRecording: () => Promise<void>;
+  discardUnsavedRecording: () => Promise<void>;
   enterBackground: () => Promise<void>;
   enterForeground: () => Promise<void>;
   /** Ends the controller's use of the microphone, and leaves the stored performance for the next one to recover. */
   release: () => Promise<void>;
 }
 
+type PerformanceCommand = (performance: ActivePerformance) => Promise<void> | void;
+
 export function createPerformanceController(database: Database, services: RecordingServices): PerformanceController {
   const store = createPerformanceStore(database, services.documentFiles);
-  const recorder = createPerformanceRecorder(services, handleSegmentEnd);
-  const { performance$ } = store.state;
-  let lastCommand = Promise.resolve();
+  const recorder = createPerformanceRecorder(services, {
+    onSegmentEnd: handleSegmentEnd,
+    onCheckpoint: handleCheckpoint,
+  });
+  const { performance$, unsavedRecording$ } = store.state;
+  const runExclusively = createExclusiveRunner();
 
-  function enqueueCommand(command: () => Promise<void>): Promise<void> {
-    const result = lastCommand.then(command);
-    lastCommand = result.catch(noop);
-    return result;
-  }
-
-  function enqueueIfActive(command: (performance: ActivePerformance) => Promise<void> | void): Promise<void> {
-    return enqueueCommand(async () => {
-      const performance = performance$.peek();
+  /** Skips `command` if `target$` is null when it is dequeued. */
+  function enqueueCommand(command: PerformanceCommand, target$ = performance$): Promise<void> {
+    return runExclusively(async () => {
+      const performance = target$.peek();
       if (performance) await command(performance);
     });
   }
@@ -71,6 +74,8 @@ export function createPerformanceController(database: Database, services: Record
       performance$.set(insertActivePerformance(database, performance));
       return;
     }
+    if (unsavedRecording$.peek())
+      throw new Error('unsavedRecording$ must be saved or discarded before a new recording');
     // The clocks start when the recorder is prepared, not when it is requested.
     await recorder.startSegment(performance, (path) => {
       performance$.set(insertActivePerformance(database, addSegment(startPerformance(setup, Date.now()), path)));
@@ -110,26 +115,37 @@ export function createPerformanceController(database: Database, services: Record
   }
 
   function handleSegmentEnd(reason: SegmentEndReason): void {
-    enqueueIfActive((performance) =>
+    enqueueCommand((performance) =>
       reason === 'systemStop' ? handleStop(performance, Date.now()) : handlePause(performance, reason),
     ).catch((error: unknown) => console.warn(`Storing the segment end "${reason}" failed`, error));
+  }
+
+  function handleCheckpoint(waveform: Waveform): void {
+    const performance = performance$.peek();
+    try {
+      if (performance) store.update({ ...performance, waveform });
+    } catch (error) {
+      console.warn(`Storing the waveform at ${waveform.durationSec} s failed`, error);
+    }
   }
 
   return {
     ...store.state,
     meterReading$: recorder.meterReading$,
     inputName$: recorder.inputName$,
-    start: (setup) => enqueueCommand(() => handleStart(setup)),
-    pause: () => enqueueIfActive((performance) => handlePause(performance, 'user')),
-    resume: () => enqueueIfActive(handleResume),
-    startNextJoke: () => enqueueIfActive((performance) => store.update(startNextJoke(performance, Date.now()))),
-    stop: (stoppedAtMs) => enqueueIfActive((performance) => handleStop(performance, stoppedAtMs)),
-    cancelStop: () => enqueueIfActive((performance) => store.update(cancelStop(performance))),
-    save: () => enqueueIfActive(store.save),
-    discard: () => enqueueIfActive(async (performance) => store.discard(await endInterval(performance, 'user'))),
-    enterBackground: () => enqueueIfActive(handleBackground),
+    start: (setup) => runExclusively(() => handleStart(setup)),
+    pause: () => enqueueCommand((performance) => handlePause(performance, 'user')),
+    resume: () => enqueueCommand(handleResume),
+    startNextJoke: () => enqueueCommand((performance) => store.update(startNextJoke(performance, Date.now()))),
+    stop: (stoppedAtMs) => enqueueCommand((performance) => handleStop(performance, stoppedAtMs)),
+    cancelStop: () => enqueueCommand((performance) => store.update(cancelStop(performance))),
+    save: () => enqueueCommand(store.save),
+    discard: () => enqueueCommand(async (performance) => store.discard(await endInterval(performance, 'user'))),
+    saveUnsavedRecording: () => enqueueCommand(store.save, unsavedRecording$),
+    discardUnsavedRecording: () => enqueueCommand(store.discard, unsavedRecording$),
+    enterBackground: () => enqueueCommand(handleBackground),
     enterForeground: () =>
-      enqueueIfActive((performance) => store.update(recorder.alignElapsed(performance, Date.now()))),
-    release: () => enqueueIfActive(handleRelease),
+      enqueueCommand((performance) => store.update(recorder.alignElapsed(performance, Date.now()))),
+    release: () => enqueueCommand(handleRelease),
   };
 }

@@ -1,11 +1,20 @@
 import { observable, type Observable } from '@legendapp/state';
 
 import type { ActivePerformance } from '@/lib/active-performance';
+import type { Waveform } from '@/lib/audio-levels';
 import { alignWithSegment } from '@/lib/performance-transitions';
 import { MS_PER_SECOND } from '@/lib/stopwatch';
 
 import { createLevelMeter, type MeterReading } from './level-meter';
 import { recordSegment, type RecordingServices, type Segment, type SegmentEndReason } from './record-segment';
+
+const CHECKPOINT_INTERVAL_SEC = 10;
+
+interface RecorderListeners {
+  onSegmentEnd: (reason: SegmentEndReason) => void;
+  /** Called periodically while recording, so that the waveform can survive process death. */
+  onCheckpoint: (waveform: Waveform) => void;
+}
 
 /** Records a performance one segment at a time. Without a current segment, `performance` is returned unchanged. */
 export interface PerformanceRecorder {
@@ -24,7 +33,7 @@ function getPositionSec({ elapsed }: ActivePerformance, segmentSec: number): num
 
 export function createPerformanceRecorder(
   services: RecordingServices,
-  onSegmentEnd: (reason: SegmentEndReason) => void,
+  { onSegmentEnd, onCheckpoint }: RecorderListeners,
 ): PerformanceRecorder {
   const meter = createLevelMeter();
   const inputName$ = observable<string | null>(null);
@@ -32,10 +41,20 @@ export function createPerformanceRecorder(
 
   async function startSegment(performance: ActivePerformance, persistPath: (path: string) => void): Promise<void> {
     if (performance.segmentPaths.length === 0) meter.reset();
+    let checkpointSec = 0;
+
+    function handleSample(segmentSec: number, levelDbfs: number): void {
+      const positionSec = getPositionSec(performance, segmentSec);
+      meter.addSample(positionSec, levelDbfs);
+      if (segmentSec - checkpointSec < CHECKPOINT_INTERVAL_SEC) return;
+      checkpointSec = segmentSec;
+      onCheckpoint(meter.getWaveform(positionSec));
+    }
+
     segment = await recordSegment(services, {
       allowsBackgroundRecording: performance.allowsBackgroundRecording,
       persistPath,
-      onSample: (segmentSec, levelDbfs) => meter.addSample(getPositionSec(performance, segmentSec), levelDbfs),
+      onSample: handleSample,
       onEnd: onSegmentEnd,
     });
     void segment.getInputName().then((inputName) => inputName$.set(inputName));
@@ -50,8 +69,8 @@ export function createPerformanceRecorder(
     const segmentSec = segment.getDurationSec();
     await segment.stop();
     segment = null;
-    const levels = meter.getWaveform(getPositionSec(performance, segmentSec));
-    return { ...alignWithSegment(performance, nowMs, segmentSec), levels };
+    const waveform = meter.getWaveform(getPositionSec(performance, segmentSec));
+    return { ...alignWithSegment(performance, nowMs, segmentSec), waveform };
   }
 
   return { meterReading$: meter.reading$, inputName$, startSegment, alignElapsed, endSegment };

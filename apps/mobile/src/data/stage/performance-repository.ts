@@ -4,22 +4,30 @@ import type { Database } from '@/data/database/database';
 import { deleteDeviceState, readDeviceState, writeDeviceState } from '@/data/database/device-state';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { runTransaction, runWrite } from '@/data/database/transaction';
+import { enqueueFileDeletions } from '@/data/recordings/file-deletion';
 import { listPerformedJokes } from '@/data/shows/performed-joke-queries';
 import { clearStartTimes, setPerformedJokeStart } from '@/data/shows/performed-joke-repository';
 import { syncShowWithSetList } from '@/data/shows/performed-joke-sync';
 import { attachRecording, type Recording } from '@/data/shows/recording-repository';
 import { findShow, isShowPerformed } from '@/data/shows/show-queries';
 import { createShow, deleteShow, updateShow } from '@/data/shows/show-repository';
-import { activePerformanceSchema, type ActivePerformance } from '@/lib/active-performance';
+import { activePerformanceSchema, type ActivePerformance, type PerformanceMode } from '@/lib/active-performance';
 
-const ACTIVE_PERFORMANCE_KEY = 'activePerformance';
+// Each mode has its own key, so that the timer never overwrites a recording that could not be saved.
+const STATE_KEYS = { recorder: 'activeRecording', timer: 'activeTiming' };
 
+export function readStoredPerformance(database: Database, mode: PerformanceMode): ActivePerformance | null {
+  return readDeviceState(database, STATE_KEYS[mode], activePerformanceSchema);
+}
+
+/** Ignores a stopped recording, which stays stored for as long as its save fails. */
 export function readActivePerformance(database: Database): ActivePerformance | null {
-  return readDeviceState(database, ACTIVE_PERFORMANCE_KEY, activePerformanceSchema);
+  const recording = readStoredPerformance(database, 'recorder');
+  return recording?.stoppedAtMs === null ? recording : readStoredPerformance(database, 'timer');
 }
 
 export function writeActivePerformance(database: Database, performance: ActivePerformance): ActivePerformance {
-  writeDeviceState(database, ACTIVE_PERFORMANCE_KEY, performance);
+  writeDeviceState(database, STATE_KEYS[performance.mode], performance);
   return performance;
 }
 
@@ -61,30 +69,28 @@ export function completeTiming(database: Database, performance: ActivePerformanc
     const show = findOrCreateShow(database, performance);
     updateShow(database, show.id, { durationSec });
     if (show.audioUri === null) replaceStartTimes(database, show.id, performance);
-    deleteDeviceState(database, ACTIVE_PERFORMANCE_KEY);
+    deleteDeviceState(database, STATE_KEYS[performance.mode]);
     return show.id;
   });
 }
 
-/** The caller deletes the file at `replacedAudioUri` after the commit. */
-export function completeRecording(
-  database: Database,
-  performance: ActivePerformance,
-  recording: Recording,
-): { showId: string; replacedAudioUri: string | null } {
+/** Returns the show's id. Queues the deletion of the segments, and of the audio that `recording` replaces. */
+export function completeRecording(database: Database, performance: ActivePerformance, recording: Recording): string {
   return runWrite(database, () => {
     const showId = findOrCreateShow(database, performance).id;
     const replacedAudioUri = attachRecording(database, showId, recording);
+    enqueueFileDeletions(database, performance.segmentPaths.concat(replacedAudioUri ?? []));
     replaceStartTimes(database, showId, performance);
-    deleteDeviceState(database, ACTIVE_PERFORMANCE_KEY);
-    return { showId, replacedAudioUri };
+    deleteDeviceState(database, STATE_KEYS[performance.mode]);
+    return showId;
   });
 }
 
 export function discardActivePerformance(database: Database, performance: ActivePerformance): void {
   runTransaction(database, () => {
     const show = findLiveShow(database, performance);
-    if (show && performance.deletesShowOnDiscard) deleteShow(database, show.id);
-    deleteDeviceState(database, ACTIVE_PERFORMANCE_KEY);
+    // The show of an unsaved recording may have been timed since.
+    if (performance.deletesShowOnDiscard && show?.durationSec === null) deleteShow(database, show.id);
+    deleteDeviceState(database, STATE_KEYS[performance.mode]);
   });
 }

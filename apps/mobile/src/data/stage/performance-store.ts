@@ -1,6 +1,7 @@
 import { batch, observable, type Observable } from '@legendapp/state';
 
 import type { Database } from '@/data/database/database';
+import { deleteQueuedFiles, deleteUnattachedFiles } from '@/data/recordings/file-deletion';
 import { getStoppedDurationSec, type ActivePerformance } from '@/lib/active-performance';
 import { stopPerformance } from '@/lib/performance-transitions';
 import type { FileStore } from '@/platform/files';
@@ -9,14 +10,16 @@ import { buildSavedOutcome, buildUnsavedOutcome, type PerformanceOutcome } from 
 import {
   completeTiming,
   discardActivePerformance,
-  readActivePerformance,
+  readStoredPerformance,
   writeActivePerformance,
 } from './performance-repository';
-import { deleteAudioFiles, saveRecording } from './save-recording';
+import { saveRecording } from './save-recording';
 
 /** The observable state of the active performance, from its recovery at launch until it is saved or discarded. */
 export interface PerformanceState {
   readonly performance$: Observable<ActivePerformance | null>;
+  /** A stopped recording that is not `performance$`, so that the timer is usable after a failed save. */
+  readonly unsavedRecording$: Observable<ActivePerformance | null>;
   /** How the last performance ended. The stage clears it when it closes. */
   readonly outcome$: Observable<PerformanceOutcome | null>;
   /** Of the recording that is being saved, in [0, 1]. */
@@ -27,7 +30,7 @@ interface PerformanceStore {
   state: PerformanceState;
   /** Takes effect even if its write throws, so that a performance can be paused and stopped on a full disk. */
   update: (performance: ActivePerformance) => void;
-  /** Does nothing unless `performance` is stopped. If it rejects, nothing is lost and it can be called again. */
+  /** Does nothing unless `performance` is stopped. If it rejects, a recording moves to `unsavedRecording$`. */
   save: (performance: ActivePerformance) => Promise<void>;
   /** Takes effect even if its write throws. */
   discard: (performance: ActivePerformance) => void;
@@ -35,11 +38,13 @@ interface PerformanceStore {
 
 /** A stored timer continues. A stored recording lost its recorder with the process, so it is stopped. */
 export function createPerformanceStore(database: Database, files: FileStore): PerformanceStore {
-  const storedPerformance = readActivePerformance(database);
-  let isRecovered = storedPerformance?.mode === 'recorder';
-  const performance$ = observable<ActivePerformance | null>(
-    storedPerformance && isRecovered ? stopPerformance(storedPerformance, Date.now()) : storedPerformance,
-  );
+  deleteQueuedFiles(database, files);
+  const storedTiming = readStoredPerformance(database, 'timer');
+  const storedRecording = readStoredPerformance(database, 'recorder');
+  const recoveredRecording = storedRecording && stopPerformance(storedRecording, Date.now());
+  let isRecordingRecovered = recoveredRecording !== null;
+  const performance$ = observable<ActivePerformance | null>(storedTiming ?? recoveredRecording);
+  const unsavedRecording$ = observable<ActivePerformance | null>(storedTiming ? recoveredRecording : null);
   const outcome$ = observable<PerformanceOutcome | null>(null);
   const saveProgress$ = observable(0);
 
@@ -48,34 +53,51 @@ export function createPerformanceStore(database: Database, files: FileStore): Pe
     writeActivePerformance(database, performance);
   }
 
-  function endPerformance(outcome: PerformanceOutcome): void {
-    isRecovered = false;
+  function endPerformance({ mode }: ActivePerformance, outcome: PerformanceOutcome): void {
     batch(() => {
       performance$.set(null);
       outcome$.set(outcome);
-      saveProgress$.set(0);
+      if (mode === 'timer') return;
+      unsavedRecording$.set(null);
+      isRecordingRecovered = false;
     });
   }
 
   function discardPerformance(performance: ActivePerformance, status: 'discarded' | 'empty' = 'discarded'): void {
-    deleteAudioFiles(files, performance.segmentPaths);
-    endPerformance(buildUnsavedOutcome(performance, status));
+    // The files go first, because on a full disk the write needs their space.
+    deleteUnattachedFiles(database, files, performance.segmentPaths);
+    endPerformance(performance, buildUnsavedOutcome(performance, status));
     discardActivePerformance(database, performance);
+  }
+
+  async function saveStoppedRecording(performance: ActivePerformance): Promise<void> {
+    try {
+      // The stop is not stored yet if the recording was recovered, or if that write failed.
+      writeActivePerformance(database, performance);
+      const result = await saveRecording(database, files, performance, (fraction) => saveProgress$.set(fraction));
+      if (!result) return discardPerformance(performance, 'empty');
+      endPerformance(performance, buildSavedOutcome(performance, { ...result, isRecovered: isRecordingRecovered }));
+    } catch (error) {
+      batch(() => {
+        performance$.set(null);
+        unsavedRecording$.set(performance);
+      });
+      throw error;
+    } finally {
+      saveProgress$.set(0);
+    }
   }
 
   async function savePerformance(performance: ActivePerformance): Promise<void> {
     const durationSec = getStoppedDurationSec(performance);
     if (durationSec === null) return;
-    const result =
-      performance.mode === 'timer'
-        ? { showId: completeTiming(database, performance, durationSec), durationSec }
-        : await saveRecording(database, files, performance, (fraction) => saveProgress$.set(fraction));
-    if (result) endPerformance(buildSavedOutcome(performance, { ...result, isRecovered }));
-    else discardPerformance(performance, 'empty');
+    if (performance.mode === 'recorder') return saveStoppedRecording(performance);
+    const showId = completeTiming(database, performance, durationSec);
+    endPerformance(performance, buildSavedOutcome(performance, { showId, durationSec, isRecovered: false }));
   }
 
   return {
-    state: { performance$, outcome$, saveProgress$ },
+    state: { performance$, unsavedRecording$, outcome$, saveProgress$ },
     update: updatePerformance,
     save: savePerformance,
     discard: discardPerformance,

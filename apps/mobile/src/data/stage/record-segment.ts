@@ -22,7 +22,7 @@ export interface Segment {
   stop: () => Promise<void>;
 }
 
-/** Records one uninterrupted stretch into a new file. It polls, because an interruption emits no event. */
+/** Records one uninterrupted interval into a new file. It polls, because an interruption emits no event. */
 export async function recordSegment(
   { microphone, documentFiles }: RecordingServices,
   { allowsBackgroundRecording, persistPath, onSample, onEnd }: SegmentOptions,

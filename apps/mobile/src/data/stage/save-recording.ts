@@ -1,20 +1,11 @@
 import type { Database } from '@/data/database/database';
 import { assembleRecording } from '@/data/recordings/assemble-recording';
+import { deleteQueuedFiles, deleteUnattachedFiles } from '@/data/recordings/file-deletion';
 import type { ActivePerformance } from '@/lib/active-performance';
+import { padWaveform } from '@/lib/audio-levels';
 import type { FileStore } from '@/platform/files';
 
 import { completeRecording } from './performance-repository';
-
-/** Never throws: a leftover file costs only space, and must not fail a save that is already committed. */
-export function deleteAudioFiles(files: FileStore, paths: string[]): void {
-  for (const path of paths) {
-    try {
-      files.deleteFile(path);
-    } catch (error) {
-      console.warn(`Deleting ${path} failed`, error);
-    }
-  }
-}
 
 /**
  * Attaches the segments to the show as one file, and only then deletes them and the audio that they replace.
@@ -26,18 +17,17 @@ export async function saveRecording(
   performance: ActivePerformance,
   onProgress: (fraction: number) => void,
 ): Promise<{ showId: string; durationSec: number } | null> {
-  const { segmentPaths, levels } = performance;
-  const audio = await assembleRecording(files, segmentPaths, onProgress);
+  const audio = await assembleRecording(files, performance.segmentPaths, onProgress);
   if (!audio) return null;
 
   const durationSec = Math.round(audio.durationSec);
+  const { levels } = padWaveform(performance.waveform, audio.durationSec);
   try {
-    const recording = { audioUri: audio.path, durationSec, levels };
-    const { showId, replacedAudioUri } = completeRecording(database, performance, recording);
-    deleteAudioFiles(files, replacedAudioUri === null ? segmentPaths : [...segmentPaths, replacedAudioUri]);
+    const showId = completeRecording(database, performance, { audioUri: audio.path, durationSec, levels });
+    deleteQueuedFiles(database, files);
     return { showId, durationSec };
   } catch (error) {
-    deleteAudioFiles(files, [audio.path]);
+    deleteUnattachedFiles(database, files, [audio.path]);
     throw error;
   }
 }

@@ -26,11 +26,16 @@ export function useLowStorageMinutes(): number | null {
   return minutes;
 }
 
+/** Whether a recording still has to be saved or discarded after a failed save. */
+export function useHasUnsavedRecording(): boolean {
+  return useValue(usePerformanceController().unsavedRecording$) !== null;
+}
+
 /** Saves the stopped recording on mount. */
 export function useRecordingSave(): { progress: number; hasFailed: boolean; retrySave: () => void } {
-  const { save, saveProgress$ } = usePerformanceController();
+  const { save, saveUnsavedRecording, unsavedRecording$, saveProgress$ } = usePerformanceController();
   const { mutate, isError } = useMutation({
-    mutationFn: save,
+    mutationFn: () => (unsavedRecording$.peek() ? saveUnsavedRecording() : save()),
     onError: (error) => console.warn('Saving the recording failed', error),
   });
   useEffect(() => mutate(), [mutate]);
