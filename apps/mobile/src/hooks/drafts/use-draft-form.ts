@@ -61,28 +61,40 @@ export function useDraftForm<TValues extends FormValues>(options: DraftFormOptio
     commitEditSession(database, session, values),
   );
 
-  const allowRemoval = usePreventRemove(hasChanges && !isLeaving, ({ repeat }) =>
-    options.onLeaveBlocked({ onSave: () => saveAndLeave(repeat), onDiscard: () => discardAndLeave(repeat) }),
-  );
-
-  function discardAndLeave(navigate: () => void): void {
+  function endSession(): void {
     clearDraft();
     setIsLeaving(true);
-    allowRemoval();
-    navigate();
   }
 
-  function saveAndLeave(navigate: (recordId: string) => void): void {
+  function saveValues(onSaved: (recordId: string) => void): void {
     if (isLeaving || saveMutation.isPending) return;
     const submitForm = form.handleSubmit((values) =>
       saveMutation.mutate(values, {
         onSuccess: ({ recordId, conflict }) => {
-          discardAndLeave(() => navigate(recordId));
+          onSaved(recordId);
           if (conflict) displayToast({ message: describeDraftConflict(conflict) });
         },
       }),
     );
     void submitForm();
+  }
+
+  const allowRemoval = usePreventRemove(hasChanges && !isLeaving, ({ repeat }) => {
+    function resumeNavigation(): void {
+      endSession();
+      repeat();
+    }
+    options.onLeaveBlocked({ onSave: () => saveValues(resumeNavigation), onDiscard: resumeNavigation });
+  });
+
+  function discardAndLeave(navigate: () => void): void {
+    endSession();
+    allowRemoval();
+    navigate();
+  }
+
+  function saveAndLeave(navigate: (recordId: string) => void): void {
+    saveValues((recordId) => discardAndLeave(() => navigate(recordId)));
   }
 
   const { hasRecord, isDraftRestored } = session;
