@@ -52,8 +52,8 @@ export function RecordCountTable({ candidate }: { candidate: RestoreCandidate })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
-  headerRow: { paddingTop: 0, paddingBottom: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
+  headerRow: { paddingTop: 0 },
   label: { flex: 3 },
   count: { flex: 2, textAlign: 'right' },
 });
