@@ -1,6 +1,7 @@
 import { useMutation, type MutationKey, type UseMutationResult } from '@tanstack/react-query';
 
 import type { BackupController } from '@/data/backup/backup-controller';
+import { waitForNextPaint } from '@/hooks/ui/next-paint';
 
 import { useBackupController } from './use-backup-controller';
 
@@ -14,8 +15,11 @@ export function useBackupMutation<TVariables = void, TResult = void>(
   const controller = useBackupController();
   return useMutation({
     mutationKey,
-    mutationFn: (variables: TVariables) =>
-      runOperation(controller, variables).finally(controller.scheduler.waitUntilIdle),
+    mutationFn: async (variables: TVariables) => {
+      // Work on a whole Snapshot blocks the thread, so the busy state is drawn first.
+      await waitForNextPaint();
+      return runOperation(controller, variables).finally(controller.scheduler.waitUntilIdle);
+    },
     // The variables and the result can be a whole Snapshot.
     gcTime: 0,
   });

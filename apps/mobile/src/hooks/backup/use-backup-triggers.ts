@@ -1,10 +1,9 @@
-import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useAppStateChange } from '@/hooks/platform/use-app-state-change';
 import { useServices } from '@/hooks/platform/use-services';
-import { getUserActivity } from '@/lib/user-activity';
+import { useUserActivity } from '@/hooks/ui/use-user-activity';
 
 import { useBackupController } from './use-backup-controller';
 
@@ -12,7 +11,7 @@ import { useBackupController } from './use-backup-controller';
 export function useBackupTriggers(): void {
   const { scheduler } = useBackupController();
   const { networkMonitor } = useServices();
-  const activity = getUserActivity(usePathname());
+  const activity = useUserActivity();
 
   useEffect(() => {
     void scheduler.setUserActivity(activity);

@@ -1,10 +1,9 @@
 import { useValue } from '@legendapp/state/react';
 import { useIsMutating } from '@tanstack/react-query';
-import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useUserActivity } from '@/hooks/ui/use-user-activity';
 import type { MergeSummary } from '@/lib/merge/merge-summary';
-import { getUserActivity } from '@/lib/user-activity';
 
 import { useBackupController } from './use-backup-controller';
 import { useBackupState } from './use-backup-state';
@@ -14,7 +13,7 @@ export function useMergeAnnouncement(announceMerge: (summary: MergeSummary) => v
   const { scheduler, markMergeAnnounced } = useBackupController();
   const { mergeSummary, isBackingUp } = useBackupState();
   const isInForeground = useValue(scheduler.isInForeground$);
-  const isIdle = getUserActivity(usePathname()) === 'idle';
+  const isIdle = useUserActivity() === 'idle';
   // A manual backup ends with a toast of its own, which would replace this one.
   const isMutating = useIsMutating() > 0;
 

@@ -1,11 +1,10 @@
 import { useValue } from '@legendapp/state/react';
-import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { readActivePerformance } from '@/data/stage/performance-repository';
 import { useDatabase } from '@/hooks/database/use-database';
+import { useUserActivity } from '@/hooks/ui/use-user-activity';
 import type { FailureReason } from '@/lib/backup-error';
-import { getUserActivity } from '@/lib/user-activity';
 
 import { useBackupController } from './use-backup-controller';
 import { useBackupState } from './use-backup-state';
@@ -16,7 +15,7 @@ export function useQueueAnnouncement(announceFailure: (reason: FailureReason) =>
   const controller = useBackupController();
   const { queueEntry, isBackingUp } = useBackupState();
   const isInForeground = useValue(controller.scheduler.isInForeground$);
-  const isIdle = getUserActivity(usePathname()) === 'idle';
+  const isIdle = useUserActivity() === 'idle';
 
   const isDue = isInForeground && isIdle && !isBackingUp && queueEntry?.isAnnounced === false;
   // A deferred merge is no outage: it runs as soon as the user is idle.

@@ -9,7 +9,6 @@ import { useServices } from '@/hooks/platform/use-services';
 import { useBackupMutation, type BackupMutation } from './use-backup-mutation';
 
 const CLOUD_RESTORE_KEY = ['prepareCloudRestore'];
-const RENDER_DELAY_MS = 50;
 
 export function useBackUpNow(): BackupMutation {
   return useBackupMutation((controller) => controller.backUpNow());
@@ -59,9 +58,5 @@ export function usePrepareUndoRestore(): BackupMutation<void, RestoreCandidate> 
 }
 
 export function useRestoreSnapshot(): BackupMutation<RestoreCandidate> {
-  return useBackupMutation(async (controller, candidate: RestoreCandidate) => {
-    // The transaction blocks the thread, so the busy state is drawn first.
-    await new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
-    await controller.restoreSnapshot(candidate);
-  });
+  return useBackupMutation((controller, candidate: RestoreCandidate) => controller.restoreSnapshot(candidate));
 }
