@@ -9,7 +9,7 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link';
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link';
 
 const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorToken; text: ColorToken }> = {
   primary: { fill: 'foreground', text: 'background' },
