@@ -20,12 +20,12 @@ async function createShowContext() {
   };
 }
 
-/** Leaves the recorder running at 0:03. */
+/** Leaves the recorder running at 2.9 s, which is saved as 0:03. */
 async function runRecorder() {
   const showContext = await createShowContext();
   await showContext.openRecorder();
   await pressControl('Start');
-  await advanceTime(2_500);
+  await advanceTime(2_400);
   return showContext;
 }
 
@@ -83,10 +83,10 @@ it('counts down to a target that was changed before the start', async () => {
 });
 
 it.each([
-  [6, '1:01 left', '#FFFFFF'],
-  [7, '1:00 left', '#FBBF24'],
-  [68, '0:01 over', '#FF6B71'],
-])('after %i s more displays "%s" below digits in %s', async (durationSec, countdownText, color) => {
+  [6.5, '1:01 left', '#FFFFFF'],
+  [7.5, '1:00 left', '#FBBF24'],
+  [68.5, '0:01 over', '#FF6B71'],
+])('after %p s more displays "%s" below digits in %s', async (durationSec, countdownText, color) => {
   await runRecorder();
 
   await advanceTime(durationSec * 1000);

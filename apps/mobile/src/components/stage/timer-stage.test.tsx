@@ -133,7 +133,7 @@ it('names the duration that a save would replace', async () => {
 it('loses no time to a cancelled stop', async () => {
   await runTimer();
   await holdTimer();
-  await advanceTime(10_000);
+  await advanceTime(10_500);
 
   await pressControl('Keep timing');
 
