@@ -4,7 +4,7 @@ export interface ShareSheet {
   shareText: (text: string) => Promise<void>;
 }
 
-export interface MailDraft {
+interface MailDraft {
   recipient: string;
   subject: string;
   body: string;
