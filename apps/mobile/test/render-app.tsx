@@ -14,6 +14,7 @@ import { createTestServices } from './test-services';
 const ROUTE_DIRECTORY = path.join(__dirname, '../src/app');
 // Longer than the double-tap interval and the search delay.
 const INTERACTION_DELAY_MS = 500;
+const LIST_LOAD_DELAY_MS = 100;
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
@@ -37,7 +38,7 @@ export async function renderApp({ services }: TestContext, initialUrl = '/') {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
-  await advanceTime(INTERACTION_DELAY_MS);
+  await waitForUpdates();
   return app;
 }
 
@@ -49,20 +50,26 @@ export async function relaunchApp(testContext: TestContext) {
 
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  // React commits when act() ends. The queries of the components that it mounts deliver on two nested zero
-  // timeouts, which take 1 ms on fake timers.
-  for (let passIndex = 0; passIndex < 3; passIndex++) await act(() => jest.advanceTimersByTimeAsync(1));
+  // React commits when act() ends. The queries of the components that it mounts deliver on chained zero timeouts,
+  // each of which the asynchronous variant would delay by 1 ms.
+  for (let passIndex = 0; passIndex < 3; passIndex++) await act(async () => jest.advanceTimersByTime(0));
+}
+
+/** Advances in two steps, because a long list that the first step mounts loads in the second. */
+async function waitForUpdates() {
+  await advanceTime(INTERACTION_DELAY_MS - LIST_LOAD_DELAY_MS);
+  await advanceTime(LIST_LOAD_DELAY_MS);
 }
 
 /** Presses the control with this accessible name, and waits until the app has reacted. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(INTERACTION_DELAY_MS);
+  await waitForUpdates();
 }
 
 export async function enterText(label: string | RegExp, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(INTERACTION_DELAY_MS);
+  await waitForUpdates();
 }
 
 export async function emitAppState(status: AppStateStatus) {
