@@ -13,8 +13,15 @@ import {
   MAX_VENUE_NAME_LENGTH,
 } from './limits';
 
+const NORMALIZED_TIMESTAMP_PATTERN = /\.\d{3}Z$/;
+
+// A Snapshot has thousands of timestamps, and testing one is much faster than converting it.
+function normalizeTimestamp(value: string): string {
+  return NORMALIZED_TIMESTAMP_PATTERN.test(value) ? value : new Date(value).toISOString();
+}
+
 /** Parses to UTC with milliseconds, so that timestamps compare correctly as strings. */
-export const timestampSchema = z.iso.datetime({ offset: true }).transform((value) => new Date(value).toISOString());
+export const timestampSchema = z.iso.datetime({ offset: true }).transform(normalizeTimestamp);
 
 const nonNegativeIntegerSchema = z.int().min(0);
 const optionalSecondsSchema = nonNegativeIntegerSchema.nullable().default(null);
