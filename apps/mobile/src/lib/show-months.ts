@@ -11,6 +11,10 @@ export interface ShowMonth<TShow> {
   shows: TShow[];
 }
 
+export function getMonthStart(timestamp: string): string {
+  return dayjs(timestamp).startOf('month').toISOString();
+}
+
 /** `shows` must be sorted newest first, which allows one date calculation per month instead of one per show. */
 export function groupShowsByMonth<TShow extends Pick<Show, 'performedAt'>>(
   shows: readonly TShow[],
@@ -21,7 +25,7 @@ export function groupShowsByMonth<TShow extends Pick<Show, 'performedAt'>>(
     if (month && show.performedAt >= month.startsAt) {
       month.shows.push(show);
     } else {
-      months.push({ startsAt: dayjs(show.performedAt).startOf('month').toISOString(), shows: [show] });
+      months.push({ startsAt: getMonthStart(show.performedAt), shows: [show] });
     }
   }
   return months;

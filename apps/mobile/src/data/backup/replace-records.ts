@@ -2,16 +2,8 @@ import { eq, getTableColumns, isNotNull } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { insertRows } from '@/data/database/insert-rows';
-import {
-  jokes,
-  jokeTexts,
-  jokeTopics,
-  performedJokes,
-  setListItems,
-  setLists,
-  shows,
-  waveforms,
-} from '@/data/database/tables';
+import { readRows } from '@/data/database/read-rows';
+import { performedJokes, setListItems, setLists, shows, waveforms } from '@/data/database/tables';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
@@ -19,8 +11,7 @@ import { insertJokeRows } from '@/data/jokes/joke-rows';
 import { normalizeRecords, type SnapshotRecords } from '@/lib/snapshot-records';
 import { getVenueKey } from '@/lib/venue';
 
-// Children come first, so that no deletion cascades row by row.
-const RECORD_TABLES = [waveforms, performedJokes, shows, setListItems, setLists, jokeTopics, jokeTexts, jokes];
+import { deleteOutdatedRecords } from './outdated-records';
 
 /** The shows that have a recording on this device, with their child rows. */
 interface RecordedRows {
@@ -29,16 +20,17 @@ interface RecordedRows {
   waveforms: (typeof waveforms.$inferSelect)[];
 }
 
-function readRecordedRows({ orm }: Database): RecordedRows {
+function readRecordedRows(database: Database): RecordedRows {
+  const { orm } = database;
   const hasRecording = isNotNull(shows.audioUri);
+  const performedJokesQuery = orm
+    .select(getTableColumns(performedJokes))
+    .from(performedJokes)
+    .innerJoin(shows, eq(shows.id, performedJokes.showId))
+    .where(hasRecording);
   return {
-    shows: orm.select().from(shows).where(hasRecording).all(),
-    performedJokes: orm
-      .select(getTableColumns(performedJokes))
-      .from(performedJokes)
-      .innerJoin(shows, eq(shows.id, performedJokes.showId))
-      .where(hasRecording)
-      .all(),
+    shows: readRows(database, orm.select().from(shows).where(hasRecording)),
+    performedJokes: readRows(database, performedJokesQuery),
     waveforms: orm
       .select(getTableColumns(waveforms))
       .from(waveforms)
@@ -82,8 +74,9 @@ function moveMissingShowsToTrash(database: Database, records: SnapshotRecords, r
 export function replaceRecords(database: Database, records: SnapshotRecords): void {
   runWrite(database, () => {
     const recordedRows = readRecordedRows(database);
-    for (const table of RECORD_TABLES) database.orm.delete(table).run();
-    insertRecords(database, normalizeRecords(records), recordedRows);
+    database.orm.delete(waveforms).run();
+    const missingRecords = deleteOutdatedRecords(database, normalizeRecords(records));
+    insertRecords(database, missingRecords, recordedRows);
     moveMissingShowsToTrash(database, records, recordedRows);
     insertRows(database, waveforms, recordedRows.waveforms);
   });

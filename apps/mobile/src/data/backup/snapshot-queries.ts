@@ -1,32 +1,16 @@
-import { SCHEMA_VERSION, type Joke, type Snapshot } from '@setlight/schema';
-import { count, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
-import groupBy from 'lodash/groupBy';
+import { SCHEMA_VERSION, type Snapshot } from '@setlight/schema';
+import { count, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
-import { jokes, jokeTexts, jokeTopics, performedJokes, setListItems, setLists, shows } from '@/data/database/tables';
+import { readRows } from '@/data/database/read-rows';
+import { jokes, performedJokes, setListItems, setLists, shows } from '@/data/database/tables';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
+import { readJokes } from '@/data/jokes/joke-records';
 import type { RecordCounts, SnapshotRecords } from '@/lib/snapshot-records';
 
-function readJokes({ orm }: Database): Joke[] {
-  const topicRows = orm
-    .select({ jokeId: jokeTopics.jokeId, name: jokeTopics.name })
-    .from(jokeTopics)
-    .orderBy(jokeTopics.position)
-    .all();
-  const topicsByJokeId = groupBy(topicRows, 'jokeId');
-
-  const { notesPreview, ...columns } = getTableColumns(jokes);
-  return orm
-    .select({ ...columns, notes: jokeTexts.notes })
-    .from(jokes)
-    .innerJoin(jokeTexts, eq(jokeTexts.jokeId, jokes.id))
-    .all()
-    .map((joke) => ({ ...joke, topics: topicsByJokeId[joke.id]?.map((topic) => topic.name) ?? [] }));
-}
-
-function readShows({ orm }: Database): Snapshot['shows'] {
+export function readShows(database: Database): Snapshot['shows'] {
   const { venueKey, audioUri, audioDurationSec, ...columns } = getTableColumns(shows);
-  const rows = orm.select(columns).from(shows).all();
+  const rows = readRows(database, database.orm.select(columns).from(shows));
   return rows.map((show) => ({ ...show, audioUri: null, audioDurationSec: null }));
 }
 
@@ -34,10 +18,10 @@ function readShows({ orm }: Database): Snapshot['shows'] {
 export function readRecords(database: Database): SnapshotRecords {
   return {
     jokes: readJokes(database),
-    setLists: database.orm.select().from(setLists).all(),
-    items: database.orm.select().from(setListItems).all(),
+    setLists: readRows(database, database.orm.select().from(setLists)),
+    items: readRows(database, database.orm.select().from(setListItems)),
     shows: readShows(database),
-    performedJokes: database.orm.select().from(performedJokes).all(),
+    performedJokes: readRows(database, database.orm.select().from(performedJokes)),
   };
 }
 

@@ -22,6 +22,8 @@ export async function openMigratedDatabase(
   const orm = await services.openDatabase();
   orm.get(sql`PRAGMA journal_mode = WAL`);
   orm.get(sql`PRAGMA busy_timeout = 5000`);
+  // In KiB. The default of 2,000 would make each search of a large library read from the file again.
+  orm.run(sql`PRAGMA cache_size = -16000`);
 
   // With foreign keys on, a migration that rebuilds a parent table would cascade-delete its children.
   orm.run(sql`PRAGMA foreign_keys = OFF`);

@@ -12,6 +12,8 @@ const timestampColumns = {
 export const jokes = sqliteTable('jokes', {
   id: text('id').primaryKey(),
   title: text('title').notNull(),
+  /** The title after `normalizeSearchText`, because SQLite has no collation that ignores accents. */
+  titleKey: text('title_key').notNull(),
   notesPreview: text('notes_preview').notNull(),
   status: text('status').$type<JokeStatus>().notNull(),
   durationSec: integer('duration_sec').notNull(),
@@ -23,9 +25,16 @@ export const jokeTexts = sqliteTable('joke_texts', {
   jokeId: text('joke_id')
     .primaryKey()
     .references(() => jokes.id, { onDelete: 'cascade' }),
+  notes: text('notes').notNull(),
+});
+
+/** Apart from `jokeTexts`, because a search reads every row. */
+export const jokeSearchTexts = sqliteTable('joke_search_texts', {
+  jokeId: text('joke_id')
+    .primaryKey()
+    .references(() => jokes.id, { onDelete: 'cascade' }),
   /** The title and notes after `normalizeSearchText`. */
   searchText: text('search_text').notNull(),
-  notes: text('notes').notNull(),
 });
 
 export const jokeTopics = sqliteTable(
@@ -41,7 +50,7 @@ export const jokeTopics = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.jokeId, table.topicKey] }),
-    index('joke_topics_topic_key').on(table.topicKey),
+    index('joke_topics_topic_key_joke_id').on(table.topicKey, table.jokeId),
   ],
 );
 
@@ -122,7 +131,8 @@ export const performedJokes = sqliteTable(
   },
   (table) => [
     uniqueIndex('performed_jokes_show_id_joke_id').on(table.showId, table.jokeId),
-    index('performed_jokes_joke_id').on(table.jokeId),
+    index('performed_jokes_show_id_position').on(table.showId, table.position, table.startSec),
+    index('performed_jokes_joke_id_show_id').on(table.jokeId, table.showId),
   ],
 );
 

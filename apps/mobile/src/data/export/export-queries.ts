@@ -1,33 +1,17 @@
 import type { JokeInput } from '@setlight/schema';
-import { eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
-import { jokes, jokeTexts, jokeTopics } from '@/data/database/tables';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
+import { readJokes } from '@/data/jokes/joke-records';
 import { findSetList, listSetListItems, listSetListSummaries } from '@/data/set-lists/set-list-queries';
 import type { ExportedLibrary } from '@/lib/export/library-text';
 import type { ExportedSetList } from '@/lib/export/set-list-text';
+import { listLiveRecordsInOrder } from '@/lib/snapshot-records';
 
 /** Lists the live jokes with their notes and topics, in the user's order. */
-export function listJokeInputs({ orm }: Database): JokeInput[] {
-  const topicsJson = orm
-    .select({ names: sql`json_group_array(${jokeTopics.name} order by ${jokeTopics.position})` })
-    .from(jokeTopics)
-    .where(eq(jokeTopics.jokeId, jokes.id));
-
-  return orm
-    .select({
-      title: jokes.title,
-      notes: jokeTexts.notes,
-      status: jokes.status,
-      durationSec: jokes.durationSec,
-      topics: sql`${topicsJson}`.mapWith((json: string): string[] => JSON.parse(json)),
-    })
-    .from(jokes)
-    .innerJoin(jokeTexts, eq(jokeTexts.jokeId, jokes.id))
-    .where(isNull(jokes.deletedAt))
-    .orderBy(jokes.sortIndex)
-    .all();
+export function listJokeInputs(database: Database): JokeInput[] {
+  const jokes = listLiveRecordsInOrder(readJokes(database));
+  return jokes.map(({ title, notes, status, durationSec, topics }) => ({ title, notes, status, durationSec, topics }));
 }
 
 export function readExportedLibrary(database: Database): ExportedLibrary {

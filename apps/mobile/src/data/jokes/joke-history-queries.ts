@@ -3,6 +3,7 @@ import { and, desc, eq, gt, isNull, lte, max, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/data/database/database';
+import { readRows } from '@/data/database/read-rows';
 import { jokes, performedJokes, shows } from '@/data/database/tables';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
 import type { JokeResult } from '@/lib/joke-history';
@@ -16,7 +17,8 @@ function buildPastShowCondition(): SQL | undefined {
 }
 
 /** Lists the live, past shows that include the joke, newest first. */
-export function listJokeHistory({ orm }: Database, jokeId: string): JokeHistoryEntry[] {
+export function listJokeHistory(database: Database, jokeId: string): JokeHistoryEntry[] {
+  const { orm } = database;
   const laterJokes = alias(performedJokes, 'later_jokes');
   const nextStartSec = orm
     .select({ startSec: laterJokes.startSec })
@@ -25,7 +27,7 @@ export function listJokeHistory({ orm }: Database, jokeId: string): JokeHistoryE
     .orderBy(laterJokes.position)
     .limit(1);
 
-  return orm
+  const query = orm
     .select({
       id: shows.id,
       performedAt: shows.performedAt,
@@ -40,8 +42,8 @@ export function listJokeHistory({ orm }: Database, jokeId: string): JokeHistoryE
     .from(performedJokes)
     .innerJoin(shows, eq(shows.id, performedJokes.showId))
     .where(and(eq(performedJokes.jokeId, jokeId), buildPastShowCondition()))
-    .orderBy(desc(shows.performedAt), desc(shows.createdAt))
-    .all();
+    .orderBy(desc(shows.performedAt), desc(shows.createdAt));
+  return readRows(database, query);
 }
 
 /** A subquery for a select from `jokes`: the date of the row's latest history entry, or null. */

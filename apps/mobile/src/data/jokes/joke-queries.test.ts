@@ -8,7 +8,7 @@ import { deleteSetList } from '@/data/set-lists/set-list-repository';
 import type { JokeSortOrder } from '@/lib/joke-sort-order';
 
 import { countJokesByStatus, countSetListsWithJokes, findJoke, listJokes, type JokeFilter } from './joke-queries';
-import { createJoke, deleteJoke, setJokeDuration } from './joke-repository';
+import { createJoke, deleteJoke, setJokeDuration, updateJoke } from './joke-repository';
 
 let database: Database;
 
@@ -141,4 +141,27 @@ describe('sorting', () => {
 
     expect(listTitles({}, 'lastPerformedAt')).toEqual(['Upcoming', 'Never', 'Old', 'Recent']);
   });
+});
+
+it('applies the row limit after the sort order', () => {
+  createJokesWithTitles(database, ['Zoo', 'Éclair', 'airport']);
+
+  expect(listJokes(database, {}, 'title', 2)).toMatchObject([{ title: 'airport' }, { title: 'Éclair' }]);
+});
+
+it('sorts an edited joke by its new title', () => {
+  const [jokeId] = createJokesWithTitles(database, ['Airport', 'Camping']);
+
+  updateJoke(database, jokeId, buildJokeInput({ title: 'Zoo' }));
+
+  expect(listTitles({}, 'title')).toEqual(['Camping', 'Zoo']);
+});
+
+it('includes an edit in a repeated search', () => {
+  const [jokeId] = createJokesWithTitles(database, ['Airport']);
+  listTitles({ searchText: 'tsa' });
+
+  updateJoke(database, jokeId, buildJokeInput({ title: 'Airport', notes: 'TSA' }));
+
+  expect(listTitles({ searchText: 'tsa' })).toEqual(['Airport']);
 });

@@ -13,15 +13,17 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
-import sortBy from 'lodash/sortBy';
 
 import type { Database } from '@/data/database/database';
 import { inIdList } from '@/data/database/in-id-list';
+import { readRows } from '@/data/database/read-rows';
 import { jokes, jokeTexts, jokeTopics, setListItems, setLists } from '@/data/database/tables';
 import type { JokeSortOrder } from '@/lib/joke-sort-order';
+import { NO_ROW_LIMIT } from '@/lib/row-limit';
 import { normalizeSearchText } from '@/lib/search-text';
 
 import { selectLastPerformedAt } from './joke-history-queries';
+import { buildSearchCondition } from './joke-search';
 import { selectJokeIdsWithTopic } from './topic-queries';
 
 export interface JokeSummary extends Pick<Joke, 'id' | 'title' | 'status' | 'durationSec'> {
@@ -51,11 +53,7 @@ function buildFilterConditions(database: Database, filter: JokeFilter): SQL[] {
   if (filter.topic) conditions.push(inArray(jokes.id, selectJokeIdsWithTopic(database, filter.topic)));
 
   const searchText = normalizeSearchText(filter.searchText ?? '').trim();
-  if (searchText) {
-    // Unlike LIKE, instr treats % and _ literally.
-    const containsSearchText = sql`instr(${jokeTexts.searchText}, ${searchText}) > 0`;
-    conditions.push(inArray(jokes.id, orm.select({ id: jokeTexts.jokeId }).from(jokeTexts).where(containsSearchText)));
-  }
+  if (searchText) conditions.push(buildSearchCondition(database, searchText));
 
   if (filter.excludedSetListId) {
     const isInSetList = eq(setListItems.setListId, filter.excludedSetListId);
@@ -71,18 +69,19 @@ export function listJokes(
   database: Database,
   filter: JokeFilter = {},
   sortOrder: JokeSortOrder = 'manual',
+  rowLimit = NO_ROW_LIMIT,
 ): JokeSummary[] {
   const lastPerformedAt = selectLastPerformedAt(database).as('last_performed_at');
   const isUntimed = eq(jokes.durationSec, 0);
   const sortTerms: Record<JokeSortOrder, SQL[]> = {
     manual: [],
     updatedAt: [desc(jokes.updatedAt)],
-    title: [],
+    title: [asc(jokes.titleKey)],
     duration: [asc(isUntimed), asc(jokes.durationSec)],
     lastPerformedAt: [asc(lastPerformedAt)],
   };
 
-  const rows = database.orm
+  const query = database.orm
     .select({
       id: jokes.id,
       title: jokes.title,
@@ -94,25 +93,18 @@ export function listJokes(
     .from(jokes)
     .where(and(...buildFilterConditions(database, filter)))
     .orderBy(...sortTerms[sortOrder], jokes.sortIndex)
-    .all();
-  // SQLite has no collation that ignores accents.
-  return sortOrder === 'title' ? sortBy(rows, (joke) => normalizeSearchText(joke.title)) : rows;
+    .limit(rowLimit);
+  return readRows(database, query);
 }
 
 export function countJokesByStatus(database: Database, filter: Omit<JokeFilter, 'status'> = {}): JokeCounts {
-  const rows = database.orm
-    .select({ status: jokes.status, jokeCount: count() })
-    .from(jokes)
-    .where(and(...buildFilterConditions(database, filter)))
-    .groupBy(jokes.status)
-    .all();
-
-  const counts = { all: 0, solid: 0, working: 0 };
-  for (const { status, jokeCount } of rows) {
-    counts[status] = jokeCount;
-    counts.all += jokeCount;
-  }
-  return counts;
+  const { all = 0, solid = 0 } =
+    database.orm
+      .select({ all: count(), solid: sql<number>`count(*) filter (where ${eq(jokes.status, 'solid')})` })
+      .from(jokes)
+      .where(and(...buildFilterConditions(database, filter)))
+      .get() ?? {};
+  return { all, solid, working: all - solid };
 }
 
 /** Counts the live set lists that contain any of the jokes. */
@@ -137,6 +129,6 @@ export function findJoke({ orm }: Database, id: string): Joke | null {
   if (!row) return null;
 
   const topicRows = orm.select().from(jokeTopics).where(eq(jokeTopics.jokeId, id)).orderBy(jokeTopics.position).all();
-  const { notesPreview, ...columns } = row.joke;
+  const { titleKey, notesPreview, ...columns } = row.joke;
   return { ...columns, notes: row.notes, topics: topicRows.map((topicRow) => topicRow.name) };
 }

@@ -5,14 +5,14 @@ import type { Database } from '@/data/database/database';
 import { inIdList } from '@/data/database/in-id-list';
 import { insertRows } from '@/data/database/insert-rows';
 import { moveSortedRecord, renumberSortIndexes, reserveFirstSortIndexes } from '@/data/database/sort-indexes';
-import { jokes, jokeTexts, jokeTopics } from '@/data/database/tables';
+import { jokes, jokeSearchTexts, jokeTexts, jokeTopics } from '@/data/database/tables';
 import { createRecordTimestamps, getCurrentTimestamp, getNextUpdatedAt } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
 import { removeJokesFromAllSetLists } from '@/data/set-lists/joke-removal';
 import type { MoveRequest } from '@/lib/ordering';
 
-import { buildNotesPreview, buildTextRow, buildTopicRows, insertJokeRows } from './joke-rows';
+import { buildDerivedColumns, buildSearchRow, buildTopicRows, insertJokeRows } from './joke-rows';
 
 export interface SetStatusRequest {
   jokeIds: readonly string[];
@@ -36,9 +36,11 @@ export function createJoke(database: Database, input: JokeInput): Joke {
 
 export function updateJoke(database: Database, id: string, input: JokeInput): void {
   const { title, notes, status, durationSec, topics } = jokeInputSchema.parse(input);
+  const text = { id, title, notes };
   runWrite(database, () => {
-    updateRecord(database, jokes, id, { title, status, durationSec, notesPreview: buildNotesPreview(notes) });
-    database.orm.update(jokeTexts).set(buildTextRow({ id, title, notes })).where(eq(jokeTexts.jokeId, id)).run();
+    updateRecord(database, jokes, id, { title, status, durationSec, ...buildDerivedColumns(text) });
+    database.orm.update(jokeTexts).set({ notes }).where(eq(jokeTexts.jokeId, id)).run();
+    database.orm.update(jokeSearchTexts).set(buildSearchRow(text)).where(eq(jokeSearchTexts.jokeId, id)).run();
     database.orm.delete(jokeTopics).where(eq(jokeTopics.jokeId, id)).run();
     insertRows(database, jokeTopics, buildTopicRows({ id, topics }));
   });

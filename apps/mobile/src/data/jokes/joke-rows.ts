@@ -2,7 +2,7 @@ import type { Joke } from '@setlight/schema';
 
 import type { Database } from '@/data/database/database';
 import { insertRows } from '@/data/database/insert-rows';
-import { jokes, jokeTexts, jokeTopics } from '@/data/database/tables';
+import { jokes, jokeSearchTexts, jokeTexts, jokeTopics } from '@/data/database/tables';
 import { normalizeSearchText } from '@/lib/search-text';
 import { getFirstLine, truncateText } from '@/lib/text';
 import { getTopicKey } from '@/lib/topics';
@@ -10,25 +10,32 @@ import { getTopicKey } from '@/lib/topics';
 // One line of the widest list column.
 const MAX_NOTES_PREVIEW_LENGTH = 120;
 
-export function buildNotesPreview(notes: string): string {
-  return truncateText(getFirstLine(notes), MAX_NOTES_PREVIEW_LENGTH);
+type JokeText = Pick<Joke, 'id' | 'title' | 'notes'>;
+
+export function buildDerivedColumns({ title, notes }: JokeText): { titleKey: string; notesPreview: string } {
+  return {
+    titleKey: normalizeSearchText(title),
+    notesPreview: truncateText(getFirstLine(notes), MAX_NOTES_PREVIEW_LENGTH),
+  };
 }
 
-export function buildTextRow(joke: Pick<Joke, 'id' | 'title' | 'notes'>): typeof jokeTexts.$inferInsert {
-  return { jokeId: joke.id, notes: joke.notes, searchText: normalizeSearchText(`${joke.title}\n${joke.notes}`) };
+export function buildSearchRow({ id, title, notes }: JokeText): typeof jokeSearchTexts.$inferInsert {
+  return { jokeId: id, searchText: normalizeSearchText(`${title}\n${notes}`) };
 }
 
 export function buildTopicRows(joke: Pick<Joke, 'id' | 'topics'>): (typeof jokeTopics.$inferInsert)[] {
   return joke.topics.map((name, position) => ({ jokeId: joke.id, topicKey: getTopicKey(name), name, position }));
 }
 
-/** Inserts complete records into the three joke tables. The caller owns the transaction and the sort indexes. */
+/** Inserts complete records into the joke tables. The caller owns the transaction and the sort indexes. */
 export function insertJokeRows(database: Database, records: Joke[]): void {
-  const jokeRows = records.map(({ notes, topics, ...columns }) => ({
-    ...columns,
-    notesPreview: buildNotesPreview(notes),
-  }));
+  const jokeRows = records.map((joke) => {
+    const { notes, topics, ...columns } = joke;
+    return { ...columns, ...buildDerivedColumns(joke) };
+  });
+  const textRows = records.map(({ id, notes }) => ({ jokeId: id, notes }));
   insertRows(database, jokes, jokeRows);
-  insertRows(database, jokeTexts, records.map(buildTextRow));
+  insertRows(database, jokeTexts, textRows);
+  insertRows(database, jokeSearchTexts, records.map(buildSearchRow));
   insertRows(database, jokeTopics, records.flatMap(buildTopicRows));
 }

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import clamp from 'lodash/clamp';
 
 import type { Database } from '@/data/database/database';
+import { savePositions } from '@/data/database/save-positions';
 import { setListItems, setLists } from '@/data/database/tables';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
@@ -17,15 +18,8 @@ interface SetListItemKey {
 }
 
 /** Ends every change to a set list's items: numbers them 0..n-1, advances `updatedAt` and updates upcoming shows. */
-function saveItemOrder(
-  database: Database,
-  setListId: string,
-  items: readonly { id: string; position: number }[],
-): void {
-  items.forEach((item, position) => {
-    if (item.position === position) return;
-    database.orm.update(setListItems).set({ position }).where(eq(setListItems.id, item.id)).run();
-  });
+function saveItemOrder(database: Database, setListId: string, items: readonly { id: string }[]): void {
+  savePositions(database, setListItems, items);
   updateRecord(database, setLists, setListId);
   syncUpcomingShows(database, setListId);
 }

@@ -2,6 +2,7 @@ import type { Joke, PerformedJoke } from '@setlight/schema';
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
+import { savePositions } from '@/data/database/save-positions';
 import { performedJokes, shows } from '@/data/database/tables';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
@@ -40,10 +41,7 @@ export function clearStartTimes(database: Database, showId: string): void {
 }
 
 function saveJokeOrder(database: Database, showId: string, orderedJokes: PerformedJoke[]): void {
-  orderedJokes.forEach(({ id, position }, index) => {
-    if (position === index) return;
-    database.orm.update(performedJokes).set({ position: index }).where(eq(performedJokes.id, id)).run();
-  });
+  savePositions(database, performedJokes, orderedJokes);
   disableSetListSync(database, showId);
   updateRecord(database, shows, showId);
 }

@@ -17,6 +17,18 @@ describe('listShows', () => {
   });
 
   it.each([
+    [1, ['C', 'B']],
+    [4, ['C', 'B', 'A']],
+  ])('extends a row limit of %i to whole months', async (rowLimit, expected) => {
+    const database = await createTestDatabase();
+    createShow(database, buildShowInput({ venueName: 'A', performedAt: '2025-01-15T20:00:00Z' }));
+    createShow(database, buildShowInput({ venueName: 'B', performedAt: '2025-02-10T20:00:00Z' }));
+    createShow(database, buildShowInput({ venueName: 'C', performedAt: '2025-02-20T20:00:00Z' }));
+
+    expect(listShows(database, '', rowLimit).map((show) => show.venueName)).toEqual(expected);
+  });
+
+  it.each([
     ['cafe', ['Café Rire']],
     ['MONTREAL', ['Café Rire']],
     ["mo's", ['Mo’s 100%']],

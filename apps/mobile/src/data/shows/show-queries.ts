@@ -1,10 +1,13 @@
 import type { Show } from '@setlight/schema';
-import { and, desc, eq, isNull, max, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, max, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
+import { readRows } from '@/data/database/read-rows';
 import { setLists, shows, waveforms } from '@/data/database/tables';
 import { findSetList } from '@/data/set-lists/set-list-queries';
+import { NO_ROW_LIMIT } from '@/lib/row-limit';
 import { normalizeSearchText } from '@/lib/search-text';
+import { getMonthStart } from '@/lib/show-months';
 import { isPerformed } from '@/lib/show-status';
 import { isUnnamedVenue, type Venue } from '@/lib/venue';
 
@@ -50,15 +53,33 @@ export function listWaveformLevels(database: Database, showId: string): number[]
   return database.orm.select().from(waveforms).where(eq(waveforms.showId, showId)).get()?.levels ?? [];
 }
 
-/** Lists the live shows whose venue name and city contain every word of `searchText`, newest first. */
-export function listShows(database: Database, searchText = ''): ShowSummary[] {
+function buildSearchCondition(searchText: string): SQL | undefined {
   const searchWords = normalizeSearchText(searchText).match(/[^\s,]+/g) ?? [];
   // Unlike LIKE, instr treats % and _ literally.
   const containsEveryWord = sql`not exists (
     select 1 from json_each(${JSON.stringify(searchWords)}) where instr(${shows.venueKey}, value) = 0
   )`;
+  return and(isNull(shows.deletedAt), searchWords.length > 0 ? containsEveryWord : undefined);
+}
 
-  return database.orm
+/** Matches the latest `rowLimit` shows and the rest of their last month, whose totals would otherwise be wrong. */
+function buildLimitCondition({ orm }: Database, isListed: SQL | undefined, rowLimit: number): SQL | undefined {
+  if (rowLimit === NO_ROW_LIMIT) return undefined;
+  const lastShow = orm
+    .select({ performedAt: shows.performedAt })
+    .from(shows)
+    .where(isListed)
+    .orderBy(desc(shows.performedAt))
+    .limit(1)
+    .offset(rowLimit - 1)
+    .get();
+  return lastShow && gte(shows.performedAt, getMonthStart(lastShow.performedAt));
+}
+
+/** Lists the live shows whose venue name and city contain every word of `searchText`, newest first. */
+export function listShows(database: Database, searchText = '', rowLimit = NO_ROW_LIMIT): ShowSummary[] {
+  const isListed = buildSearchCondition(searchText);
+  const query = database.orm
     .select({
       id: shows.id,
       performedAt: shows.performedAt,
@@ -72,22 +93,22 @@ export function listShows(database: Database, searchText = ''): ShowSummary[] {
     })
     .from(shows)
     .leftJoin(setLists, and(eq(setLists.id, shows.setListId), isNull(setLists.deletedAt)))
-    .where(and(isNull(shows.deletedAt), containsEveryWord))
-    .orderBy(desc(shows.performedAt), desc(shows.createdAt))
-    .all();
+    .where(and(isListed, buildLimitCondition(database, isListed, rowLimit)))
+    .orderBy(desc(shows.performedAt), desc(shows.createdAt));
+  return readRows(database, query);
 }
 
 /** Lists each named venue of the live shows once, as its latest show spells it, most recent first. */
 export function listVenues(database: Database): Venue[] {
   // With one max() in the select list, SQLite takes the other columns from the row that has the maximum.
   const lastPerformedAt = max(shows.performedAt);
-  return database.orm
-    .select({ venue: { venueName: shows.venueName, city: shows.city, state: shows.state }, lastPerformedAt })
+  const query = database.orm
+    .select({ venueName: shows.venueName, city: shows.city, state: shows.state, lastPerformedAt })
     .from(shows)
     .where(isNull(shows.deletedAt))
     .groupBy(shows.venueKey)
-    .orderBy(desc(lastPerformedAt))
-    .all()
-    .map((row) => row.venue)
+    .orderBy(desc(lastPerformedAt));
+  return readRows(database, query)
+    .map(({ venueName, city, state }) => ({ venueName, city, state }))
     .filter((venue) => !isUnnamedVenue(venue));
 }

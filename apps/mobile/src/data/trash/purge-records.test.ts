@@ -3,7 +3,7 @@ import { createShowWithJokes } from '@test/show-builders';
 import { createTestDatabase, rejectWrites } from '@test/test-database';
 
 import type { Database } from '@/data/database/database';
-import { jokeTexts, jokeTopics, performedJokes, shows } from '@/data/database/tables';
+import { jokeSearchTexts, jokeTexts, jokeTopics, performedJokes, shows } from '@/data/database/tables';
 import { updateRecord } from '@/data/database/update-record';
 import { listJokes } from '@/data/jokes/joke-queries';
 import { deleteJoke, updateJoke } from '@/data/jokes/joke-repository';
@@ -76,7 +76,7 @@ it('leaves a show with the jokes of a purged set list', () => {
   expect(listPerformedJokes(database, show.id)).toMatchObject([{ title: 'A', jokeDurationSec: 60 }]);
 });
 
-it.each(Object.entries({ jokeTexts, jokeTopics, performedJokes }))(
+it.each(Object.entries({ jokeTexts, jokeSearchTexts, jokeTopics, performedJokes }))(
   'leaves no row of a purged record in %s',
   (_tableName, table) => {
     const { show, jokeIds } = createShowWithJokes(database, ['A']);

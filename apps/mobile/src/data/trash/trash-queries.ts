@@ -3,6 +3,7 @@ import { count, eq, isNotNull, sql } from 'drizzle-orm';
 import orderBy from 'lodash/orderBy';
 
 import type { Database } from '@/data/database/database';
+import { readRows } from '@/data/database/read-rows';
 import { jokes, setListItems, setLists, shows } from '@/data/database/tables';
 
 interface DeletedRecord {
@@ -28,8 +29,8 @@ interface DeletedShow extends DeletedRecord, Pick<Show, 'performedAt' | 'audioUr
 
 export type TrashItem = DeletedJoke | DeletedSetList | DeletedShow;
 
-function listDeletedJokes({ orm }: Database): DeletedJoke[] {
-  return orm
+function listDeletedJokes(database: Database): DeletedJoke[] {
+  const query = database.orm
     .select({
       recordType: sql<'joke'>`'joke'`,
       id: jokes.id,
@@ -39,8 +40,8 @@ function listDeletedJokes({ orm }: Database): DeletedJoke[] {
     })
     .from(jokes)
     .where(isNotNull(jokes.deletedAt))
-    .orderBy(jokes.sortIndex)
-    .all();
+    .orderBy(jokes.sortIndex);
+  return readRows(database, query);
 }
 
 function listDeletedSetLists({ orm }: Database): DeletedSetList[] {

@@ -3,9 +3,14 @@ CREATE TABLE `device_state` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `joke_texts` (
+CREATE TABLE `joke_search_texts` (
 	`joke_id` text PRIMARY KEY NOT NULL,
 	`search_text` text NOT NULL,
+	FOREIGN KEY (`joke_id`) REFERENCES `jokes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `joke_texts` (
+	`joke_id` text PRIMARY KEY NOT NULL,
 	`notes` text NOT NULL,
 	FOREIGN KEY (`joke_id`) REFERENCES `jokes`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -19,10 +24,11 @@ CREATE TABLE `joke_topics` (
 	FOREIGN KEY (`joke_id`) REFERENCES `jokes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `joke_topics_topic_key` ON `joke_topics` (`topic_key`);--> statement-breakpoint
+CREATE INDEX `joke_topics_topic_key_joke_id` ON `joke_topics` (`topic_key`,`joke_id`);--> statement-breakpoint
 CREATE TABLE `jokes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
+	`title_key` text NOT NULL,
 	`notes_preview` text NOT NULL,
 	`status` text NOT NULL,
 	`duration_sec` integer NOT NULL,
@@ -44,7 +50,8 @@ CREATE TABLE `performed_jokes` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `performed_jokes_show_id_joke_id` ON `performed_jokes` (`show_id`,`joke_id`);--> statement-breakpoint
-CREATE INDEX `performed_jokes_joke_id` ON `performed_jokes` (`joke_id`);--> statement-breakpoint
+CREATE INDEX `performed_jokes_show_id_position` ON `performed_jokes` (`show_id`,`position`,`start_sec`);--> statement-breakpoint
+CREATE INDEX `performed_jokes_joke_id_show_id` ON `performed_jokes` (`joke_id`,`show_id`);--> statement-breakpoint
 CREATE TABLE `set_list_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`set_list_id` text NOT NULL,
