@@ -13,6 +13,7 @@ import { SearchInput } from '@/components/ui/search-input';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
+import { useRowLimit } from '@/hooks/database/use-row-limit';
 import { useJokeList } from '@/hooks/jokes/use-joke-queries';
 import { useEditorLayout } from '@/hooks/set-lists/use-editor-layout';
 import type { JokeDrag } from '@/hooks/set-lists/use-joke-drag';
@@ -48,7 +49,8 @@ export function AvailableJokesPane({
   const remainingSec = calculateRemainingSec(setList, items);
   const maxDurationSec = isLimitedToRemainingTime && remainingSec !== null ? remainingSec : undefined;
   const jokeFilter = { searchText, status, topic, maxDurationSec, excludedSetListId: setList.id };
-  const jokesQuery = useJokeList(jokeFilter);
+  const { rowLimit, removeRowLimit } = useRowLimit();
+  const jokesQuery = useJokeList(jokeFilter, 'manual', rowLimit);
   const activeFilters = compact([
     maxDurationSec !== undefined && { key: 'isLimitedToRemainingTime', label: formatDurationLimit(maxDurationSec) },
     !hasWidePanes && status && { key: 'status', label: JOKE_STATUS_LABELS[status] },
@@ -79,6 +81,7 @@ export function AvailableJokesPane({
         ListHeaderComponent={
           <ActiveFilterButtons filters={activeFilters} onRemove={(key) => onFilterChange(omit(filter, key))} />
         }
+        onRowLimitReached={removeRowLimit}
         renderItem={({ item }) => (
           <AvailableJokeRow joke={item} lastPerformedAt={venueHistory[item.id]} drag={drag} onAdd={onAdd} />
         )}

@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { SortableList } from '@/components/ui/sortable-list';
 import { VirtualList } from '@/components/ui/virtual-list';
 import type { SetListSummary } from '@/data/set-lists/set-list-queries';
+import { useRowLimit } from '@/hooks/database/use-row-limit';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useCreateSetList, useMoveSetList, useSetListSummaries } from '@/hooks/set-lists/use-set-lists';
 import { useScrollBottomPadding } from '@/hooks/ui/use-scroll-bottom-padding';
@@ -23,7 +24,8 @@ export function SetListsScreen(): ReactNode {
   const [isReordering, setIsReordering] = useState(false);
   const { pushScreen } = useScreenNavigation();
   const paddingBottom = useScrollBottomPadding();
-  const setListsQuery = useSetListSummaries();
+  const { rowLimit, removeRowLimit } = useRowLimit();
+  const setListsQuery = useSetListSummaries(rowLimit);
   const createMutation = useCreateSetList();
   const moveSetList = useMoveSetList();
   const setListCount = setListsQuery.data?.length ?? 0;
@@ -31,6 +33,11 @@ export function SetListsScreen(): ReactNode {
   function openSetList({ id }: { id: string }): void {
     setIsReordering(false);
     pushScreen(`/set-lists/${id}`);
+  }
+
+  function toggleReordering(): void {
+    removeRowLimit();
+    setIsReordering(!isReordering);
   }
 
   function createSetList(): void {
@@ -66,6 +73,7 @@ export function SetListsScreen(): ReactNode {
       <VirtualList
         data={setLists}
         estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+        onRowLimitReached={removeRowLimit}
         renderItem={({ item }) => <SetListCard setList={item} onOpen={openSetList} />}
       />
     );
@@ -79,7 +87,7 @@ export function SetListsScreen(): ReactNode {
             label={isReordering ? 'Done' : 'Reorder'}
             variant={isReordering ? 'primary' : 'secondary'}
             isCompact
-            onPress={() => setIsReordering(!isReordering)}
+            onPress={toggleReordering}
           />
         )}
         <IconButton icon={Plus} label="New set list" variant="primary" onPress={createSetList} />

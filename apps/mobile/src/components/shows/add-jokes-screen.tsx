@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchInput } from '@/components/ui/search-input';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { GUTTER, SPACING } from '@/constants/theme';
+import { useRowLimit } from '@/hooks/database/use-row-limit';
 import { useJokeList } from '@/hooks/jokes/use-joke-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useCreateJokeInShow } from '@/hooks/shows/use-performed-joke-mutations';
@@ -24,7 +25,8 @@ import { ShowLoader } from './show-loader';
 export function AddJokesScreen({ showId }: { showId: string }): ReactNode {
   const { goBack } = useScreenNavigation();
   const [searchText, setSearchText] = useState('');
-  const jokesQuery = useJokeList({ searchText });
+  const { rowLimit, removeRowLimit } = useRowLimit();
+  const jokesQuery = useJokeList({ searchText }, 'manual', rowLimit);
 
   return (
     <ShowLoader showId={showId}>
@@ -49,6 +51,7 @@ export function AddJokesScreen({ showId }: { showId: string }): ReactNode {
                   extraData={show}
                   estimatedItemSize={ESTIMATED_JOKE_ROW_HEIGHT}
                   scrollResetKey={searchText}
+                  onRowLimitReached={removeRowLimit}
                   renderItem={({ item }) => <AddableJokeRow show={show} joke={item} />}
                 />
               )

@@ -27,10 +27,11 @@ interface ShowListProps {
   shows: ShowSummary[];
   /** The list scrolls to the top when this changes. */
   searchText: string;
+  onRowLimitReached: () => void;
   onOpenShow: (showId: string) => void;
 }
 
-export function ShowList({ shows, searchText, onOpenShow }: ShowListProps): ReactNode {
+export function ShowList({ shows, searchText, onRowLimitReached, onOpenShow }: ShowListProps): ReactNode {
   function renderEntry({ item }: { item: ListEntry }): ReactNode {
     if (item.type === 'show') return <ShowRow show={item.show} onPress={() => onOpenShow(item.id)} />;
     return (
@@ -49,6 +50,7 @@ export function ShowList({ shows, searchText, onOpenShow }: ShowListProps): Reac
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
       scrollResetKey={searchText}
+      onRowLimitReached={onRowLimitReached}
     />
   );
 }

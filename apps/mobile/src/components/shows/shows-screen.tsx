@@ -12,6 +12,7 @@ import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { SearchInput } from '@/components/ui/search-input';
 import { GUTTER, SPACING } from '@/constants/theme';
+import { useRowLimit } from '@/hooks/database/use-row-limit';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useShows } from '@/hooks/shows/use-show-queries';
 
@@ -20,7 +21,8 @@ import { ShowList } from './show-list';
 export function ShowsScreen(): ReactNode {
   const { pushScreen } = useScreenNavigation();
   const [searchText, setSearchText] = useState('');
-  const showsQuery = useShows(searchText);
+  const { rowLimit, removeRowLimit } = useRowLimit();
+  const showsQuery = useShows(searchText, rowLimit);
 
   function openNewShow(): void {
     pushScreen('/shows/new');
@@ -49,6 +51,7 @@ export function ShowsScreen(): ReactNode {
                 <ShowList
                   searchText={result.searchText}
                   shows={result.shows}
+                  onRowLimitReached={removeRowLimit}
                   onOpenShow={(id) => pushScreen(`/shows/${id}`)}
                 />
               )}

@@ -1,12 +1,13 @@
 import type { JokeStatus } from '@setlight/schema';
 import { useState } from 'react';
 
+import { useRowLimit, type RowLimitState } from '@/hooks/database/use-row-limit';
 import { usePreference } from '@/hooks/settings/use-preference';
 import type { JokeSortOrder } from '@/lib/joke-sort-order';
 
 type JokeListMode = 'browse' | 'reorder' | 'select';
 
-export interface JokeListState {
+export interface JokeListState extends RowLimitState {
   filter: { searchText: string; status?: JokeStatus; topic?: string };
   sortOrder: JokeSortOrder;
   mode: JokeListMode;
@@ -25,6 +26,7 @@ export function useJokeListState(): JokeListState {
   const [topic, setTopic] = useState<string>();
   const [sortOrder, setSortOrder] = usePreference('jokeSortOrder');
   const [mode, setMode] = useState<JokeListMode>('browse');
+  const { rowLimit, removeRowLimit } = useRowLimit();
 
   function clearFilter(): void {
     setSearchText('');
@@ -39,9 +41,23 @@ export function useJokeListState(): JokeListState {
 
   function changeMode(newMode: JokeListMode): void {
     if (newMode === 'reorder') setSortOrder('manual');
+    // A drag and Select all must reach every row.
+    if (newMode !== 'browse') removeRowLimit();
     setMode(newMode);
   }
 
   const filter = { searchText, status, topic };
-  return { filter, sortOrder, mode, setSearchText, setStatus, setTopic, clearFilter, changeSortOrder, changeMode };
+  return {
+    filter,
+    sortOrder,
+    mode,
+    rowLimit,
+    removeRowLimit,
+    setSearchText,
+    setStatus,
+    setTopic,
+    clearFilter,
+    changeSortOrder,
+    changeMode,
+  };
 }

@@ -15,18 +15,29 @@ import { listTopics, type TopicSummary } from '@/data/jokes/topic-queries';
 import { getDatabaseQueryKey } from '@/hooks/database/query-client';
 import { useDatabaseQuery, useLongListQuery } from '@/hooks/database/use-database-query';
 import type { JokeSortOrder } from '@/lib/joke-sort-order';
+import { INITIAL_ROW_LIMIT, NO_ROW_LIMIT } from '@/lib/row-limit';
 
-export function getJokeListKey(filter: JokeFilter, sortOrder: JokeSortOrder): QueryKey {
-  return ['jokes', filter, sortOrder];
+export function getJokeListKey(filter: JokeFilter, sortOrder: JokeSortOrder, rowLimit = NO_ROW_LIMIT): QueryKey {
+  return ['jokes', filter, sortOrder, rowLimit];
 }
 
-/** Matches the available jokes that the editor of the set list displays. */
+/** Matches the available jokes that the editor of the set list displays, unless the row limit truncated them. */
 export function getAvailableJokesQueryFilters(setListId: string): QueryFilters {
-  return { queryKey: getDatabaseQueryKey(getJokeListKey({ excludedSetListId: setListId }, 'manual')), type: 'active' };
+  return {
+    queryKey: getDatabaseQueryKey(['jokes', { excludedSetListId: setListId }]),
+    type: 'active',
+    predicate: ({ state }) => Array.isArray(state.data) && state.data.length !== INITIAL_ROW_LIMIT,
+  };
 }
 
-export function useJokeList(filter: JokeFilter, sortOrder: JokeSortOrder = 'manual'): UseQueryResult<JokeSummary[]> {
-  return useLongListQuery(getJokeListKey(filter, sortOrder), (database) => listJokes(database, filter, sortOrder));
+export function useJokeList(
+  filter: JokeFilter,
+  sortOrder: JokeSortOrder,
+  rowLimit: number,
+): UseQueryResult<JokeSummary[]> {
+  return useLongListQuery(getJokeListKey(filter, sortOrder, rowLimit), (database) =>
+    listJokes(database, filter, sortOrder, rowLimit),
+  );
 }
 
 export function useJokeCounts(filter: Omit<JokeFilter, 'status'>): UseQueryResult<JokeCounts> {

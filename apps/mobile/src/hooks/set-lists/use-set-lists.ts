@@ -1,5 +1,5 @@
 import type { SetList, SetListInput } from '@setlight/schema';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 
 import { findSetList, listSetListSummaries, type SetListSummary } from '@/data/set-lists/set-list-queries';
 import {
@@ -15,11 +15,14 @@ import { useDatabaseQuery, useLongListQuery } from '@/hooks/database/use-databas
 import { useMoveMutation } from '@/hooks/database/use-move-mutation';
 import { getAvailableJokesQueryFilters } from '@/hooks/jokes/use-joke-queries';
 import type { MoveRequest } from '@/lib/ordering';
+import { NO_ROW_LIMIT } from '@/lib/row-limit';
 
-const SUMMARIES_KEY = ['setListSummaries'];
+function getSummariesKey(rowLimit: number): QueryKey {
+  return ['setListSummaries', rowLimit];
+}
 
-export function useSetListSummaries(): UseQueryResult<SetListSummary[]> {
-  return useLongListQuery(SUMMARIES_KEY, listSetListSummaries);
+export function useSetListSummaries(rowLimit: number): UseQueryResult<SetListSummary[]> {
+  return useLongListQuery(getSummariesKey(rowLimit), (database) => listSetListSummaries(database, rowLimit));
 }
 
 export function useSetList(id: string): UseQueryResult<SetList | null> {
@@ -41,7 +44,7 @@ export function useUpdateSetList(id: string): DatabaseMutation<Partial<SetListIn
 }
 
 export function useMoveSetList(): (request: MoveRequest) => void {
-  return useMoveMutation(SUMMARIES_KEY, moveSetList);
+  return useMoveMutation(getSummariesKey(NO_ROW_LIMIT), moveSetList);
 }
 
 export function useDeleteSetList(): DatabaseMutation<string> {

@@ -14,9 +14,12 @@ import { useDatabaseQuery, useLongListQuery } from '@/hooks/database/use-databas
 import type { Venue } from '@/lib/venue';
 
 /** The result carries its own `searchText`, because the previous result stays on screen while the next one loads. */
-export function useShows(searchText: string): UseQueryResult<{ shows: ShowSummary[]; searchText: string }> {
-  return useLongListQuery(['shows', searchText], (database) => ({
-    shows: listShows(database, searchText),
+export function useShows(
+  searchText: string,
+  rowLimit: number,
+): UseQueryResult<{ shows: ShowSummary[]; searchText: string }> {
+  return useLongListQuery(['shows', searchText, rowLimit], (database) => ({
+    shows: listShows(database, searchText, rowLimit),
     searchText,
   }));
 }

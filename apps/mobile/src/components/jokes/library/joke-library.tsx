@@ -20,7 +20,7 @@ import { SortableJokeList } from './sortable-joke-list';
 export function JokeLibrary({ listState }: { listState: JokeListState }): ReactNode {
   const { filter, sortOrder, mode, changeMode } = listState;
   const isFocused = useIsFocused();
-  const jokesQuery = useJokeList(filter, sortOrder);
+  const jokesQuery = useJokeList(filter, sortOrder, listState.rowLimit);
   const moveJoke = useMoveJoke(filter);
   const selection = useJokeSelection(jokesQuery.data);
   const scrollResetKey = JSON.stringify([filter, sortOrder]);
@@ -51,6 +51,7 @@ export function JokeLibrary({ listState }: { listState: JokeListState }): ReactN
         selection={mode === 'select' ? selection : undefined}
         scrollResetKey={scrollResetKey}
         scrollAnchor={scrollAnchor}
+        onRowLimitReached={listState.removeRowLimit}
         onRowHeightChange={setRowHeight}
         onStartSelecting={startSelecting}
       />

@@ -15,6 +15,7 @@ interface JokeListProps {
   selection?: JokeSelection;
   scrollResetKey: string;
   scrollAnchor: ScrollAnchor;
+  onRowLimitReached: () => void;
   onRowHeightChange: (rowHeight: number) => void;
   onStartSelecting: (jokeIds: string[]) => void;
 }
@@ -24,6 +25,7 @@ export function JokeList({
   selection,
   scrollResetKey,
   scrollAnchor,
+  onRowLimitReached,
   onRowHeightChange,
   onStartSelecting,
 }: JokeListProps): ReactNode {
@@ -53,6 +55,7 @@ export function JokeList({
       initialScrollIndex={initialScrollIndex}
       estimatedItemSize={ESTIMATED_JOKE_ROW_HEIGHT}
       onFirstVisibleItemChanged={({ index }) => scrollAnchor.setIndex(index)}
+      onRowLimitReached={onRowLimitReached}
       onItemSizeChanged={({ size }) => onRowHeightChange(size)}
       contentContainerStyle={{ paddingBottom }}
       renderItem={({ item }) => (
