@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 
 import type { Database } from './database';
@@ -14,7 +14,7 @@ export function writeDeviceState(database: Database, key: string, value: NonNull
   database.orm
     .insert(deviceState)
     .values({ key, value })
-    .onConflictDoUpdate({ target: deviceState.key, set: { value } })
+    .onConflictDoUpdate({ target: deviceState.key, set: { value: sql`excluded.value` } })
     .run();
 }
 
