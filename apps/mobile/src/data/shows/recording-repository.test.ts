@@ -2,6 +2,7 @@ import { createRecordedShow, RECORDING } from '@test/show-builders';
 import { createTestDatabase } from '@test/test-database';
 
 import type { Database } from '@/data/database/database';
+import { deleteQueuedFiles } from '@/data/recordings/file-deletion';
 
 import { attachRecording, detachRecording } from './recording-repository';
 import { findShow, listWaveformLevels } from './show-queries';
@@ -47,6 +48,15 @@ describe.each([
     removeRecording(database, showId);
 
     expect(findShow(database, showId)).toMatchObject({ audioUri: null, audioDurationSec: null, durationSec: 600 });
+  });
+
+  it('queues the deletion of the audio file', () => {
+    const files = { deleteFile: jest.fn() };
+    removeRecording(database, showId);
+
+    deleteQueuedFiles(database, files);
+
+    expect(files.deleteFile.mock.calls).toEqual([['recordings/show.m4a']]);
   });
 
   it('deletes the waveform', () => {

@@ -4,6 +4,7 @@ import type { Database } from '@/data/database/database';
 import { shows, waveforms } from '@/data/database/tables';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
+import { enqueueFileDeletions } from '@/data/recordings/file-deletion';
 
 import { findShow } from './show-queries';
 
@@ -21,6 +22,7 @@ export function detachRecording(database: Database, showId: string): string | nu
   runWrite(database, () => {
     updateRecord(database, shows, showId, { audioUri: null, audioDurationSec: null });
     database.orm.delete(waveforms).where(eq(waveforms.showId, showId)).run();
+    if (previousAudioUri !== null) enqueueFileDeletions(database, [previousAudioUri]);
   });
   return previousAudioUri;
 }

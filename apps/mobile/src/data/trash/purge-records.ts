@@ -4,6 +4,7 @@ import type { Database } from '@/data/database/database';
 import { inIdList } from '@/data/database/in-id-list';
 import { jokes, performedJokes, setLists, shows } from '@/data/database/tables';
 import { runWrite } from '@/data/database/transaction';
+import { deleteQueuedFiles, enqueueFileDeletions } from '@/data/recordings/file-deletion';
 import type { FileStore } from '@/platform/files';
 
 import type { TrashItem } from './trash-queries';
@@ -43,10 +44,10 @@ function getRecordIds(items: readonly TrashItemKey[], recordType: TrashItem['rec
 
 /** Deletes audio files only after the commit, so that a failed write leaves every show with its recording. */
 export function purgeTrashItems(database: Database, documentFiles: FileStore, items: readonly TrashItemKey[]): void {
-  const audioUris = runWrite(database, () => {
+  runWrite(database, () => {
     purgeJokes(database, getRecordIds(items, 'joke'));
     purgeSetLists(database, getRecordIds(items, 'setList'));
-    return purgeShows(database, getRecordIds(items, 'show'));
+    enqueueFileDeletions(database, purgeShows(database, getRecordIds(items, 'show')));
   });
-  audioUris.forEach((audioUri) => documentFiles.deleteFile(audioUri));
+  deleteQueuedFiles(database, documentFiles);
 }
