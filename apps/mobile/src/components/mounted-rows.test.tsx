@@ -1,13 +1,12 @@
+import { buildJokeInput, buildSetListInput } from '@test/builders';
+import { advanceTime, createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
+import { buildShowInput } from '@test/show-builders';
 import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { Dimensions } from 'react-native';
 
 import { replaceRecords } from '@/data/backup/replace-records';
 import type { SnapshotRecords } from '@/lib/snapshot-records';
-
-import { buildJokeInput, buildSetListInput } from '@test/builders';
-import { advanceTime, createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
-import { buildShowInput } from '@test/show-builders';
 
 const WINDOW_SIZE = { width: 393, height: 852 };
 const TIMESTAMP = '2025-03-14T12:00:00.000Z';

@@ -1,17 +1,17 @@
+import { createJokesWithTitles, createSetListWithJokes } from '@test/builders';
+import { recordQueries } from '@test/query-recorder';
+import { advanceTime, createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
+import { createRenderRecorder } from '@test/render-recorder';
+import { createRecordedShow, createShowWithJokes, RECORDING } from '@test/show-builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { Dimensions } from 'react-native';
 import { Gesture, State } from 'react-native-gesture-handler';
 
 import * as jokeQueries from '@/data/jokes/joke-queries';
-import { recordQueries } from '@test/query-recorder';
+
 import { JokeDragSource } from './set-lists/joke-drag-source';
 import { DragHandle } from './ui/drag-handle';
-
-import { createJokesWithTitles, createSetListWithJokes } from '@test/builders';
-import { advanceTime, createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
-import { createRenderRecorder } from '@test/render-recorder';
-import { createRecordedShow, createShowWithJokes, RECORDING } from '@test/show-builders';
 
 const TITLES = ['Airport', 'Banking', 'Camping', 'Dentist'];
 const ROW_HEIGHT = 72;
