@@ -1,5 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
-import { setInterval } from 'node:timers';
+import { setTimeout } from 'node:timers/promises';
 
 const PARENT_POLL_INTERVAL_MS = 250;
 
@@ -26,13 +26,16 @@ export function superviseProcess(name: string, childProcess: ChildProcess): void
   });
 }
 
+async function stopOnParentExit(): Promise<void> {
+  const parentPid = process.ppid;
+  while (process.ppid === parentPid) await setTimeout(PARENT_POLL_INTERVAL_MS, undefined, { ref: false });
+  if (!isStopping) stopAllProcesses();
+}
+
 export function registerShutdownHandlers(): void {
   process.on('SIGINT', stopAllProcesses);
   process.on('SIGTERM', stopAllProcesses);
 
   // npm passes SIGTERM only to its shell, which may exit without forwarding it.
-  const parentPid = process.ppid;
-  setInterval(() => {
-    if (!isStopping && process.ppid !== parentPid) stopAllProcesses();
-  }, PARENT_POLL_INTERVAL_MS).unref();
+  void stopOnParentExit();
 }
