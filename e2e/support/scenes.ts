@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { expectAccessibleControls } from './accessibility';
 import { test } from './fixtures';
 import { SAFE_AREA_INSETS, VIEWPORTS, type ViewportName } from './viewports';
 
@@ -19,7 +20,7 @@ interface Scene {
 
 const ALL_VIEWPORT_NAMES: ViewportName[] = ['phone', 'smallPhone', 'phoneLandscape', 'tablet', 'tabletLandscape'];
 
-/** Writes `screenshots/<name>/<width>x<height>-<scheme>.png` for each viewport and colour scheme. */
+/** In each viewport, checks the controls and writes `screenshots/<name>/<width>x<height>-<scheme>.png`. */
 export function defineScene(name: string, { url, viewportNames = ALL_VIEWPORT_NAMES, arrange }: Scene) {
   test(name, async ({ page }) => {
     await page.goto(url);
@@ -35,6 +36,7 @@ export function defineScene(name: string, { url, viewportNames = ALL_VIEWPORT_NA
         await arrange(page);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
       }
+      await expectAccessibleControls(page);
 
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
