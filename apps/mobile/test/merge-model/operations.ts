@@ -1,5 +1,6 @@
 import { isCloudReplacementAllowed } from '@/data/backup/base-repository';
-import { buildRestoreCandidate, prepareUndoRestore, readUndoExportedAt } from '@/data/backup/restore-workflow';
+import { buildRestoreCandidate, prepareUndoRestore } from '@/data/backup/restore-workflow';
+import { readUndoExportedAt } from '@/data/backup/undo-repository';
 import { BackupError } from '@/lib/backup-error';
 
 import {
@@ -24,7 +25,7 @@ import {
 
 const EXPECTED_FAILURE_REASONS = ['offline', 'unreachable', 'noSnapshot', 'choiceRequired', 'mergeDeferred'];
 
-/** Something that happens during the request `requestIndex` of an operation. */
+/** A failure or a concurrent event, injected into the request `requestIndex` of an operation. */
 interface Fault {
   name: string;
   requestIndex: number;
@@ -75,8 +76,8 @@ const OPERATIONS = {
   },
   restoreOlderSnapshot: async ({ state, device: { controller, database }, choice }) => {
     const storedSnapshot = pickElement(state.serverDumps, choice).get(ACCOUNT_EMAIL);
-    if (storedSnapshot)
-      await controller.restoreSnapshot(buildRestoreCandidate(database, JSON.parse(storedSnapshot.json)));
+    if (!storedSnapshot) return;
+    await controller.restoreSnapshot(buildRestoreCandidate(database, JSON.parse(storedSnapshot.json)));
     releaseDiscardedLines(state);
   },
   undoRestore: async ({ state, device: { controller, database } }) => {

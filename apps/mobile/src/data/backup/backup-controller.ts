@@ -9,11 +9,18 @@ import { deleteAccount, requestCode, signIn, signOut } from './account-workflow'
 import type { BackupContext } from './backup-context';
 import { markQueueAnnounced, prepareAutomaticBackup, runBackup, type BackupTrigger } from './backup-queue';
 import { createBackupScheduler, type BackupScheduler } from './backup-scheduler';
-import { loadBackupStore, type BackupState, type CodeRequest, type KeyValueStorage } from './backup-store';
+import {
+  loadBackupStore,
+  NEW_QUEUE_ENTRY,
+  type BackupState,
+  type CodeRequest,
+  type KeyValueStorage,
+} from './backup-store';
 import { adoptBase, hasChangesSinceBase, type CloudSnapshot } from './base-repository';
 import { deleteMergeSummary, mergeCloudSnapshot, readMergeSummary } from './merge-workflow';
-import { prepareCloudRestore, readUndoExportedAt, restoreSnapshot, type RestoreCandidate } from './restore-workflow';
+import { prepareCloudRestore, restoreSnapshot, type RestoreCandidate } from './restore-workflow';
 import { readSnapshot } from './snapshot-queries';
+import { readUndoExportedAt } from './undo-repository';
 
 interface BackupDependencies extends Pick<BackupContext, 'database' | 'api' | 'tokenStore' | 'networkMonitor'> {
   storage: KeyValueStorage;
@@ -82,7 +89,7 @@ export async function createBackupController(dependencies: BackupDependencies): 
     return runOperation(async () => {
       liveState$.isBackingUp.set(true);
       // Clears the reason `choiceRequired` first, which would suspend automatic backups after process death.
-      await store.updateState({ queueEntry: { reason: null, isAnnounced: false } });
+      await store.updateState({ queueEntry: NEW_QUEUE_ENTRY });
       applyChoice();
       await startBackup({ isManual: true });
     });

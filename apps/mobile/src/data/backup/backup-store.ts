@@ -26,7 +26,7 @@ const codeRequestSchema = z.object({ email: z.string(), requestedAt: z.string() 
 
 const backupStateSchema = backupMetaSchema.extend({
   queueEntry: queueEntrySchema.nullable().default(null),
-  /** The account that the base belongs to. It outlasts a sign-out. */
+  /** The account that the base belongs to. It persists after a sign-out. */
   accountEmail: z.string().nullable().default(null),
   isSignedIn: z.boolean().default(false),
   /** Stored because the system may end the process while the user reads the code in a mail app. */
@@ -35,6 +35,8 @@ const backupStateSchema = backupMetaSchema.extend({
 
 export type BackupState = z.infer<typeof backupStateSchema>;
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
+
+export const NEW_QUEUE_ENTRY: z.infer<typeof queueEntrySchema> = { reason: null, isAnnounced: false };
 
 /** The part of AsyncStorage that backup uses. */
 export interface KeyValueStorage {

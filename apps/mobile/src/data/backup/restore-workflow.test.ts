@@ -3,6 +3,7 @@ import {
   attemptBackup,
   createBackedUpDevice,
   createDevice,
+  createRestoredDevice,
   createSignedInDevice,
   getQueueEntry,
   listCloudTitles,
@@ -129,6 +130,48 @@ describe('undo', () => {
     expect(readRecords(device.database).shows).toEqual(shows);
   });
 
+  it('returns the records from before the first of two consecutive restores', async () => {
+    const device = await createBackedUpDevice(['A']);
+    createJokesWithTitles(device.database, ['Not backed up']);
+    await restoreFromCloud(device);
+    await restoreFromFile(device);
+
+    await undoRestore(device);
+
+    expect(listLocalTitles(device)).toEqual(['Not backed up', 'A']);
+  });
+
+  it('returns a joke that was written between two restores', async () => {
+    const device = await createBackedUpDevice(['A']);
+    await restoreFromCloud(device);
+    createJokesWithTitles(device.database, ['Between']);
+    await restoreFromFile(device);
+
+    await undoRestore(device);
+
+    expect(listLocalTitles(device)).toEqual(['Between', 'A']);
+  });
+
+  it('returns the records of the first restore on a new install', async () => {
+    const device = await createRestoredDevice((await createBackedUpDevice(['A'])).server);
+    await restoreFromFile(device);
+
+    await undoRestore(device);
+
+    expect(listLocalTitles(device)).toEqual(['A']);
+  });
+
+  it('returns the records that an earlier undo returned', async () => {
+    const device = await createDevice(['A']);
+    await restoreFromFile(device);
+    await undoRestore(device);
+    await restoreFromFile(device);
+
+    await undoRestore(device);
+
+    expect(listLocalTitles(device)).toEqual(['A']);
+  });
+
   it('can itself be undone', async () => {
     const device = await createDevice(['A']);
     await restoreFromFile(device);
@@ -141,7 +184,7 @@ describe('undo', () => {
 });
 
 describe('the next backup', () => {
-  it('asks first after a restore from a file', async () => {
+  it('requires a choice after a restore from a file', async () => {
     const device = await createBackedUpDevice(['A']);
     await restoreFromFile(device);
 
@@ -150,7 +193,7 @@ describe('the next backup', () => {
     expect(listCloudTitles(device)).toEqual(['A']);
   });
 
-  it('asks first if a backup ran while the confirmation was open', async () => {
+  it('requires a choice if a backup ran while the confirmation was open', async () => {
     const { controller, database } = await createBackedUpDevice(['A']);
     createJokesWithTitles(database, ['B']);
     const candidate = await controller.prepareCloudRestore();
