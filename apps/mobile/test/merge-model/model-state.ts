@@ -19,7 +19,7 @@ function clearDatabase(database: Database) {
   database.changeListeners.clear();
 }
 
-/** Signed-in devices with no records, and what the history has promised to keep. */
+/** Signed-in devices with no records, and the lines and recordings that must exist at the end of the history. */
 export async function createModelState(databases: Database[]) {
   const server = createFakeServer();
   const devices = [];
@@ -74,7 +74,7 @@ export function listLiveLines({ jokes, shows }: Pick<SnapshotRecords, 'jokes' | 
   return [...jokes, ...shows].filter(isLive).flatMap((record) => record.notes.split('\n'));
 }
 
-/** A restore of a device or of the server discards the lines that only it had. No merge can bring those back. */
+/** A restore of a device or of the server discards the lines that only it had. No merge can recover them. */
 export function releaseDiscardedLines(state: ModelState) {
   const cloudRecords = state.server.readSnapshot(ACCOUNT_EMAIL) ?? { jokes: [], shows: [] };
   const lines = [cloudRecords, ...state.devices.map(({ database }) => readRecords(database))].flatMap(listLiveLines);

@@ -74,7 +74,7 @@ it('deletes only the cloud copy with the account', async () => {
   expect(listLocalTitles(device)).toEqual(['A']);
 });
 
-it('forgets the last backup of a deleted account', async () => {
+it('clears the backup state of a deleted account', async () => {
   const { controller } = await createBackedUpDevice(['A']);
 
   await controller.deleteAccount();

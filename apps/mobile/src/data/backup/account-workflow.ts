@@ -2,7 +2,7 @@ import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { BackupError, getFailureReason } from '@/lib/backup-error';
 
 import type { BackupContext } from './backup-context';
-import type { CodeRequest } from './backup-store';
+import { NEW_QUEUE_ENTRY, type CodeRequest } from './backup-store';
 import { clearBase } from './base-repository';
 
 function throwKeychainError(cause: unknown): never {
@@ -19,14 +19,14 @@ async function endSession({ store, tokenStore }: BackupContext): Promise<void> {
 }
 
 async function readSessionToken(context: BackupContext): Promise<string> {
-  // The iOS keychain outlasts a reinstall, so a stored token alone is not a session.
+  // The iOS keychain persists across a reinstall, so a stored token alone is not a session.
   if (!context.store.getState().isSignedIn) throw new BackupError('signedOut');
   const token = await context.tokenStore.readToken().catch(throwKeychainError);
   if (token === null) throw new BackupError('unauthorized');
   return token;
 }
 
-/** Runs `operation` with the bearer token, and ends the session if the token is gone or the server refuses it. */
+/** Runs `operation` with the bearer token, and ends the session if the token is missing or the server refuses it. */
 export async function runAuthorized<T>(context: BackupContext, operation: (token: string) => Promise<T>): Promise<T> {
   try {
     const token = await readSessionToken(context);
@@ -61,11 +61,11 @@ export async function signIn(context: BackupContext, email: string, code: string
     codeRequest: null,
     autoBackup: autoBackup || accountEmail === null,
     lastBackupAt: isSameAccount ? lastBackupAt : null,
-    queueEntry: queueEntry && { reason: null, isAnnounced: false },
+    queueEntry: queueEntry && NEW_QUEUE_ENTRY,
   });
 }
 
-/** Works offline: a token that the server could not revoke is gone from the device, and expires. */
+/** Works offline: a token that the server could not revoke is deleted from the device, and expires. */
 export async function signOut(context: BackupContext): Promise<void> {
   await runAuthorized(context, context.api.revokeToken).catch(() => undefined);
   await endSession(context);

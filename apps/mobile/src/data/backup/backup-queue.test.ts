@@ -116,7 +116,7 @@ describe('a queued backup', () => {
   it.each([
     [500, 'internal_error', true],
     [401, 'unauthorized', false],
-  ])('that was announced and then meets a %d (%s) has isAnnounced %s', async (status, code, isAnnounced) => {
+  ])('that was announced and then receives a %d (%s) has isAnnounced %s', async (status, code, isAnnounced) => {
     const device = await createSignedInDevice(['A']);
     device.transport
       .mockRejectedValueOnce(new Error('Network Error'))

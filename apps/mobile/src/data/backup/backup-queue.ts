@@ -3,6 +3,7 @@ import { getFailureReason, requiresUserAction } from '@/lib/backup-error';
 
 import { runAuthorized } from './account-workflow';
 import type { BackupContext } from './backup-context';
+import { NEW_QUEUE_ENTRY } from './backup-store';
 import { hasChangesSinceBase } from './base-repository';
 import { checkCloudRevision, uploadSnapshot } from './upload-workflow';
 
@@ -25,7 +26,7 @@ async function queueFailure({ store }: BackupContext, error: unknown, isManual: 
 export async function runBackup(context: BackupContext, { isManual }: { isManual: boolean }): Promise<void> {
   const { store } = context;
   try {
-    await store.updateState({ queueEntry: store.getState().queueEntry ?? { reason: null, isAnnounced: false } });
+    await store.updateState({ queueEntry: store.getState().queueEntry ?? NEW_QUEUE_ENTRY });
     await runAuthorized(context, (token) => uploadSnapshot(context, token));
     await store.updateState({ queueEntry: null, lastBackupAt: getCurrentTimestamp() });
   } catch (error) {

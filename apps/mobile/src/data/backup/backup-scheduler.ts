@@ -26,7 +26,7 @@ export function createBackupScheduler(
   const deferredTriggers = new Set<BackupTrigger>();
 
   function isIdle(): boolean {
-    // Nobody types while the app is in the background, but a performance goes on.
+    // An editor receives no input in the background, but a performance continues.
     return activity$.get() === 'idle' || (activity$.get() === 'editing' && !isInForeground$.get());
   }
 

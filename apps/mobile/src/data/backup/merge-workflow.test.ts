@@ -55,6 +55,14 @@ it('merges at a 412 and uploads the result', async () => {
   expect(listCloudTitles(phone)).toEqual(['A', 'Phone', 'Tablet']);
 });
 
+it('uploads nothing after a 412 if the merge leaves no local change', async () => {
+  await backUpNewJoke(tablet, 'Tablet');
+
+  await phone.controller.backUpNow();
+
+  expect(listRequestRoutes(phone)).toEqual(['PUT /snapshot', 'GET /snapshot']);
+});
+
 it('stops after three merges if another device keeps uploading first', async () => {
   createJokesWithTitles(phone.database, ['Phone']);
   phone.transport.mockImplementation(async (request) => {
@@ -88,7 +96,7 @@ describe('on foreground', () => {
     expect([phone, tablet].flatMap(listRequestRoutes)).not.toContain('PUT /snapshot');
   });
 
-  it('the summaries add up across a restart until they are announced', async () => {
+  it('the summaries accumulate across a restart until they are announced', async () => {
     await enterForeground(phone);
     await backUpNewJoke(tablet, 'Second');
     const relaunchedPhone = await launchDevice(phone);
@@ -122,7 +130,7 @@ describe('with an editor open in the background', () => {
 });
 
 it.each(['Second', ''])(
-  'keeps the notes %j, written after a lost response that another device built on',
+  'keeps the notes %j, written after a lost response whose upload another device merged',
   async (notes) => {
     writeNotes(phone, 'First');
     loseNextResponse(phone);

@@ -48,7 +48,7 @@ it('keeps 400 cloud jokes when a new install with one goes to the background', a
   expect(getQueueEntry(tablet).reason).toBe('choiceRequired');
 });
 
-it('sends nothing automatically while the choice is open', async () => {
+it('sends nothing automatically while the choice is pending', async () => {
   const phone = await createBackedUpDevice(['A']);
   const tablet = await createSignedInDevice(['B'], phone.server);
   await tablet.controller.scheduler.handleAppStateChange('foreground');
@@ -74,7 +74,7 @@ it('does not overwrite the newer backup of another device', async () => {
 it.each([
   ['the first upload', createSignedInDevice],
   ['a later upload', createBackedUpDevice],
-])('retries without a question when the response to %s is lost', async (_name, createDevice) => {
+])('retries without a prompt when the response to %s is lost', async (_name, createDevice) => {
   const device = await createDevice(['A']);
   loseNextResponse(device);
   await attemptBackup(device);
@@ -119,7 +119,7 @@ it('uploads again when the server has lost the Snapshot', async () => {
   expect(listCloudTitles(device)).toEqual(['A']);
 });
 
-it('notices at launch that the server has lost the Snapshot', async () => {
+it('detects at launch that the server has lost the Snapshot', async () => {
   const device = await launchDevice(await createBackedUpDevice(['A']));
   device.server.snapshots.clear();
 
