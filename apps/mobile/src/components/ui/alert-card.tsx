@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getTintColor, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useColors } from '@/hooks/ui/use-theme';
 
 import { AppText } from './app-text';
@@ -19,9 +20,7 @@ interface AlertCardProps {
 /** A message that stays on the page until it is resolved. Screen readers announce it when it appears. */
 export function AlertCard({ icon, tone, title, message }: AlertCardProps): ReactNode {
   const colors = useColors();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <Card accessible role="alert" style={[styles.card, { backgroundColor: getTintColor(colors[`${tone}Fill`]) }]}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { countCharacters, formatCount, formatInteger } from '@/lib/text';
 
 import { AppText } from './app-text';
@@ -22,6 +23,7 @@ export function FieldMessage({
   characterLimit = Infinity,
   style,
 }: FieldMessageProps): ReactNode {
+  useAnnouncement(errorMessage);
   const characterCount = countCharacters(text);
   const isCounterVisible = characterCount >= characterLimit * COUNTER_THRESHOLD_RATIO;
   if (!errorMessage && !isCounterVisible) return null;
