@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { fillField, getControl, restartApp, tapControl } from '../support/controls';
-import { typeJokeDraft } from '../support/jokes';
+import { addJoke, typeJokeDraft } from '../support/jokes';
 import { defineScene } from '../support/scenes';
 
 const TYPICAL_URL = '/?sample=typical';
@@ -37,6 +37,7 @@ function defineSelectionScene(name: string, controlNames: string[]) {
 defineScene('jokes', { url: TYPICAL_URL });
 defineScene('jokes-extreme', { url: EXTREME_URL });
 defineScene('jokes-empty', { url: '/' });
+defineScene('jokes-no-notes', { url: '/', arrange: (page) => addJoke(page, { title: 'Airport bit' }) });
 defineScene('jokes-reorder', { url: TYPICAL_URL, arrange: (page) => tapControl(page, 'Reorder') });
 defineScene('jokes-no-results', { url: TYPICAL_URL, arrange: (page) => fillField(page, 'Search bits', 'zebra') });
 defineScene('jokes-options', { url: TYPICAL_URL, arrange: (page) => tapControl(page, 'Sort and filter') });
@@ -48,6 +49,7 @@ defineScene('jokes-sorted', {
 
 defineSelectionScene('jokes-select', []);
 defineSelectionScene('jokes-select-status', ['Set status']);
+defineSelectionScene('jokes-select-topic', ['Add a topic']);
 defineSelectionScene('jokes-select-delete', ['Delete selected bits']);
 
 defineScene('joke-editor', { url: TYPICAL_URL, arrange: (page) => tapControl(page, /^Airport bit/) });

@@ -2,13 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { fillField, getControl, pickDuration, tapControl } from '../support/controls';
 import { defineScene } from '../support/scenes';
-import {
-  checkAgainstVenue,
-  getAvailableJoke,
-  getSetItem,
-  openSetList,
-  SHORT_HOLD_DURATION_MS,
-} from '../support/set-lists';
+import { getAvailableJoke, getSetItem, openSetList, SHORT_HOLD_DURATION_MS, swipeSetItem } from '../support/set-lists';
 import { getCenter, startTouch } from '../support/touch';
 import type { ViewportName } from '../support/viewports';
 
@@ -33,6 +27,16 @@ async function openFilterSheet(page: Page) {
   await tapControl(page, 'Filter bits');
 }
 
+async function openVenuePicker(page: Page) {
+  await tapControl(page, 'More actions');
+  await tapControl(page, 'Check against a venue');
+}
+
+async function selectVenue(page: Page, venueName: string | RegExp) {
+  await openVenuePicker(page);
+  await tapControl(page, venueName);
+}
+
 defineScene('set-lists', { url: TYPICAL_URL });
 defineScene('set-lists-empty', { url: '/set-lists' });
 defineScene('set-lists-extreme', { url: EXTREME_URL });
@@ -46,30 +50,53 @@ defineScene('set-list-editor', { url: TYPICAL_URL, arrange: (page) => openSetLis
 defineScene('set-list-extreme', { url: EXTREME_URL, arrange: (page) => openSetList(page, 'The special') });
 defineScene('set-list-new', { url: '/set-lists', arrange: (page) => tapControl(page, 'New set list') });
 
+defineScene('set-list-empty-set', {
+  url: '/set-lists',
+  viewportNames: PHONES,
+  arrange: async (page) => {
+    await tapControl(page, 'New set list');
+    await tapControl(page, 'Set 0', 'radio');
+  },
+});
+
 defineEditorScene('available', PHONES, (page) => tapControl(page, 'Available 7', 'radio'));
 defineEditorScene('no-results', ['phoneLandscape', 'tablet'], (page) => fillField(page, 'Search', 'zebra'));
 defineEditorScene('target', PHONES, (page) => tapControl(page, 'Target 10:00'));
+defineEditorScene('manual-length', PHONES, (page) => tapControl(page, 'Manual', 'radio'));
+defineEditorScene('untimed', PHONES, (page) => tapControl(page, /^Untimed/));
+defineEditorScene('undo', PHONES, (page) => swipeSetItem(page, 'Self-checkout'));
 defineEditorScene('name-error', PHONES, (page) => fillField(page, 'Set list name', ''));
 defineEditorScene('menu', PHONES, (page) => tapControl(page, 'More actions'));
+
+defineEditorScene('discard-name', PHONES, async (page) => {
+  await fillField(page, 'Set list name', 'Club ten. '.repeat(13));
+  await tapControl(page, 'Back');
+});
 
 defineEditorScene('delete', PHONES, async (page) => {
   await tapControl(page, 'More actions');
   await tapControl(page, 'Delete set list');
 });
 
-defineEditorScene('venue-picker', BOTH_LAYOUTS, async (page) => {
-  await tapControl(page, 'More actions');
-  await tapControl(page, 'Check against a venue');
+defineEditorScene('venue-picker', BOTH_LAYOUTS, openVenuePicker);
+
+defineScene('set-list-venue-picker-empty', {
+  url: '/set-lists',
+  viewportNames: PHONES,
+  arrange: async (page) => {
+    await tapControl(page, 'New set list');
+    await openVenuePicker(page);
+  },
 });
 
-defineEditorScene('venue', BOTH_LAYOUTS, (page) => checkAgainstVenue(page, 'Legion Hall'));
+defineEditorScene('venue', BOTH_LAYOUTS, (page) => selectVenue(page, 'Legion Hall'));
 
 defineScene('set-list-venue-extreme', {
   url: EXTREME_URL,
   viewportNames: BOTH_LAYOUTS,
   arrange: async (page) => {
     await openSetList(page, 'The special');
-    await checkAgainstVenue(page, /^The Grand Ballroom/);
+    await selectVenue(page, /^The Grand Ballroom/);
   },
 });
 

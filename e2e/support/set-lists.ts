@@ -41,22 +41,8 @@ export async function addSetList(page: Page, name: string, jokeTitles: string[] 
   }
 }
 
-export async function checkAgainstVenue(page: Page, venueName: string | RegExp) {
-  await tapControl(page, 'More actions');
-  await tapControl(page, 'Check against a venue');
-  await tapControl(page, venueName);
-}
-
 export async function dragAvailableJoke(page: Page, title: string, endPoint: Point) {
   await dragByTouch(page, await getCenter(getAvailableJoke(page, title)), endPoint, SHORT_HOLD_DURATION_MS);
-}
-
-/** Drags the handle of the row `label` to the handle of the row `targetLabel`. */
-export async function dragHandle(page: Page, label: string, targetLabel: string) {
-  const handle = getControl(page, `Reorder ${label}`);
-  // A trial action waits until the row has stopped moving.
-  await handle.hover({ trial: true });
-  await dragByTouch(page, await getCenter(handle), await getCenter(getControl(page, `Reorder ${targetLabel}`)));
 }
 
 export async function swipeSetItem(page: Page, title: string, distance = SWIPE_DISTANCE) {

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { fillField, getControl, restartApp, tapControl } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { addJoke, typeJokeDraft } from '../support/jokes';
-import { dragByTouch, getCenter, startTouch } from '../support/touch';
+import { dragRow } from '../support/sortable-list';
+import { getCenter, startTouch } from '../support/touch';
 
 function getJokeRows(page: Page) {
   return getControl(page, /, (Solid|Working), \d+:\d\d$/);
@@ -31,17 +32,15 @@ test('acceptance 7: searches the notes, ignoring case', async ({ page }) => {
 test('keeps a dragged joke at its new index after a restart', async ({ page }) => {
   for (const title of ['C', 'B', 'A']) await addJoke(page, { title });
   await tapControl(page, 'Reorder');
-  const startPoint = await getCenter(getControl(page, 'Reorder C'));
-  const endPoint = await getCenter(getControl(page, 'Reorder A'));
 
-  await dragByTouch(page, startPoint, endPoint);
+  await dragRow(page, 'C', 'A');
   await expect(getControl(page, 'Reorder C')).toHaveAttribute('aria-valuetext', '1 of 3');
   await restartApp(page);
 
   await expect(getJokeRows(page)).toHaveText([/^C/, /^A/, /^B/]);
 });
 
-test('offers unsaved text back after a restart', async ({ page }) => {
+test('recovers a draft after a restart', async ({ page }) => {
   await typeJokeDraft(page, 'Half a premise');
 
   await restartApp(page);
@@ -82,11 +81,7 @@ test.describe('in a scrolled list', () => {
     const dragHandle = getControl(page, 'Reorder Camping, part 2');
     await expect(dragHandle).toBeInViewport();
 
-    await dragByTouch(
-      page,
-      await getCenter(dragHandle),
-      await getCenter(getControl(page, 'Reorder Airport bit, part 3')),
-    );
+    await dragRow(page, 'Camping, part 2', 'Airport bit, part 3');
     await expect(dragHandle).toHaveAttribute('aria-valuetext', '30 of 43');
     await tapControl(page, 'Done');
 

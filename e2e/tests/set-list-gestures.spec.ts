@@ -4,7 +4,6 @@ import { fillField, getControl, tapControl } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   dragAvailableJoke,
-  dragHandle,
   expectSetTitles,
   getAvailableJoke,
   getSetItem,
@@ -12,6 +11,7 @@ import {
   SHORT_HOLD_DURATION_MS,
   swipeSetItem,
 } from '../support/set-lists';
+import { dragRow } from '../support/sortable-list';
 import { dragByTouch, getCenter, startTouch } from '../support/touch';
 import { VIEWPORTS } from '../support/viewports';
 
@@ -75,7 +75,7 @@ test.describe('in a short set', () => {
     await dragAvailableJoke(page, 'Self-checkout', await getPointAbove(page, 'Airport bit'));
     await expectSetTitles(page, ['Self-checkout', ...INITIAL_TITLES]);
 
-    await dragHandle(page, 'Dad learns voice texting', 'Airport bit');
+    await dragRow(page, 'Dad learns voice texting', 'Airport bit');
 
     await expectSetTitles(page, ['Self-checkout', 'Dad learns voice texting', 'Airport bit']);
   });
@@ -105,7 +105,7 @@ test.describe('in a short set', () => {
     await expectSetTitles(page, INITIAL_TITLES);
   });
 
-  test('leaves no row lifted after a tap on its handle', async ({ page }) => {
+  test('starts no drag on a tap on a handle', async ({ page }) => {
     const initialBox = await getSetItem(page, 'Airport bit').boundingBox();
 
     await tapControl(page, 'Reorder Airport bit');
@@ -157,7 +157,7 @@ test('reorders the set lists by a drag', async ({ page }) => {
   await page.goto('/set-lists?sample=typical');
   await tapControl(page, 'Reorder');
 
-  await dragHandle(page, 'New stuff', 'Tight five');
+  await dragRow(page, 'New stuff', 'Tight five');
 
   await expect(getControl(page, /, \d bits/)).toHaveText([/^New stuff/, /^Tight five/, /^Club ten/, /^Corporate/]);
 });

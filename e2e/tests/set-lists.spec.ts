@@ -6,13 +6,13 @@ import { addJoke } from '../support/jokes';
 import {
   addSetList,
   dragAvailableJoke,
-  dragHandle,
   expectSetLength,
   expectSetTitles,
   getAvailableJoke,
   openSetList,
   swipeSetItem,
 } from '../support/set-lists';
+import { dragRow } from '../support/sortable-list';
 import { VIEWPORTS } from '../support/viewports';
 
 const POINT_IN_SET = { x: 900, y: 600 };
@@ -25,7 +25,7 @@ async function addTimedJokes(page: Page) {
   await addJoke(page, { title: 'Landlord', duration: '1:45' });
 }
 
-test('acceptance 2: adds up the jokes that are dragged into a set list', async ({ page }) => {
+test('acceptance 2: sums the durations of the jokes that are dragged into a set list', async ({ page }) => {
   await addTimedJokes(page);
   await addSetList(page, 'Tight five');
 
@@ -74,7 +74,7 @@ test('acceptance 6: keeps a dragged order after a restart', async ({ page }) => 
   await addSetList(page, 'Tight five', ['A', 'B', 'C']);
   await tapControl(page, 'Set 3', 'radio');
 
-  await dragHandle(page, 'C', 'A');
+  await dragRow(page, 'C', 'A');
   await expectSetTitles(page, ['C', 'A', 'B']);
   await restartApp(page);
 
