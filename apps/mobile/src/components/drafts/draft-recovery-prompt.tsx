@@ -52,7 +52,7 @@ function DraftRecoverySheet({ drafts }: { drafts: Draft[] }): ReactNode {
   );
 }
 
-/** Offers the drafts back at launch, except one whose editor a deep link has already opened. */
+/** Lists the stored drafts at launch, except one whose editor a deep link has already opened. */
 export function DraftRecoveryPrompt(): ReactNode {
   const openSheet = useOpenSheet();
   const pathname = usePathname();

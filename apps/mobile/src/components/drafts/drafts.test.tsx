@@ -90,7 +90,7 @@ describe('leaving', () => {
 });
 
 describe('relaunching', () => {
-  it('offers the draft back', async () => {
+  it('opens the draft from the recovery prompt', async () => {
     await relaunchApp(testContext);
 
     await pressControl('Edited, Unsaved bit');

@@ -10,8 +10,13 @@ import { formatJokeDuration } from '@/lib/joke-duration';
 
 import { JOKE_STATUS_COLORS, JOKE_STATUS_LABELS } from './joke-status';
 
+/** The accessible name of a joke's row. */
+export function getJokeLabel(joke: Pick<JokeSummary, 'title' | 'status' | 'durationSec'>): string {
+  return `${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatJokeDuration(joke.durationSec)}`;
+}
+
 export function getJokeCaption({ notesPreview, lastPerformedAt }: JokeSummary): string {
-  if (lastPerformedAt === undefined) return notesPreview;
+  if (lastPerformedAt === undefined) return notesPreview || 'No notes';
   return lastPerformedAt === null ? 'Never performed' : `Last performed ${formatFullDate(lastPerformedAt)}`;
 }
 

@@ -5,10 +5,8 @@ import { Separator } from '@/components/ui/separator';
 import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
-import { formatJokeDuration } from '@/lib/joke-duration';
 
-import { getJokeCaption, JokeRowContent } from './joke-row-content';
-import { JOKE_STATUS_LABELS } from './joke-status';
+import { getJokeCaption, getJokeLabel, JokeRowContent } from './joke-row-content';
 import { SelectionMark } from './selection/selection-mark';
 
 export const ESTIMATED_JOKE_ROW_HEIGHT = 72;
@@ -28,7 +26,7 @@ export function JokeRow({ joke, isSelected, onPress, onLongPress }: JokeRowProps
       <Touchable
         role={isCheckbox ? 'checkbox' : 'button'}
         aria-checked={isSelected}
-        aria-label={`${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatJokeDuration(joke.durationSec)}`}
+        aria-label={getJokeLabel(joke)}
         accessibilityHint={getJokeCaption(joke)}
         isRepeatable={isCheckbox}
         onPress={onPress}

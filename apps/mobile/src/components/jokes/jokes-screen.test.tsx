@@ -1,6 +1,8 @@
 import { buildJokeInput } from '@test/builders';
+import { performAccessibilityAction, pressAndroidBackButton } from '@test/device-events';
 import { advanceTime, createTestContext, enterText, pressControl, relaunchApp, renderApp } from '@test/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { listJokes } from '@/data/jokes/joke-queries';
 import { createJoke } from '@/data/jokes/joke-repository';
@@ -33,10 +35,13 @@ it('links the empty state to the import screen', async () => {
   expect(app.getPathname()).toBe('/import');
 });
 
-it('summarizes a joke in its row', async () => {
+it.each([
+  ['Airport, Solid, 2:30', 'Airport2:30TSASolid'],
+  ['Banking, Working, 1:00', 'Banking1:00No notesWorking'],
+])('summarizes a joke in the row %j', async (name, expectedText) => {
   await renderLibrary();
 
-  expect(screen.getByRole('button', { name: 'Airport, Solid, 2:30' })).toHaveTextContent('Airport2:30TSASolid');
+  expect(screen.getByRole('button', { name })).toHaveTextContent(expectedText);
 });
 
 it('opens a joke from its row', async () => {
@@ -103,13 +108,21 @@ it('reorders a filtered list by a screen-reader action', async () => {
   await pressControl('Solid 2', 'radio');
   await pressControl('Reorder');
 
-  await fireEvent(screen.getByLabelText('Reorder Camping'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'moveUp' },
-  });
-  await advanceTime(500);
+  await performAccessibilityAction('Reorder Camping', 'moveUp');
 
   expect(listJokes(database).map((joke) => joke.title)).toEqual(['Camping', 'Airport', 'Banking']);
 });
+
+if (Platform.OS === 'android') {
+  it('ends the reorder mode on the Back button', async () => {
+    await renderLibrary();
+    await pressControl('Reorder');
+
+    await pressAndroidBackButton();
+
+    expect(screen.getByRole('button', { name: 'Reorder' })).toBeOnTheScreen();
+  });
+}
 
 describe('sorting and filtering', () => {
   async function renderWithListOption(optionName: string) {
@@ -134,7 +147,7 @@ describe('sorting and filtering', () => {
     expect(screen.getByRole('button', { name: 'Stop sorting by length' })).toBeOnTheScreen();
   });
 
-  it('explains the order of the least recently performed jokes', async () => {
+  it('displays the last performance while sorted by it', async () => {
     await renderWithListOption('Longest unperformed');
 
     expect(screen.getByRole('button', { name: /^Airport/ })).toHaveTextContent(/Never performed/);

@@ -1,11 +1,9 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { TabHeader } from '@/components/navigation/tab-header';
+import { SortableTabHeader } from '@/components/navigation/sortable-tab-header';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { useJokeListState } from '@/hooks/jokes/use-joke-list-state';
@@ -19,8 +17,6 @@ export function JokesScreen(): ReactNode {
   const countsQuery = useJokeCounts({});
   const listState = useJokeListState();
   const [libraryKey, setLibraryKey] = useState(0);
-  const jokeCount = countsQuery.data?.all ?? 0;
-  const isBrowsing = listState.mode === 'browse';
 
   function openNewJoke(): void {
     listState.changeMode('browse');
@@ -39,17 +35,15 @@ export function JokesScreen(): ReactNode {
 
   return (
     <Screen>
-      <TabHeader title="Jokes">
-        {(!isBrowsing || jokeCount > 1) && (
-          <Button
-            label={isBrowsing ? 'Reorder' : 'Done'}
-            variant={isBrowsing ? 'secondary' : 'primary'}
-            isCompact
-            onPress={() => listState.changeMode(isBrowsing ? 'reorder' : 'browse')}
-          />
-        )}
-        <IconButton icon={Plus} label="New joke" variant="primary" onPress={openNewJoke} />
-      </TabHeader>
+      <SortableTabHeader
+        title="Jokes"
+        addLabel="New joke"
+        itemCount={countsQuery.data?.all ?? 0}
+        isEditing={listState.mode !== 'browse'}
+        onAdd={openNewJoke}
+        onReorder={() => listState.changeMode('reorder')}
+        onDone={() => listState.changeMode('browse')}
+      />
       <QueryContent query={countsQuery}>
         {(counts) => (counts.all === 0 ? emptyState : <JokeLibrary key={libraryKey} listState={listState} />)}
       </QueryContent>

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BadgeButton } from '@/components/jokes/badge-button';
+import { BadgeButton } from '@/components/ui/badge-button';
 import { OptionButtonGroup } from '@/components/ui/option-button';
 import { GUTTER } from '@/constants/theme';
 

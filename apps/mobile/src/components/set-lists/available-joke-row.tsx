@@ -2,8 +2,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { JokeRowContent } from '@/components/jokes/joke-row-content';
-import { JOKE_STATUS_LABELS } from '@/components/jokes/joke-status';
+import { getJokeLabel, JokeRowContent } from '@/components/jokes/joke-row-content';
 import { Icon } from '@/components/ui/icon';
 import { Separator } from '@/components/ui/separator';
 import { Touchable } from '@/components/ui/touchable';
@@ -12,7 +11,6 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
 import type { JokeDrag } from '@/hooks/set-lists/use-joke-drag';
 import { playSelectionFeedback } from '@/hooks/ui/haptics';
-import { formatJokeDuration } from '@/lib/joke-duration';
 
 import { JokeDragSource } from './joke-drag-source';
 
@@ -25,8 +23,6 @@ interface AvailableJokeRowProps {
 }
 
 export function AvailableJokeRow({ joke, lastPerformedAt, drag, onAdd }: AvailableJokeRowProps): ReactNode {
-  const label = `Add ${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatJokeDuration(joke.durationSec)}`;
-
   function handlePress(): void {
     playSelectionFeedback();
     onAdd(joke);
@@ -34,7 +30,7 @@ export function AvailableJokeRow({ joke, lastPerformedAt, drag, onAdd }: Availab
 
   const button = (
     <Touchable
-      aria-label={appendVenueHistoryLabel(label, lastPerformedAt)}
+      aria-label={appendVenueHistoryLabel(`Add ${getJokeLabel(joke)}`, lastPerformedAt)}
       accessibilityActions={[{ name: 'addFirst', label: 'Add to the top of the set' }]}
       onAccessibilityAction={() => onAdd(joke, 0)}
       onPress={handlePress}

@@ -73,7 +73,7 @@ export function AvailableJokesPane({
     return (
       <VirtualList
         data={jokes}
-        // A tap moves the next joke under the finger. Keyed by index, it is the same row, which ignores a double tap.
+        // Adding moves the next joke into the tapped row. Keyed by index, that row ignores a second tap.
         keyExtractor={(_joke, index) => String(index)}
         extraData={[drag, venueHistory]}
         scrollResetKey={JSON.stringify([searchText, filter])}

@@ -6,10 +6,10 @@ import { DROP_GAP_HEIGHT, type DropTarget } from '@/hooks/set-lists/use-drop-tar
 import { createStylesHook } from '@/hooks/ui/use-theme';
 import { getRowOffset } from '@/lib/drag-geometry';
 
-/** After a drop, the gap closes while the rows make room for the new one. At one duration, the two movements cancel. */
+/** Shared by the gap and the rows' layout transition, so that their opposite movements cancel after a drop. */
 export const ROW_SHIFT_DURATION_MS = 200;
 
-/** Outlines where the dragged joke will land. */
+/** Outlines the position at which the dragged joke will be inserted. */
 export function DropGapIndicator({ dropTarget }: { dropTarget: DropTarget }): ReactNode {
   const styles = useStyles();
   const { gapIndex, rowHeights, scrollOffset } = dropTarget;

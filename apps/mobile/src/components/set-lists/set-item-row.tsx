@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
     paddingVertical: 11,
   },
-  number: { minWidth: 18 },
+  number: { minWidth: 21 },
   text: { flex: 1 },
 });

@@ -10,10 +10,11 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import type { SetListItemSummary } from '@/data/set-lists/set-list-queries';
 import { useEditorLayout } from '@/hooks/set-lists/use-editor-layout';
 import { formatDuration } from '@/lib/duration';
-import { calculateSetLengthSec, formatItemCounts } from '@/lib/set-length';
+import { calculateSetLengthSec, describeTargetDifference, formatItemCounts } from '@/lib/set-length';
 
 import { SetLengthValue } from './set-length-value';
 import { SetTimeline } from './set-timeline';
+import { TargetDifferenceBadge } from './target-difference-badge';
 import { useLengthSheets } from './use-length-sheets';
 
 const LENGTH_MODE_OPTIONS: SelectOption<LengthMode>[] = [
@@ -36,10 +37,9 @@ export function SetLengthCard({ setList, items, venueButton }: SetLengthCardProp
 
   const lengthValue = (
     <SetLengthValue
-      setList={setList}
       lengthSec={lengthSec}
       isCompact={isCompactHeight}
-      onEditManualLength={editManualLength}
+      onEdit={lengthMode === 'manual' ? editManualLength : undefined}
     />
   );
   const modeControl = (
@@ -50,9 +50,14 @@ export function SetLengthCard({ setList, items, venueButton }: SetLengthCardProp
       onChange={selectLengthMode}
     />
   );
+  const differenceBadge = targetLengthSec !== null && (
+    <View accessible aria-label={describeTargetDifference(lengthSec - targetLengthSec)}>
+      <TargetDifferenceBadge differenceSec={lengthSec - targetLengthSec} />
+    </View>
+  );
   const timeline = <SetTimeline items={items} targetLengthSec={targetLengthSec} isAnimated />;
   const itemCounts = (
-    <AppText variant="secondary" color="foregroundMuted" style={styles.counts}>
+    <AppText variant="secondary" color="foregroundMuted" style={!venueButton && styles.shrinkable}>
       {formatItemCounts(items)}
     </AppText>
   );
@@ -63,6 +68,7 @@ export function SetLengthCard({ setList, items, venueButton }: SetLengthCardProp
     return (
       <Card style={[styles.card, styles.row, styles.singleRowCard]}>
         {lengthValue}
+        {differenceBadge}
         <View style={styles.flexible}>
           {timeline}
           {!venueButton && itemCounts}
@@ -77,11 +83,17 @@ export function SetLengthCard({ setList, items, venueButton }: SetLengthCardProp
   return (
     <Card style={[styles.card, isCompactHeight && styles.compactCard]}>
       <View style={[styles.row, styles.lengthRow]}>
-        {lengthValue}
+        <View style={styles.row}>
+          {lengthValue}
+          {isSideBySide && differenceBadge}
+        </View>
         {modeControl}
       </View>
-      {timeline}
-      <View style={[styles.row, styles.detailsRow]}>
+      <View style={styles.row}>
+        <View style={styles.flexible}>{timeline}</View>
+        {!isSideBySide && differenceBadge}
+      </View>
+      <View style={styles.row}>
         {(isSideBySide || !venueButton) && itemCounts}
         {venueButton}
         {targetButton}
@@ -93,10 +105,9 @@ export function SetLengthCard({ setList, items, venueButton }: SetLengthCardProp
 const styles = StyleSheet.create({
   card: { marginHorizontal: GUTTER, marginBottom: SPACING.sm, paddingTop: SPACING.md, paddingBottom: 0 },
   compactCard: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
-  singleRowCard: { columnGap: SPACING.lg, paddingTop: 6, paddingBottom: 6, paddingRight: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  lengthRow: { marginBottom: SPACING.sm, marginRight: -SPACING.xs },
-  detailsRow: { columnGap: SPACING.sm },
-  counts: { flexShrink: 1 },
+  singleRowCard: { columnGap: SPACING.md, paddingTop: 6, paddingBottom: 6, paddingRight: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACING.sm },
+  lengthRow: { flexWrap: 'wrap', columnGap: 0, marginBottom: SPACING.sm, marginRight: -SPACING.xs },
+  shrinkable: { flexShrink: 1 },
   flexible: { flex: 1 },
 });

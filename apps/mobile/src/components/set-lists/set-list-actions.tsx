@@ -42,7 +42,7 @@ export function SetListActions({ setList, onCheckVenue, onRename, onDelete }: Se
     openSheet(
       <ConfirmDialog
         title="Delete this set list?"
-        message={`“${setList.name}” goes to Trash, in Settings, where you can put it back. Its bits and its shows stay.`}
+        message={`“${setList.name}” goes to Trash. Its bits and its shows stay. You can put it back from Settings.`}
         confirmLabel="Delete"
         isDestructive
         onConfirm={onDelete}

@@ -36,7 +36,7 @@ export function SetListCard({ setList, dragHandle, onOpen }: SetListCardProps): 
         onPress={() => onOpen(setList)}
         style={[styles.content, Boolean(dragHandle) && styles.contentBesideHandle]}
       >
-        <View style={styles.row}>
+        <View style={[styles.row, styles.heading]}>
           <AppText variant="heading" numberOfLines={2} style={styles.flexible}>
             {name}
           </AppText>
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.xxs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   contentBesideHandle: { paddingRight: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  heading: { alignItems: 'baseline' },
   details: { marginBottom: SPACING.xs },
   flexible: { flex: 1 },
 });

@@ -1,17 +1,13 @@
 import type { SetListInput } from '@setlight/schema';
 import { createJokesWithTitles, createSetListWithJokes } from '@test/builders';
+import { performAccessibilityAction, setWindowSize } from '@test/device-events';
 import { advanceTime, createTestContext, emitAppState, enterText, pressControl, renderApp } from '@test/render-app';
 import { rejectWrites } from '@test/test-database';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { setJokeDuration } from '@/data/jokes/joke-repository';
 import { findSetList } from '@/data/set-lists/set-list-queries';
-
-function setWindowSize(width: number, height: number) {
-  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
-}
 
 function setKeyboardHeight(height: number) {
   jest.mocked(useKeyboardState).mockImplementation((select) => select({ isVisible: height > 0, height }));
@@ -32,11 +28,6 @@ function getSetTitles() {
   return screen
     .queryAllByLabelText(/^Reorder /)
     .map((handle) => handle.props.accessibilityLabel.replace('Reorder ', ''));
-}
-
-async function performAccessibilityAction(label: string | RegExp, actionName: string) {
-  await fireEvent(await screen.findByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTime(500);
 }
 
 beforeEach(() => {
@@ -199,7 +190,7 @@ describe('the name', () => {
     expect(readSetList().name).toBe('Tight five');
   });
 
-  it('survives being erased one character at a time', async () => {
+  it('is unchanged after being erased one character at a time', async () => {
     const { readSetList } = await renderEditor();
 
     await enterText('Set list name', 'T');
@@ -208,7 +199,16 @@ describe('the name', () => {
     expect(readSetList().name).toBe('Tight five');
   });
 
-  it('is not discarded without a question', async () => {
+  it('is displayed again when its empty input loses focus', async () => {
+    await renderEditor();
+    await enterText('Set list name', '');
+
+    await fireEvent(screen.getByLabelText('Set list name'), 'blur');
+
+    expect(screen.getByLabelText('Set list name')).toHaveDisplayValue('Tight five');
+  });
+
+  it('is not discarded without confirmation', async () => {
     await renderEditor();
     await enterText('Set list name', 'x'.repeat(121));
 
@@ -242,8 +242,19 @@ it.each([
   expect(readSetList().deletedAt).toEqual(expectedDeletedAt);
 });
 
+it.each([
+  [1, 1],
+  [2, 0],
+])('at font scale %i, displays %i headings for the set pane', async (fontScale, expectedCount) => {
+  setWindowSize(1194, 834, fontScale);
+
+  await renderEditor();
+
+  expect(screen.queryAllByRole('heading', { name: 'Set' })).toHaveLength(expectedCount);
+});
+
 it('explains a link to a missing set list', async () => {
   await renderApp(await createTestContext(), '/set-lists/unknown');
 
-  expect(screen.getByText('This set list is gone')).toBeOnTheScreen();
+  expect(screen.getByText('This set list isn’t here')).toBeOnTheScreen();
 });

@@ -20,7 +20,7 @@ export function SetListEditorScreen({ setListId }: { setListId: string }): React
   }
 
   // A set list that was deleted here stays visible during the closing transition.
-  if (isMissing && !deleteMutation.isSuccess) return <NotFoundScreen title="This set list is gone" />;
+  if (isMissing && !deleteMutation.isSuccess) return <NotFoundScreen title="This set list isn’t here" />;
 
   return (
     <Screen isFullWidth>

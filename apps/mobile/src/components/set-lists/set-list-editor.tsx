@@ -63,6 +63,7 @@ export function SetListEditor({ setList, onDelete }: SetListEditorProps): ReactN
       <SetListHeader
         setList={setList}
         hasPerformButton={isSideBySide && Boolean(itemsQuery.data?.length)}
+        isNameFocused={isNameFocused}
         onNameFocusChange={setIsNameFocused}
         onCheckVenue={openVenuePicker}
         onDelete={onDelete}

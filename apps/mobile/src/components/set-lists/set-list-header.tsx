@@ -19,6 +19,7 @@ import { SetListActions } from './set-list-actions';
 interface SetListHeaderProps {
   setList: SetList;
   hasPerformButton: boolean;
+  isNameFocused: boolean;
   onNameFocusChange: (isFocused: boolean) => void;
   onCheckVenue: () => void;
   onDelete: () => void;
@@ -27,6 +28,7 @@ interface SetListHeaderProps {
 export function SetListHeader({
   setList,
   hasPerformButton,
+  isNameFocused,
   onNameFocusChange,
   onCheckVenue,
   onDelete,
@@ -94,7 +96,9 @@ export function SetListHeader({
       </StackHeader>
       <View style={styles.field}>
         {!isNameInline && nameInput}
-        <FieldMessage errorMessage={errorMessage} text={text.trim()} characterLimit={MAX_SET_LIST_NAME_LENGTH} />
+        {(isNameFocused || errorMessage !== undefined) && (
+          <FieldMessage errorMessage={errorMessage} text={text.trim()} characterLimit={MAX_SET_LIST_NAME_LENGTH} />
+        )}
       </View>
     </>
   );

@@ -1,10 +1,10 @@
 import { buildJokeInput, createSetListWithJokes } from '@test/builders';
+import { setWindowSize } from '@test/device-events';
 import { createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
 import { buildShowInput } from '@test/show-builders';
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import range from 'lodash/range';
-import { Dimensions } from 'react-native';
 
 import { createJoke } from '@/data/jokes/joke-repository';
 import { createShow } from '@/data/shows/show-repository';
@@ -20,7 +20,7 @@ const JOKE_INPUTS = [
 
 /** The set is Airport and Banking, 2:00 under its target. Each venue had Banking and Camping nine days ago. */
 async function renderEditor({ windowWidth = 1194, venueNames = ['Laugh Cellar'] } = {}) {
-  Dimensions.set({ window: { width: windowWidth, height: 834, scale: 2, fontScale: 1 } });
+  setWindowSize(windowWidth, 834);
   const testContext = await createTestContext();
   const { database } = testContext;
   const jokeIds = JOKE_INPUTS.map((input) => createJoke(database, buildJokeInput(input)).id);

@@ -1,4 +1,5 @@
 import { createJokesWithTitles, createSetListWithJokes } from '@test/builders';
+import { performAccessibilityAction } from '@test/device-events';
 import { advanceTime, createTestContext, pressControl, renderApp } from '@test/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -41,8 +42,7 @@ it('reorders by a screen-reader action', async () => {
   await renderApp(testContext, '/set-lists');
   await pressControl('Reorder');
 
-  await fireEvent(screen.getByLabelText('Reorder B'), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
-  await advanceTime(500);
+  await performAccessibilityAction('Reorder B', 'moveUp');
 
   expect(listSetLists(testContext.database)).toMatchObject([{ name: 'B' }, { name: 'A' }]);
 });

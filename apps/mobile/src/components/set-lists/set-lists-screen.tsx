@@ -1,11 +1,9 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { TabHeader } from '@/components/navigation/tab-header';
+import { SortableTabHeader } from '@/components/navigation/sortable-tab-header';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { SortableList } from '@/components/ui/sortable-list';
@@ -28,16 +26,15 @@ export function SetListsScreen(): ReactNode {
   const setListsQuery = useSetListSummaries(rowLimit);
   const createMutation = useCreateSetList();
   const moveSetList = useMoveSetList();
-  const setListCount = setListsQuery.data?.length ?? 0;
 
   function openSetList({ id }: { id: string }): void {
     setIsReordering(false);
     pushScreen(`/set-lists/${id}`);
   }
 
-  function toggleReordering(): void {
+  function startReordering(): void {
     removeRowLimit();
-    setIsReordering(!isReordering);
+    setIsReordering(true);
   }
 
   function createSetList(): void {
@@ -81,17 +78,15 @@ export function SetListsScreen(): ReactNode {
 
   return (
     <Screen>
-      <TabHeader title="Set Lists">
-        {(isReordering || setListCount > 1) && (
-          <Button
-            label={isReordering ? 'Done' : 'Reorder'}
-            variant={isReordering ? 'primary' : 'secondary'}
-            isCompact
-            onPress={toggleReordering}
-          />
-        )}
-        <IconButton icon={Plus} label="New set list" variant="primary" onPress={createSetList} />
-      </TabHeader>
+      <SortableTabHeader
+        title="Set Lists"
+        addLabel="New set list"
+        itemCount={setListsQuery.data?.length ?? 0}
+        isEditing={isReordering}
+        onAdd={createSetList}
+        onReorder={startReordering}
+        onDone={() => setIsReordering(false)}
+      />
       <QueryContent query={setListsQuery}>{renderSetLists}</QueryContent>
     </Screen>
   );

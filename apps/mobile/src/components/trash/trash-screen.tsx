@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StackHeader } from '@/components/navigation/stack-header';
 import { AppText } from '@/components/ui/app-text';
@@ -61,15 +61,13 @@ export function TrashScreen(): ReactNode {
     return (
       <VirtualList
         data={items}
-        // "Put back" moves the next item under the finger. Keyed by index, it is the same row, which ignores a double tap.
+        // Undeleting moves the next item into the tapped row. Keyed by index, that row ignores a second tap.
         keyExtractor={(_item, index) => String(index)}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         ListHeaderComponent={
-          <View style={styles.message}>
-            <AppText variant="secondary" color="foregroundMuted">
-              {RETENTION_MESSAGE}
-            </AppText>
-          </View>
+          <AppText variant="secondary" color="foregroundMuted" style={styles.message}>
+            {RETENTION_MESSAGE}
+          </AppText>
         }
         renderItem={({ item }) => <TrashRow item={item} onUndelete={undeleteItem} onPurge={confirmItemPurge} />}
       />

@@ -12,7 +12,7 @@ const draftSchema = z.object({
   recordType: z.enum(['joke', 'show']),
   /** Null for a record that has never been saved. */
   recordId: z.string().nullable(),
-  /** Names the draft when it is offered back. May be empty. */
+  /** Identifies the draft in the recovery prompt. May be empty. */
   label: z.string(),
   /** The values that the editor started from. */
   baseValues: formValuesSchema,

@@ -75,7 +75,7 @@ export function syncDraft<TValues extends FormValues>(
 
 /**
  * Replaces the draft with a saved record. `values` are merged with the record's, so that a change made elsewhere
- * since `baseValues` is kept. If the record has gone, `values` become a new record.
+ * since `baseValues` is kept. If the record is deleted or purged, `values` become a new record.
  */
 export function commitEditSession<TValues extends FormValues>(
   database: Database,

@@ -21,12 +21,13 @@ export function useEditorLayout(): EditorLayout {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const contentWidth = width - insets.left - insets.right;
+  const minRegularHeight = MIN_REGULAR_HEIGHT * fontScale;
 
   return {
     isSideBySide: contentWidth >= MIN_SIDE_BY_SIDE_WIDTH,
     hasWidePanes: contentWidth / 2 >= MIN_WIDE_PANE_WIDTH * fontScale,
-    isCompactHeight: height < MIN_REGULAR_HEIGHT,
+    isCompactHeight: height < minRegularHeight,
     keyboardHeight,
-    isConstrainedByKeyboard: keyboardHeight > 0 && height - keyboardHeight < MIN_REGULAR_HEIGHT,
+    isConstrainedByKeyboard: keyboardHeight > 0 && height - keyboardHeight < minRegularHeight,
   };
 }

@@ -30,7 +30,8 @@ export function useSetListName(setList: SetList): SetListName {
   const [previousName, setPreviousName] = useState(setList.name);
   const { mutate, isError, reset } = useUpdateSetList(setList.id);
   const errorMessage = validateName(text);
-  const hasUnsavedText = text.trim() !== '' && (errorMessage !== undefined || isError);
+  const isBlank = text.trim() === '';
+  const hasUnsavedText = !isBlank && (errorMessage !== undefined || isError);
 
   const scheduleSave = useMemo(() => debounce((name: string) => mutate({ name }), SAVE_DELAY_MS), [mutate]);
   useEffect(() => scheduleSave.flush, [scheduleSave]);
@@ -44,7 +45,8 @@ export function useSetListName(setList: SetList): SetListName {
 
   function finishEditing(): void {
     scheduleSave.flush();
-    if (!errorMessage) setPreviousName(text.trim());
+    if (isBlank) setText(previousName);
+    else if (!errorMessage) setPreviousName(text.trim());
   }
 
   function discardText(): void {

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ESTIMATED_JOKE_ROW_HEIGHT } from '@/components/jokes/joke-row';
@@ -19,7 +18,6 @@ import { SortableJokeList } from './sortable-joke-list';
 /** The list of jokes, under the controls that filter and sort it. */
 export function JokeLibrary({ listState }: { listState: JokeListState }): ReactNode {
   const { filter, sortOrder, mode, changeMode } = listState;
-  const isFocused = useIsFocused();
   const jokesQuery = useJokeList(filter, sortOrder, listState.rowLimit);
   const moveJoke = useMoveJoke(filter);
   const selection = useJokeSelection(jokesQuery.data);
@@ -62,10 +60,7 @@ export function JokeLibrary({ listState }: { listState: JokeListState }): ReactN
     <>
       <ListControls listState={listState} onStartSelecting={() => startSelecting([])} />
       <QueryContent query={jokesQuery}>{renderJokes}</QueryContent>
-      {/* The toolbar handles Android's Back button, which it must not do for another tab. */}
-      {mode === 'select' && isFocused && (
-        <SelectionToolbar selection={selection} onClose={() => changeMode('browse')} />
-      )}
+      {mode === 'select' && <SelectionToolbar selection={selection} onComplete={() => changeMode('browse')} />}
     </>
   );
 }

@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BadgeButton } from '@/components/jokes/badge-button';
 import { JokeStatusFilter } from '@/components/jokes/joke-status-filter';
+import { BadgeButton } from '@/components/ui/badge-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { OptionButtonGroup } from '@/components/ui/option-button';
 import { SearchInput } from '@/components/ui/search-input';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hash from 'lucide-react-native/icons/hash';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,6 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { GUTTER, MIN_TOUCH_TARGET, SPACING, type ColorToken } from '@/constants/theme';
 import type { JokeSelection } from '@/hooks/jokes/use-joke-selection';
-import { useAndroidBackButton } from '@/hooks/navigation/use-android-back-button';
 import { createStylesHook, useColors } from '@/hooks/ui/use-theme';
 import { formatInteger } from '@/lib/text';
 
@@ -38,12 +37,16 @@ function ToolbarButton({ icon, label, color, ...props }: ToolbarButtonProps): Re
   );
 }
 
-export function SelectionToolbar({ selection, onClose }: { selection: JokeSelection; onClose: () => void }): ReactNode {
+interface SelectionToolbarProps {
+  selection: JokeSelection;
+  onComplete: () => void;
+}
+
+export function SelectionToolbar({ selection, onComplete }: SelectionToolbarProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const actions = useSelectionActions(selection.jokeIds, onClose);
-  useAndroidBackButton(onClose);
+  const actions = useSelectionActions(selection.jokeIds, onComplete);
 
   const isDisabled = selection.jokeIds.length === 0 || actions.isPending;
   const countLabel = `${formatInteger(selection.jokeIds.length)} selected`;

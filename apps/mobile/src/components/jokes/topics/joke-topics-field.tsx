@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
-import { BadgeButton } from '@/components/jokes/badge-button';
+import { BadgeButton } from '@/components/ui/badge-button';
 import { OptionButtonGroup } from '@/components/ui/option-button';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { appendTopic } from '@/lib/topics';

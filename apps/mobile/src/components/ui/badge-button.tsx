@@ -2,12 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import type { BadgeColor } from '@/components/ui/badge';
-import { Icon } from '@/components/ui/icon';
-import { Touchable } from '@/components/ui/touchable';
 import { getTintColor, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/use-theme';
+
+import { AppText } from './app-text';
+import type { BadgeColor } from './badge';
+import { Icon } from './icon';
+import { Touchable } from './touchable';
 
 interface BadgeButtonProps {
   label: string;
