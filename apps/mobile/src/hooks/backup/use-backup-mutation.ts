@@ -16,7 +16,7 @@ export function useBackupMutation<TVariables = void, TResult = void>(
   return useMutation({
     mutationKey,
     mutationFn: async (variables: TVariables) => {
-      // Work on a whole Snapshot blocks the thread, so the busy state is drawn first.
+      // Work on a whole Snapshot blocks the thread, so the busy state is rendered first.
       await waitForNextPaint();
       return runOperation(controller, variables).finally(controller.scheduler.waitUntilIdle);
     },
