@@ -37,7 +37,7 @@ async function openExistingBackupSheet(page: Page) {
   await getControl(page, /^Backup now, Changes/).waitFor();
   await tapControl(page, /^Backup now/);
   await getControl(page, 'Replace cloud backup').waitFor();
-  await page.getByText('Your material is restored.').last().waitFor({ state: 'hidden' });
+  await page.getByText('Restore undone.').last().waitFor({ state: 'hidden' });
 }
 
 const ARRANGEMENTS: Record<string, (page: Page) => Promise<unknown>> = {
@@ -48,6 +48,7 @@ const ARRANGEMENTS: Record<string, (page: Page) => Promise<unknown>> = {
     await fillField(page, 'Code', '000000');
     await page.getByRole('alert').waitFor();
   },
+  'backup-signed-out': (page) => tapControl(page, /^Backup now/),
   'backup-done': signInAndBackUp,
   'backup-queued': async (page) => {
     await signInAndBackUp(page, createLongEmail());
@@ -64,9 +65,12 @@ const ARRANGEMENTS: Record<string, (page: Page) => Promise<unknown>> = {
     await tapControl(page, 'Restore from backup');
     await page.getByRole('dialog').waitFor();
   },
+  'backup-file-invalid': (page) => pickSnapshotFile(page, __filename),
   'backup-restored': restoreFromFile,
   'backup-undo': async (page) => {
     await restoreFromFile(page);
+    await getControl(page, /^Undo restore/).waitFor();
+    await page.getByText('Your material is restored.').last().waitFor({ state: 'hidden' });
     await tapControl(page, /^Undo restore/);
   },
   'backup-existing': openExistingBackupSheet,

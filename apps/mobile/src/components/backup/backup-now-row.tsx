@@ -25,6 +25,7 @@ function describeStatus(status: BackupStatus, { lastBackupAt, queueEntry }: Back
   const queueReason = queueEntry?.reason ? FAILURE_MESSAGES[queueEntry.reason] : 'The last try was interrupted.';
 
   if (status === 'inProgress') return 'Backing up…';
+  if (queueEntry?.reason === 'choiceRequired') return `${queueReason} Tap to choose what to keep.`;
   if (status === 'queued') return `Queued. ${queueReason}\n${lastBackupLine}`;
   if (status === 'changed') return `Changes not backed up yet\n${lastBackupLine}`;
   return lastBackupLine;

@@ -12,7 +12,7 @@ const AUTO_BACKUP_INTERVAL_MS = 600_000;
 
 beforeEach(() => clearToastMessages());
 
-async function leaveAndReturn() {
+async function cycleAppState() {
   jest.setSystemTime(Date.now() + AUTO_BACKUP_INTERVAL_MS);
   await emitAppState('background');
   await emitAppState('active');
@@ -86,7 +86,7 @@ describe('auto backup', () => {
     createJokesWithTitles(testContext.database, ['B']);
     await renderApp(testContext, '/jokes/new');
 
-    await leaveAndReturn();
+    await cycleAppState();
 
     expect(listCloudTitles(testContext.services)).toEqual(['A', 'B']);
   });
@@ -97,8 +97,8 @@ describe('auto backup', () => {
     testContext.services.networkMonitor.setOffline(true);
     await renderApp(testContext);
 
-    await leaveAndReturn();
-    await leaveAndReturn();
+    await cycleAppState();
+    await cycleAppState();
 
     expect(listToastMessages()).toEqual([OFFLINE_TOAST]);
   });
@@ -109,7 +109,7 @@ describe('auto backup', () => {
     await renderApp(testContext, `/stage?mode=timer&showId=${show.id}`);
     await pressControl('Start timer');
 
-    await leaveAndReturn();
+    await cycleAppState();
     await relaunchApp(testContext);
 
     expect(listRequestRoutes(testContext.services)).toEqual([]);
@@ -126,6 +126,14 @@ describe('restore', () => {
 
     expect(screen.getByLabelText('Jokes: 2 here, 1 in the backup')).toBeOnTheScreen();
     expect(listLocalTitles(testContext)).toEqual(['B', 'A']);
+  });
+
+  it('opens sign-in if the user is signed out', async () => {
+    await renderApp(await createTestContext(), '/settings');
+
+    await pressControl('Restore from backup');
+
+    expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
   });
 
   it('can be undone', async () => {

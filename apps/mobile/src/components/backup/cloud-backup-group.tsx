@@ -40,7 +40,8 @@ function AccountRow(): ReactNode {
 }
 
 export function CloudBackupGroup(): ReactNode {
-  const { autoBackup, undoExportedAt } = useBackupState();
+  const { isSignedIn, autoBackup, undoExportedAt } = useBackupState();
+  const { pushScreen } = useScreenNavigation();
   const autoBackupChange = useSetAutoBackup();
   const isPreparingRestore = useIsPreparingCloudRestore();
   const cloudRestore = useRestoreFlow(usePrepareCloudRestore(), (props) => <RestoreDialog {...props} />);
@@ -62,14 +63,14 @@ export function CloudBackupGroup(): ReactNode {
         iconTint="purple"
         label="Restore from backup"
         isBusy={cloudRestore.isBusy || isPreparingRestore}
-        onPress={cloudRestore.startRestore}
+        onPress={isSignedIn ? cloudRestore.startRestore : () => pushScreen('/settings/sign-in')}
       />
       {undoExportedAt !== null && (
         <ButtonRow
           icon={Undo2}
           iconTint="amber"
           label="Undo restore"
-          description={`Restored ${formatBackupTime(undoExportedAt)}`}
+          description={`Back to ${formatBackupTime(undoExportedAt)}`}
           isBusy={undoRestore.isBusy}
           onPress={undoRestore.startRestore}
         />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ControlledTextField } from '@/components/ui/controlled-text-field';
 import { TextButton } from '@/components/ui/text-button';
@@ -53,11 +54,15 @@ export function CodeForm({ codeRequest, onCodeSent, onChangeEmail }: CodeFormPro
     onCodeSent(newRequest);
   }
 
+  const message = (
+    <>
+      We sent a {SIGN_IN_CODE_LENGTH}-digit code to <AppText variant="bodyMedium">{codeRequest.email}</AppText>. It
+      works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+    </>
+  );
+
   return (
-    <SignInLayout
-      title="Check your e-mail"
-      message={`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${codeRequest.email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
-    >
+    <SignInLayout title="Check your e-mail" message={message}>
       <ControlledTextField
         control={control}
         name="code"

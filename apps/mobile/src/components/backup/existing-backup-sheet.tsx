@@ -39,12 +39,12 @@ export function ExistingBackupSheet({ candidate, onConfirm, onMerge, onReplace }
     openSheet(
       <ConfirmDialog
         title="Replace the cloud backup?"
-        message={`Anything that is only in the backup from ${time} is lost for good.`}
+        message="What is only in the backup is lost for good, on your other devices too."
         confirmLabel="Replace"
         isDestructive
         onConfirm={() => onReplace({ snapshot, revision })}
       >
-        <RecordCountTable candidate={candidate} />
+        <RecordCountTable candidate={candidate} emphasizedSide="local" />
       </ConfirmDialog>,
     );
   }

@@ -13,17 +13,36 @@ const ROWS = [
   { key: 'showCount', label: 'Shows' },
 ] as const;
 
-export function RecordCountTable({ candidate }: { candidate: RestoreCandidate }): ReactNode {
+const BACKUP_LABELS = { localHeading: 'Here', snapshotHeading: 'Backup', snapshotPhrase: 'in the backup' };
+const UNDO_LABELS = { localHeading: 'Now', snapshotHeading: 'Then', snapshotPhrase: 'then' };
+
+interface RecordCountTableProps {
+  candidate: RestoreCandidate;
+  /** The side whose records remain after the confirmation. */
+  emphasizedSide?: 'local' | 'snapshot';
+}
+
+function CountCell({ text, isEmphasized = false }: { text: string; isEmphasized?: boolean }): ReactNode {
+  return (
+    <AppText
+      variant={isEmphasized ? 'bodyStrong' : 'body'}
+      color={isEmphasized ? 'foreground' : 'foregroundMuted'}
+      isTabular
+      style={styles.count}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+export function RecordCountTable({ candidate, emphasizedSide = 'snapshot' }: RecordCountTableProps): ReactNode {
+  const { localHeading, snapshotHeading, snapshotPhrase } = candidate.isUndo ? UNDO_LABELS : BACKUP_LABELS;
   return (
     <View>
       <View aria-hidden style={[styles.row, styles.headerRow]}>
         <View style={styles.label} />
-        <AppText color="foregroundMuted" style={styles.count}>
-          Here
-        </AppText>
-        <AppText color="foregroundMuted" style={styles.count}>
-          Backup
-        </AppText>
+        <CountCell text={localHeading} />
+        <CountCell text={snapshotHeading} />
       </View>
       {ROWS.map(({ key, label }) => {
         const localCount = formatInteger(candidate.localCounts[key]);
@@ -33,16 +52,12 @@ export function RecordCountTable({ candidate }: { candidate: RestoreCandidate })
             <Separator />
             <View
               accessible
-              aria-label={`${label}: ${localCount} here, ${snapshotCount} in the backup`}
+              aria-label={`${label}: ${localCount} ${localHeading.toLowerCase()}, ${snapshotCount} ${snapshotPhrase}`}
               style={styles.row}
             >
               <AppText style={styles.label}>{label}</AppText>
-              <AppText color="foregroundMuted" isTabular style={styles.count}>
-                {localCount}
-              </AppText>
-              <AppText variant="bodyStrong" isTabular style={styles.count}>
-                {snapshotCount}
-              </AppText>
+              <CountCell text={localCount} isEmphasized={emphasizedSide === 'local'} />
+              <CountCell text={snapshotCount} isEmphasized={emphasizedSide === 'snapshot'} />
             </View>
           </Fragment>
         );

@@ -30,7 +30,7 @@ export function UndoRestoreDialog({ candidate, onConfirm }: RestoreDialogProps):
   return (
     <ConfirmDialog
       title="Undo the restore?"
-      message={`This device goes back to what it had ${time}, just before the restore. You can undo this too.`}
+      message={`This device goes back to ${time}. You can undo this too.`}
       confirmLabel="Undo"
       onConfirm={onConfirm}
     >

@@ -11,7 +11,7 @@ const CARET_CLEARANCE = 130;
 
 interface SignInLayoutProps {
   title: string;
-  message: string;
+  message: ReactNode;
   children: ReactNode;
 }
 

@@ -17,6 +17,13 @@ function enterMailedCode({ services }) {
   return enterText('Code', services.server.readMailedCode(ACCOUNT_EMAIL));
 }
 
+async function signInToAccountWithBackup(testContext) {
+  testContext.services.server.storeSnapshot(ACCOUNT_EMAIL, readSnapshotFixture());
+  await submitEmail(testContext);
+  await enterMailedCode(testContext);
+  await screen.findByRole('heading', { name: 'This account has a backup' });
+}
+
 describe('sign-in', () => {
   it('backs up as soon as the last digit is entered', async () => {
     const testContext = await createTestContext();
@@ -78,15 +85,22 @@ describe('sign-in', () => {
 
   it('offers an empty device only to restore the account’s backup', async () => {
     const testContext = await createTestContext();
-    testContext.services.server.storeSnapshot(ACCOUNT_EMAIL, readSnapshotFixture());
-    await submitEmail(testContext);
-    await enterMailedCode(testContext);
-    await screen.findByRole('heading', { name: 'This account has a backup' });
+    await signInToAccountWithBackup(testContext);
     expect(screen.queryByRole('button', { name: /Combine|Replace cloud backup/ })).toBeNull();
 
     await pressControl('Restore');
 
     expect(listLocalTitles(testContext)).toEqual(['Airport bit', 'Café order ☕']);
+  });
+
+  it('offers a postponed choice again from "Backup now"', async () => {
+    const testContext = await createTestContext();
+    await signInToAccountWithBackup(testContext);
+    await pressControl('Not now');
+
+    await pressControl('Backup now, This account already has a backup. Tap to choose what to keep.');
+
+    expect(await screen.findByRole('heading', { name: 'This account has a backup' })).toBeOnTheScreen();
   });
 
   it.each([
@@ -95,9 +109,7 @@ describe('sign-in', () => {
   ])('offers a device with data both counts and %s', async (buttonName, expectedTitles) => {
     const testContext = await createTestContext();
     createJokesWithTitles(testContext.database, ['A']);
-    testContext.services.server.storeSnapshot(ACCOUNT_EMAIL, readSnapshotFixture());
-    await submitEmail(testContext);
-    await enterMailedCode(testContext);
+    await signInToAccountWithBackup(testContext);
     await screen.findByLabelText('Jokes: 1 here, 2 in the backup');
 
     await pressControl(buttonName);

@@ -29,8 +29,9 @@ export function useRestoreFlow<TCandidate extends RestoreCandidate | null>(
   }
 
   function restoreCandidate(candidate: RestoreCandidate): void {
+    const message = candidate.isUndo ? 'Restore undone.' : 'Your material is restored.';
     restoration.mutate(candidate, {
-      onSuccess: () => displayToast({ tone: 'success', message: 'Your material is restored.' }),
+      onSuccess: () => displayToast({ tone: 'success', message }),
       onError: handleError,
     });
   }
