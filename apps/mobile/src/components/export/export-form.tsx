@@ -4,7 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AlertCard } from '@/components/ui/alert-card';
 import { AppText } from '@/components/ui/app-text';
@@ -16,7 +16,6 @@ import { ButtonRow } from '@/components/ui/list-group-row';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SPACING } from '@/constants/theme';
 import { useLibraryExport } from '@/hooks/export/use-library-export';
-import { useColors } from '@/hooks/ui/use-theme';
 import { formatLibraryCounts, type LibraryCounts } from '@/lib/export/library-text';
 
 const FILE_ROWS = [
@@ -37,7 +36,6 @@ const FILE_ROWS = [
 ] as const;
 
 export function ExportForm({ counts }: { counts: LibraryCounts }): ReactNode {
-  const colors = useColors();
   const { control, isComposing, isComposerUnavailable, pendingFormat, composeMail, shareFile } = useLibraryExport();
   // The composer and the share sheet both reject a call that overlaps another.
   const isBusy = isComposing || pendingFormat !== null;
@@ -52,7 +50,7 @@ export function ExportForm({ counts }: { counts: LibraryCounts }): ReactNode {
         control={control}
         name="recipient"
         label="Send to"
-        placeholder="you@example.com"
+        placeholder="name@example.com"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -74,9 +72,8 @@ export function ExportForm({ counts }: { counts: LibraryCounts }): ReactNode {
           <ButtonRow
             key={format}
             {...content}
-            accessory={
-              format === pendingFormat ? <ActivityIndicator color={colors.link} /> : <Icon icon={Share} color="link" />
-            }
+            accessory={<Icon icon={Share} color="link" />}
+            isBusy={format === pendingFormat}
             disabled={isBusy}
             onPress={() => shareFile(format)}
           />

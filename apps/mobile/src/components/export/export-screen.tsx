@@ -19,11 +19,7 @@ export function ExportScreen(): ReactNode {
   function renderContent(counts: LibraryCounts): ReactNode {
     if (counts.jokeCount > 0 || counts.setListCount > 0) return <ExportForm counts={counts} />;
     return (
-      <EmptyState
-        icon={Mail}
-        title="Nothing to export yet"
-        message="Write a bit, then send it to yourself or a friend."
-      >
+      <EmptyState icon={Mail} title="Nothing to export yet" message="Write a bit first, then send it anywhere.">
         <Button label="Add a joke" onPress={() => pushScreen('/jokes/new')} />
       </EmptyState>
     );

@@ -15,7 +15,7 @@ export function ShareSetListButton({ setList }: { setList: Pick<SetList, 'id' | 
 
   function openMenu(): void {
     openSheet(
-      <MenuSheet title={setList.name} message="Titles and times only. Your notes stay with you.">
+      <MenuSheet title={setList.name} message="Titles and times, without your notes.">
         <MenuItem
           icon={MessageSquareText}
           label="Share as text"

@@ -68,7 +68,7 @@ export function ImportPreviewHeader({
           )}
         </View>
       )}
-      {flaggedCount > 0 && (
+      {flaggedCount > 0 && flaggedCount < candidates.length && (
         <SegmentedControl label="Filter bits" options={filterOptions} value={filter} onChange={onFilterChange} />
       )}
     </View>

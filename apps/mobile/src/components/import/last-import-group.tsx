@@ -33,9 +33,9 @@ export function LastImportGroup(): ReactNode {
     <ListGroup>
       <ButtonRow
         icon={Undo2}
-        label={undoMutation.isPending ? 'Undoing…' : 'Undo the last import'}
+        label="Undo the last import"
         description={`${countLabel} · ${formatDateTime(lastImport.importedAt)}`}
-        disabled={undoMutation.isPending}
+        isBusy={undoMutation.isPending}
         onPress={confirmUndo}
       />
     </ListGroup>
