@@ -4,10 +4,12 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useJokeSetListCount } from '@/hooks/jokes/use-joke-queries';
 import { formatCount } from '@/lib/text';
 
-function getMessage(jokeCount: number, setListCount: number): string {
-  const setListWarning = setListCount > 0 ? ` and will be taken out of ${formatCount(setListCount, 'set list')}` : '';
-  if (jokeCount === 1) return `It goes to Trash${setListWarning}. You can put the bit back from Settings.`;
-  return `They go to Trash${setListWarning}. You can put the bits back from Settings.`;
+function describeDeletion(jokeCount: number, setListCount: number): string {
+  const [subject, pronoun] = jokeCount === 1 ? ['It goes', 'it'] : ['They go', 'them'];
+  if (setListCount === 0) return `${subject} to Trash. You can put ${pronoun} back from Settings.`;
+
+  const removalText = `${subject} to Trash and will be taken out of ${formatCount(setListCount, 'set list')}.`;
+  return `${removalText} Putting ${pronoun} back from Settings won’t return ${pronoun} to any set.`;
 }
 
 interface DeleteJokesDialogProps {
@@ -20,7 +22,7 @@ export function DeleteJokesDialog({ jokeIds, onConfirm }: DeleteJokesDialogProps
   return (
     <ConfirmDialog
       title={jokeIds.length === 1 ? 'Delete this bit?' : `Delete ${formatCount(jokeIds.length, 'bit')}?`}
-      message={getMessage(jokeIds.length, setListCount)}
+      message={describeDeletion(jokeIds.length, setListCount)}
       confirmLabel="Delete"
       isDestructive
       onConfirm={onConfirm}

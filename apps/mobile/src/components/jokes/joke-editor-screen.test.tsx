@@ -249,13 +249,22 @@ describe('history', () => {
 describe('deleting', () => {
   it.each([
     [0, /^It goes to Trash\./],
-    [2, /taken out of 2 set lists/],
+    [2, /taken out of 2 set lists\. .* won’t return it to any set\.$/],
   ])('warns that %i set lists contain the joke', async (setListCount, expectedMessage) => {
     await renderSavedJoke(setListCount);
 
     await pressControl('Delete joke');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('reports the deletion', async () => {
+    await renderSavedJoke();
+    await pressControl('Delete joke');
+
+    await pressControl('Delete');
+
+    expect(screen.getByText('Moved the bit to Trash.')).toBeOnTheScreen();
   });
 
   it('returns to the list without asking about unsaved changes', async () => {

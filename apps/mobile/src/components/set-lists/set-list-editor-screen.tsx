@@ -6,17 +6,24 @@ import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useDeleteSetList, useSetList } from '@/hooks/set-lists/use-set-lists';
+import { useToaster } from '@/hooks/ui/use-toaster';
 
 import { SetListEditor } from './set-list-editor';
 
 export function SetListEditorScreen({ setListId }: { setListId: string }): ReactNode {
   const { goBack } = useScreenNavigation();
+  const { displayToast } = useToaster();
   const setListQuery = useSetList(setListId);
   const deleteMutation = useDeleteSetList();
   const isMissing = setListQuery.data === null || Boolean(setListQuery.data?.deletedAt);
 
+  function handleDeleted(): void {
+    goBack();
+    displayToast({ tone: 'success', message: 'Moved the set list to Trash.' });
+  }
+
   function deleteSetList(): void {
-    deleteMutation.mutate(setListId, { onSuccess: goBack });
+    deleteMutation.mutate(setListId, { onSuccess: handleDeleted });
   }
 
   // A set list that was deleted here stays visible during the closing transition.

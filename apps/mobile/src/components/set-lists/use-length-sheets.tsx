@@ -21,7 +21,7 @@ export function useLengthSheets(setList: SetList, lengthSec: number): LengthShee
     openSheet(
       <DurationSheet
         title="Set length"
-        message="Used instead of adding up your bits."
+        message="Replaces your bits’ total."
         initialSec={Math.min(lengthSec, MAX_SET_LENGTH_SEC)}
         maxSec={MAX_SET_LENGTH_SEC}
         onConfirm={(manualLengthSec) => updateSetList({ lengthMode: 'manual', manualLengthSec })}
