@@ -81,9 +81,9 @@ function createFakeRecorder(microphone: FakeMicrophone, files: FileStore, option
   return recorder;
 }
 
-export function createFakeMicrophone(files: FileStore, permission: MicrophonePermission = 'granted'): FakeMicrophone {
+export function createFakeMicrophone(files: FileStore): FakeMicrophone {
   const microphone: FakeMicrophone = {
-    permission,
+    permission: 'granted',
     promptResponse: 'granted',
     failingStep: null,
     fixedLevelDbfs: null,

@@ -3,11 +3,13 @@ import type { AudioPlayer, PlayerOptions } from '@/platform/audio';
 import { documentFiles } from './browser-files';
 import { createFakeMicrophone } from '../fakes/fake-microphone';
 
-// `?microphone=denied` is read before the router rewrites the address.
-const isMicrophoneDenied = new URLSearchParams(window.location.search).get('microphone') === 'denied';
+// `?microphone=denied` denies the permission, and `?microphone=silent` records digital silence.
+const microphoneParameter = new URLSearchParams(window.location.search).get('microphone');
 
 /** A browser's recorder cannot write ADTS, so the preview records a generated tone. */
-export const browserMicrophone = createFakeMicrophone(documentFiles, isMicrophoneDenied ? 'denied' : 'granted');
+export const browserMicrophone = createFakeMicrophone(documentFiles);
+if (microphoneParameter === 'denied') browserMicrophone.permission = 'denied';
+if (microphoneParameter === 'silent') browserMicrophone.fixedLevelDbfs = -Infinity;
 
 export function createBrowserAudioPlayer({ uri, onStatusChange, onError }: PlayerOptions): AudioPlayer {
   const audio = new Audio();

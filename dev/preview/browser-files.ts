@@ -6,6 +6,7 @@ import type { DocumentPicker, PickedDocument } from '@/platform/files';
 import { createMemoryFileStore } from '../fakes/memory-file-store';
 
 const SAVE_INTERVAL_MS = 250;
+const LOW_FREE_SPACE_BYTES = 20_000_000;
 
 const indexedDbStore = createStore('documents', 'files');
 const changedPaths = new Set<string>();
@@ -23,6 +24,21 @@ export const documentFiles = createMemoryFileStore('file:///documents/', (path) 
   changedPaths.add(path);
   saveChangedFiles();
 });
+
+/** Allows a recording's segments, and fails to create the file that they are assembled into. */
+function simulateFullStorage(): void {
+  const { createFile } = documentFiles;
+  documentFiles.freeSpaceBytes = 0;
+  documentFiles.createFile = (path) => {
+    if (path.startsWith('recordings/')) throw new Error(`No free space to create ${path}`);
+    return createFile(path);
+  };
+}
+
+// `?storage=low` causes the recorder's warning, and `?storage=full` also fails its save.
+const storageParameter = new URLSearchParams(window.location.search).get('storage');
+if (storageParameter === 'low') documentFiles.freeSpaceBytes = LOW_FREE_SPACE_BYTES;
+if (storageParameter === 'full') simulateFullStorage();
 
 export const cacheFiles = createMemoryFileStore('file:///cache/');
 

@@ -9,7 +9,7 @@ const TYPICAL_SHOW = /10:12/;
 const EXTREME_SHOW = /3:01:40/;
 const JOKE_MENU = 'Options for Airport bit';
 
-function tapInOrder(...names: (string | RegExp)[]) {
+function createTapSequence(...names: (string | RegExp)[]) {
   return async (page: Page) => {
     for (const name of names) await tapControl(page, name);
   };
@@ -26,13 +26,16 @@ defineScene('shows-no-matches', {
   },
 });
 
-defineScene('show-detail', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW) });
-defineScene('show-detail-extreme', { url: EXTREME_URL, arrange: tapInOrder(EXTREME_SHOW) });
+defineScene('show-detail', { url: TYPICAL_URL, arrange: createTapSequence(TYPICAL_SHOW) });
+defineScene('show-detail-extreme', { url: EXTREME_URL, arrange: createTapSequence(EXTREME_SHOW) });
 defineScene('show-detail-empty', {
   url: TYPICAL_URL,
-  arrange: tapInOrder('New show', 'Laugh Cellar, Red Deer', 'Save'),
+  arrange: createTapSequence('New show', 'Laugh Cellar, Red Deer', 'Save'),
 });
-defineScene('show-detail-playing', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, /^Landlord’s nephew/) });
+defineScene('show-detail-playing', {
+  url: TYPICAL_URL,
+  arrange: createTapSequence(TYPICAL_SHOW, /^Landlord’s nephew/),
+});
 defineScene('show-detail-scrolled', {
   url: TYPICAL_URL,
   viewportNames: ['smallPhone', 'phoneLandscape', 'phone'],
@@ -49,33 +52,39 @@ defineScene('show-detail-playback-error', {
         this.dispatchEvent(new Event('error'));
       };
     });
-    await tapInOrder(TYPICAL_SHOW, 'Play')(page);
+    await createTapSequence(TYPICAL_SHOW, 'Play')(page);
   },
 });
-defineScene('show-detail-timed', { url: TYPICAL_URL, arrange: tapInOrder(/4:51/) });
-defineScene('show-detail-upcoming', { url: TYPICAL_URL, arrange: tapInOrder(/Upcoming/) });
-defineScene('show-reorder', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'Reorder') });
-defineScene('show-joke-menu', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'Forward 15 seconds', JOKE_MENU) });
-defineScene('show-start-time', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, JOKE_MENU, 'Pick a start time') });
-defineScene('show-add-jokes', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'Add a bit') });
+defineScene('show-detail-timed', { url: TYPICAL_URL, arrange: createTapSequence(/4:51/) });
+defineScene('show-detail-upcoming', { url: TYPICAL_URL, arrange: createTapSequence(/Upcoming/) });
+defineScene('show-reorder', { url: TYPICAL_URL, arrange: createTapSequence(TYPICAL_SHOW, 'Reorder') });
+defineScene('show-joke-menu', {
+  url: TYPICAL_URL,
+  arrange: createTapSequence(TYPICAL_SHOW, 'Forward 15 seconds', JOKE_MENU),
+});
+defineScene('show-start-time', {
+  url: TYPICAL_URL,
+  arrange: createTapSequence(TYPICAL_SHOW, JOKE_MENU, 'Pick a start time'),
+});
+defineScene('show-add-jokes', { url: TYPICAL_URL, arrange: createTapSequence(TYPICAL_SHOW, 'Add a bit') });
 defineScene('show-add-jokes-no-matches', {
   url: TYPICAL_URL,
   arrange: async (page) => {
-    await tapInOrder(TYPICAL_SHOW, 'Add a bit')(page);
+    await createTapSequence(TYPICAL_SHOW, 'Add a bit')(page);
     await fillField(page, 'Search, or name a new bit', 'Birthday table');
     await getControl(page, 'Add as a new bit').waitFor();
   },
 });
 defineScene('show-delete-recording', {
   url: TYPICAL_URL,
-  arrange: tapInOrder(TYPICAL_SHOW, 'More', 'Delete recording'),
+  arrange: createTapSequence(TYPICAL_SHOW, 'More', 'Delete recording'),
 });
-defineScene('show-menu', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'More') });
-defineScene('show-delete', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'More', 'Delete show') });
+defineScene('show-menu', { url: TYPICAL_URL, arrange: createTapSequence(TYPICAL_SHOW, 'More') });
+defineScene('show-delete', { url: TYPICAL_URL, arrange: createTapSequence(TYPICAL_SHOW, 'More', 'Delete show') });
 
-defineScene('show-editor-new', { url: TYPICAL_URL, arrange: tapInOrder('New show') });
-defineScene('show-editor', { url: TYPICAL_URL, arrange: tapInOrder(TYPICAL_SHOW, 'Edit show') });
-defineScene('show-editor-extreme', { url: EXTREME_URL, arrange: tapInOrder(EXTREME_SHOW, 'Edit show') });
+defineScene('show-editor-new', { url: TYPICAL_URL, arrange: createTapSequence('New show') });
+defineScene('show-editor', { url: TYPICAL_URL, arrange: createTapSequence(TYPICAL_SHOW, 'Edit show') });
+defineScene('show-editor-extreme', { url: EXTREME_URL, arrange: createTapSequence(EXTREME_SHOW, 'Edit show') });
 defineScene('show-editor-invalid', {
   url: '/shows/new',
   arrange: async (page) => {

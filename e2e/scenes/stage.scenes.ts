@@ -6,19 +6,21 @@ import { advanceClock, runRecorder, runTimer, startTouchOnDigits, stopTimer, tap
 
 const METER_FILL_DURATION_MS = 6_000;
 
-const SET_LISTS = {
-  typical: { sample: 'typical', name: /^Club ten/ },
-  twelveJokes: { sample: 'extreme', name: /^Twelve bits/ },
-  fortyJokes: { sample: 'extreme', name: /^The special/ },
+const FIXTURES = {
+  typical: { query: 'sample=typical', setListName: /^Club ten/ },
+  twelveJokes: { query: 'sample=extreme', setListName: /^Twelve bits/ },
+  fortyJokes: { query: 'sample=extreme', setListName: /^The special/ },
+  lowStorage: { query: 'sample=typical&storage=low', setListName: /^Club ten/ },
+  silentMicrophone: { query: 'sample=typical&microphone=silent', setListName: /^Club ten/ },
 };
 
 /** `arrange` starts in the menu that Perform opens. */
-function definePerformScene(name: string, setListKey: keyof typeof SET_LISTS, arrange?: (page: Page) => Promise<void>) {
-  const setList = SET_LISTS[setListKey];
+function definePerformScene(name: string, fixtureName: keyof typeof FIXTURES, arrange?: (page: Page) => Promise<void>) {
+  const { query, setListName } = FIXTURES[fixtureName];
   defineScene(name, {
-    url: `/set-lists?sample=${setList.sample}`,
+    url: `/set-lists?${query}`,
     arrange: async (page) => {
-      await tapControl(page, setList.name);
+      await tapControl(page, setListName);
       await tapControl(page, 'Perform');
       await arrange?.(page);
     },
@@ -36,8 +38,18 @@ async function emitBackground(page: Page) {
   });
 }
 
+/** Suspends the next save partway: `Date.now()` advances until the save yields, and its timeout never fires. */
+async function suspendNextSave(page: Page) {
+  await page.clock.pauseAt(await page.evaluate(() => Date.now()));
+  await page.evaluate(() => {
+    let nowMs = Date.now();
+    Date.now = () => (nowMs += 100);
+  });
+}
+
 definePerformScene('stage-perform-menu', 'typical');
 definePerformScene('stage-recorder-ready', 'typical', (page) => tapControl(page, 'Record'));
+definePerformScene('stage-recorder-low-storage', 'lowStorage', (page) => tapControl(page, 'Record'));
 definePerformScene('stage-recording', 'typical', async (page) => {
   await runRecorder(page, 1);
   await startJokes(page, 3);
@@ -53,6 +65,13 @@ definePerformScene('stage-recording-over-target', 'twelveJokes', async (page) =>
 definePerformScene('stage-recording-interrupted', 'typical', async (page) => {
   await runRecorder(page, 92);
   await emitBackground(page);
+});
+definePerformScene('stage-recording-signal-lost', 'silentMicrophone', (page) => runRecorder(page, 92));
+definePerformScene('stage-recording-saving', 'typical', async (page) => {
+  await runRecorder(page, 92);
+  await suspendNextSave(page);
+  await tapControl(page, 'Stop');
+  await getControl(page, 'Saving', 'progressbar').waitFor();
 });
 definePerformScene('stage-recording-close', 'typical', async (page) => {
   await runRecorder(page, 92);
@@ -83,6 +102,14 @@ definePerformScene('stage-timer-confirmation', 'typical', async (page) => {
   await stopTimer(page);
 });
 
+defineScene('stage-recording-save-failed', {
+  url: '/shows/new?storage=full',
+  arrange: async (page) => {
+    await runRecorder(page, 92);
+    await tapControl(page, 'Stop');
+    await getControl(page, 'Try again').waitFor();
+  },
+});
 defineScene('stage-timer-no-set-list', { url: '/shows/new', arrange: (page) => runTimer(page, 292) });
 defineScene('stage-timer-long-press', {
   url: '/shows/new',
@@ -106,3 +133,7 @@ defineScene('stage-performed-show', {
 defineScene('stage-microphone-denied', { url: '/stage?mode=recorder&microphone=denied' });
 defineScene('stage-missing-show', { url: '/stage?mode=timer&showId=unknown' });
 defineScene('stage-settings', { url: '/settings/stage' });
+defineScene('stage-settings-time-warning', {
+  url: '/settings/stage',
+  arrange: (page) => tapControl(page, /^The light/),
+});
