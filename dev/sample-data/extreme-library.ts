@@ -36,6 +36,7 @@ const longestVenue = {
   venueName: padText('The Grand Ballroom', MAX_VENUE_NAME_LENGTH),
   city: padText('Saint-Louis-du-Ha! Ha!', MAX_CITY_LENGTH),
   state: padText('Québec', MAX_STATE_LENGTH),
+  startHour: 22.5,
 };
 
 /** Every text at its limit, a set of 40 jokes, and lengths over an hour. */

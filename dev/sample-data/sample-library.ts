@@ -11,6 +11,8 @@ interface SampleSetList {
 export interface SampleShow extends Pick<ShowInput, 'venueName' | 'city' | 'state'> {
   /** Negative for a show in the future. */
   daysAgo: number;
+  /** Local time; 21.5 is 9:30 PM. */
+  startHour: number;
   setListIndex?: number;
   durationSec?: number;
   hasRecording?: boolean;

@@ -35,10 +35,10 @@ const jokes: JokeInput[] = JOKE_ROWS.map(([title, status, durationSec, topics, n
   notes,
 }));
 
-const LAUGH_CELLAR = { venueName: 'Laugh Cellar', city: 'Red Deer', state: 'AB' };
-const BACK_ROOM = { venueName: 'The Back Room', city: 'Calgary', state: 'AB' };
-const CORNER_TAP = { venueName: 'Corner Tap', city: 'Edmonton', state: 'AB' };
-const LEGION_HALL = { venueName: 'Legion Hall', city: 'Lacombe', state: 'AB' };
+const LAUGH_CELLAR = { venueName: 'Laugh Cellar', city: 'Red Deer', state: 'AB', startHour: 21.5 };
+const BACK_ROOM = { venueName: 'The Back Room', city: 'Calgary', state: 'AB', startHour: 21 };
+const CORNER_TAP = { venueName: 'Corner Tap', city: 'Edmonton', state: 'AB', startHour: 20 };
+const LEGION_HALL = { venueName: 'Legion Hall', city: 'Lacombe', state: 'AB', startHour: 19.5 };
 
 export const typicalLibrary: SampleLibrary = {
   jokes,
@@ -70,8 +70,8 @@ export const typicalLibrary: SampleLibrary = {
     },
     { ...CORNER_TAP, daysAgo: 6, setListIndex: 0, durationSec: 291, ratings: ['high', 'medium'] },
     { ...LAUGH_CELLAR, daysAgo: 9, setListIndex: 0, durationSec: 298, hasRecording: true, ratings: ['high', 'high'] },
-    { ...LEGION_HALL, daysAgo: 21, setListIndex: 4, durationSec: 880, ratings: ['medium', 'high', 'medium'] },
-    { ...BACK_ROOM, daysAgo: 24, setListIndex: 1, durationSec: 640, hasRecording: true, ratings: ['low', 'medium'] },
+    { ...LEGION_HALL, daysAgo: 21, setListIndex: 4, durationSec: 625, ratings: ['medium', 'high', 'medium'] },
+    { ...BACK_ROOM, daysAgo: 24, setListIndex: 1, durationSec: 668, hasRecording: true, ratings: ['low', 'medium'] },
     { ...CORNER_TAP, daysAgo: 41 },
   ],
 };
