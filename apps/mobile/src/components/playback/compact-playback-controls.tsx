@@ -6,7 +6,8 @@ import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import type { PlaybackController } from '@/data/playback/playback-controller';
 import { usePlaybackStatus } from '@/hooks/playback/use-playback-state';
 
-import { PlayButton, SkipButton } from './playback-buttons';
+import { PlayButton } from './playback-buttons';
+import { SkipButton } from './skip-button';
 
 /** Replaces the playback bar's controls while the bar is scrolled out of view. */
 export function CompactPlaybackControls({ playback }: { playback: PlaybackController }): ReactNode {

@@ -7,9 +7,10 @@ import type { PlaybackController } from '@/data/playback/playback-controller';
 import { usePlaybackStatus } from '@/hooks/playback/use-playback-state';
 import { useWaveformLevels } from '@/hooks/shows/use-show-queries';
 
-import { PlayButton, RateButton, SkipButton } from './playback-buttons';
+import { PlayButton, RateButton } from './playback-buttons';
 import { PlaybackErrorCard } from './playback-error-card';
 import { PlaybackScrubber } from './playback-scrubber';
+import { SkipButton } from './skip-button';
 
 const PLAY_BUTTON_SIZE = 52;
 

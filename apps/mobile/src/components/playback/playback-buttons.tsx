@@ -1,7 +1,5 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
@@ -11,12 +9,10 @@ import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import type { PlaybackController } from '@/data/playback/playback-controller';
 import { usePlaybackRate, usePlaybackStatus } from '@/hooks/playback/use-playback-state';
 import { createStylesHook } from '@/hooks/ui/use-theme';
-import { getNextPlaybackRate, NORMAL_PLAYBACK_RATE, SKIP_INTERVAL_SEC } from '@/lib/playback';
+import { getNextPlaybackRate, NORMAL_PLAYBACK_RATE } from '@/lib/playback';
 
-const SKIP_DIRECTIONS = {
-  back: { icon: RotateCcw, label: `Rewind ${SKIP_INTERVAL_SEC} seconds`, offsetSec: -SKIP_INTERVAL_SEC },
-  forward: { icon: RotateCw, label: `Forward ${SKIP_INTERVAL_SEC} seconds`, offsetSec: SKIP_INTERVAL_SEC },
-};
+// A larger label would push the other controls off centre.
+const MAX_RATE_FONT_SCALE = 1.3;
 
 interface PlaybackButtonProps {
   playback: PlaybackController;
@@ -37,22 +33,6 @@ export function PlayButton({ playback, size }: PlaybackButtonProps & { size: num
   );
 }
 
-export function SkipButton({
-  playback,
-  direction,
-}: PlaybackButtonProps & { direction: 'back' | 'forward' }): ReactNode {
-  const styles = useStyles();
-  const { icon, label, offsetSec } = SKIP_DIRECTIONS[direction];
-  return (
-    <Touchable aria-label={label} isRepeatable onPress={() => playback.seekBy(offsetSec)} style={styles.button}>
-      <Icon icon={icon} size={32} />
-      <AppText variant="caption" allowFontScaling={false} style={styles.skipInterval}>
-        {SKIP_INTERVAL_SEC}
-      </AppText>
-    </Touchable>
-  );
-}
-
 export function RateButton({ playback }: PlaybackButtonProps): ReactNode {
   const styles = useStyles();
   const rate = usePlaybackRate(playback);
@@ -66,7 +46,7 @@ export function RateButton({ playback }: PlaybackButtonProps): ReactNode {
       <AppText
         variant="bodyStrong"
         color={rate === NORMAL_PLAYBACK_RATE ? 'foregroundMuted' : 'link'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_RATE_FONT_SCALE}
       >
         {`${rate}×`}
       </AppText>
@@ -77,5 +57,4 @@ export function RateButton({ playback }: PlaybackButtonProps): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   button: { alignItems: 'center', justifyContent: 'center', minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET },
   playButton: { borderRadius: RADIUS.capsule, backgroundColor: colors.foreground },
-  skipInterval: { position: 'absolute' },
 }));

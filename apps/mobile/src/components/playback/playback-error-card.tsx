@@ -1,6 +1,6 @@
 import VolumeOff from 'lucide-react-native/icons/volume-off';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -9,6 +9,10 @@ import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 
 export function PlaybackErrorCard({ title, onRetry }: { title: string; onRetry?: () => void }): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <Card style={styles.card}>
       <Icon icon={VolumeOff} color="warning" size={24} />

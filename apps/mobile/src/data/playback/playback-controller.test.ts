@@ -11,7 +11,7 @@ function createPlayback() {
     return players.at(-1);
   }
   const source = { audioUri: 'show.m4a', durationSec: 600, title: 'Laugh Cellar' };
-  return { playback: createPlaybackController({ documentFiles, createAudioPlayer }, source), players };
+  return { playback: createPlaybackController({ documentFiles, createAudioPlayer }, source), players, documentFiles };
 }
 
 it('creates no player before play', () => {
@@ -46,7 +46,16 @@ it('continues in a new player from the state of a released one', () => {
   expect(players[1]).toMatchObject({ isPlaying: true, positionSec: 42, rate: 2 });
 });
 
-it('follows a pause from the lock screen', () => {
+it('plays after the path of the document directory changes', () => {
+  const { playback, players, documentFiles } = createPlayback();
+  documentFiles.rootUri = 'file:///moved/';
+
+  playback.play();
+
+  expect(players[0]).toMatchObject({ isPlaying: true, options: { uri: 'file:///moved/show.m4a' } });
+});
+
+it('reports a pause from the lock screen', () => {
   const { playback, players } = createPlayback();
   playback.play();
 
