@@ -12,6 +12,11 @@ export function hasResult({ rating, startSec }: JokeResult): boolean {
   return rating !== null || startSec !== null;
 }
 
+/** Whether the library joke of a performed joke is deleted or purged. */
+export function isJokeDeleted({ jokeDurationSec }: { jokeDurationSec: number | null }): boolean {
+  return jokeDurationSec === null;
+}
+
 export function isPerformed({ durationSec, audioUri, performedJokes }: ShowResults): boolean {
   return durationSec !== null || audioUri !== null || performedJokes.some(hasResult);
 }

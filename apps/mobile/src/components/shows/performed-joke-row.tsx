@@ -1,9 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { SwipeToRemove } from '@/components/ui/swipe-to-remove';
 import { Touchable } from '@/components/ui/touchable';
@@ -12,8 +10,9 @@ import type { PlaybackController } from '@/data/playback/playback-controller';
 import type { PerformedJokeSummary } from '@/data/shows/performed-joke-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useRemovePerformedJoke } from '@/hooks/shows/use-performed-joke-mutations';
+import { isJokeDeleted } from '@/lib/show-status';
 
-import { describePerformedJoke } from './performed-joke-description';
+import { describePerformedJoke, PerformedJokeLabel } from './performed-joke-label';
 import { RatingButtons } from './rating-buttons';
 import { usePerformedJokeMenu } from './use-performed-joke-menu';
 
@@ -31,12 +30,12 @@ export function PerformedJokeRow({ performedJoke, playback, isPlaying }: Perform
   const { fontScale } = useWindowDimensions();
   const openMenu = usePerformedJokeMenu(performedJoke, playback);
   const { mutateAsync: removeJoke } = useRemovePerformedJoke();
-  const { jokeId, title, startSec, jokeDurationSec } = performedJoke;
+  const { jokeId, title, startSec } = performedJoke;
   const description = describePerformedJoke(performedJoke);
 
   function handlePress(): void {
     if (playback && startSec !== null) playback.playFrom(startSec);
-    else if (playback || jokeDurationSec === null) openMenu();
+    else if (playback || isJokeDeleted(performedJoke)) openMenu();
     else pushScreen(`/jokes/${jokeId}`);
   }
 
@@ -52,17 +51,7 @@ export function PerformedJokeRow({ performedJoke, playback, isPlaying }: Perform
               onPress={handlePress}
               style={[styles.titleButton, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
             >
-              <AppText variant="bodyStrong" color={isPlaying ? 'link' : 'foreground'} numberOfLines={2}>
-                {title}
-              </AppText>
-              {description !== '' && (
-                <View style={styles.description}>
-                  <AppText variant="secondary" color="foregroundMuted" isTabular style={styles.descriptionText}>
-                    {description}
-                  </AppText>
-                  {isPlaying && <Icon icon={Volume2} color="link" size={15} />}
-                </View>
-              )}
+              <PerformedJokeLabel performedJoke={performedJoke} isPlaying={isPlaying} />
             </Touchable>
             <RatingButtons performedJoke={performedJoke} />
           </View>
@@ -79,7 +68,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingLeft: GUTTER, paddingVertical: SPACING.sm },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
   titleButton: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: MIN_TOUCH_TARGET },
-  description: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  descriptionText: { flexShrink: 1 },
   menuButton: { alignItems: 'center', justifyContent: 'center', width: MIN_TOUCH_TARGET },
 });

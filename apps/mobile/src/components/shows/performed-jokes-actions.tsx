@@ -9,14 +9,14 @@ import type { ShowDetail } from '@/data/shows/show-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useCreateSetListFromShow } from '@/hooks/shows/use-performed-joke-mutations';
 import { useToaster } from '@/hooks/ui/use-toaster';
-import { isUpcoming } from '@/lib/show-status';
+import { isJokeDeleted, isUpcoming } from '@/lib/show-status';
 
 export function PerformedJokesActions({ show, onReorder }: { show: ShowDetail; onReorder: () => void }): ReactNode {
   const { pushScreen } = useScreenNavigation();
   const { displayToast } = useToaster();
   const { mutate: createSetList } = useCreateSetListFromShow();
   const canReorder = show.performedJokes.length > 1;
-  const hasLiveJoke = show.performedJokes.some((joke) => joke.jokeDurationSec !== null);
+  const hasLiveJoke = !show.performedJokes.every(isJokeDeleted);
 
   function saveAsSetList(): void {
     createSetList(show.id, {

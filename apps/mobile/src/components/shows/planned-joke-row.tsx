@@ -8,6 +8,7 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import type { PerformedJokeSummary } from '@/data/shows/performed-joke-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { formatJokeDuration } from '@/lib/joke-duration';
+import { isJokeDeleted } from '@/lib/show-status';
 
 interface PlannedJokeRowProps {
   performedJoke: PerformedJokeSummary;
@@ -23,7 +24,7 @@ export function PlannedJokeRow({ performedJoke, lastPerformedAt }: PlannedJokeRo
   return (
     <Touchable
       aria-label={appendVenueHistoryLabel(`${title}, ${durationText}`, lastPerformedAt)}
-      disabled={jokeDurationSec === null}
+      disabled={isJokeDeleted(performedJoke)}
       onPress={() => pushScreen(`/jokes/${jokeId}`)}
       style={styles.row}
     >

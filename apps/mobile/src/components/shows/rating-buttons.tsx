@@ -50,8 +50,13 @@ export function RatingButtons({ performedJoke }: { performedJoke: PerformedJoke 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', columnGap: SPACING.xs },
-  button: { justifyContent: 'center', minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET },
+  row: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', marginHorizontal: -SPACING.xxs },
+  button: {
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: SPACING.xxs,
+  },
   capsule: {
     alignItems: 'center',
     paddingHorizontal: SPACING.sm,

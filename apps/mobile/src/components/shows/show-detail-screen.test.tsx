@@ -192,7 +192,7 @@ it('keeps the show if deleting is cancelled', async () => {
   expect(listShows(database)).toHaveLength(1);
 });
 
-it.each(['/shows/unknown', '/shows/unknown/edit'])('says that there is no show at %s', async (url) => {
+it.each(['/shows/unknown', '/shows/unknown/edit'])('reports a missing show at %s', async (url) => {
   await renderApp(await createTestContext(), url);
 
   expect(screen.getByRole('heading', { name: 'This show isn’t here' })).toBeOnTheScreen();

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { RestoredDraftNotice } from '@/components/drafts/restored-draft-notice';
 import { useUnsavedChangesDialog } from '@/components/drafts/unsaved-changes-dialog';
-import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { StackHeader } from '@/components/navigation/stack-header';
 import { Button } from '@/components/ui/button';
 import { ControlledTextField } from '@/components/ui/controlled-text-field';
@@ -17,6 +16,7 @@ import { LocationFields } from './location-fields';
 import { NewShowStageButtons } from './new-show-stage-buttons';
 import { SetListField } from './set-list-field';
 import { ShowDateField } from './show-date-field';
+import { ShowNotFoundScreen } from './show-not-found-screen';
 import { VenueField } from './venue-field';
 
 interface ShowEditorScreenProps extends ShowFormOptions {
@@ -33,7 +33,7 @@ export function ShowEditorScreen({ showId, sourceShowId, autoFocusField }: ShowE
     replaceScreen(`/shows/${id}`);
   }
 
-  if (editor.isMissing) return <NotFoundScreen title="This show isn’t here" />;
+  if (editor.isMissing) return <ShowNotFoundScreen />;
   return (
     <Screen>
       <StackHeader title={isNew ? 'New show' : 'Edit show'}>

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { VirtualList } from '@/components/ui/virtual-list';
-import { GUTTER, SPACING } from '@/constants/theme';
 import type { ShowSummary } from '@/data/shows/show-queries';
-import { formatMonth } from '@/lib/dates';
-import { formatShowTotals, groupShowsByMonth, type ShowMonth } from '@/lib/show-months';
+import { groupShowsByMonth, type ShowMonth } from '@/lib/show-months';
 
-import { SectionHeading } from './section-heading';
+import { MonthHeading } from './month-heading';
 import { ShowRow } from './show-row';
 
 const ESTIMATED_ROW_HEIGHT = 78;
@@ -34,13 +31,7 @@ interface ShowListProps {
 export function ShowList({ shows, searchText, onRowLimitReached, onOpenShow }: ShowListProps): ReactNode {
   function renderEntry({ item }: { item: ListEntry }): ReactNode {
     if (item.type === 'show') return <ShowRow show={item.show} onPress={() => onOpenShow(item.id)} />;
-    return (
-      <SectionHeading
-        title={formatMonth(item.month.startsAt)}
-        summary={formatShowTotals(item.month.shows)}
-        style={styles.monthHeading}
-      />
-    );
+    return <MonthHeading month={item.month} />;
   }
 
   return (
@@ -54,7 +45,3 @@ export function ShowList({ shows, searchText, onRowLimitReached, onOpenShow }: S
     />
   );
 }
-
-const styles = StyleSheet.create({
-  monthHeading: { paddingTop: SPACING.lg, paddingHorizontal: GUTTER },
-});

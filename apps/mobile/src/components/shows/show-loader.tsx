@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { StackHeader } from '@/components/navigation/stack-header';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import type { ShowDetail } from '@/data/shows/show-queries';
 import { useShowDetail } from '@/hooks/shows/use-show-queries';
+
+import { ShowNotFoundScreen } from './show-not-found-screen';
 
 interface ShowLoaderProps {
   showId: string;
@@ -20,7 +21,7 @@ export function ShowLoader({ showId, children }: ShowLoaderProps): ReactNode {
 
   if (showQuery.data) return children(showQuery.data);
   // A screen that is closing after it deleted its show is no longer focused.
-  if (showQuery.data === null && isFocused) return <NotFoundScreen title="This show isn’t here" />;
+  if (showQuery.data === null && isFocused) return <ShowNotFoundScreen />;
   return (
     <Screen>
       <StackHeader />

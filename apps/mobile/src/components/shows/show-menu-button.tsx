@@ -16,7 +16,7 @@ import { formatDateTime } from '@/lib/dates';
 function describeShowDeletion({ venueName, audioUri }: ShowDetail): string {
   const showOutcome = `Your show at ${venueName} goes to Trash, in Settings.`;
   if (audioUri === null) return `${showOutcome} Your bits and set lists stay.`;
-  return `${showOutcome} Its recording is deleted now and cannot be put back.`;
+  return `${showOutcome} Its recording is deleted now and can’t be put back.`;
 }
 
 export function ShowMenuButton({ show }: { show: ShowDetail }): ReactNode {
@@ -29,7 +29,7 @@ export function ShowMenuButton({ show }: { show: ShowDetail }): ReactNode {
     openSheet(
       <ConfirmDialog
         title="Delete this recording?"
-        message="It cannot be put back. The show keeps its time, notes, ratings and start times."
+        message="It can’t be put back. The show keeps its time, notes, ratings and start times."
         confirmLabel="Delete"
         isDestructive
         onConfirm={() => deleteRecording(show.id)}

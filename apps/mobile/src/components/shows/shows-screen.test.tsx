@@ -16,7 +16,7 @@ async function renderTwoShows() {
   await renderApp(testContext, '/shows');
 }
 
-it('invites the first show', async () => {
+it('displays the empty state without shows', async () => {
   await renderApp(await createTestContext(), '/shows');
 
   expect(screen.getByRole('heading', { name: 'Log your first show.' })).toBeOnTheScreen();

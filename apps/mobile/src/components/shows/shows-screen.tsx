@@ -68,7 +68,7 @@ function NoShowsState({ onCreate }: { onCreate: () => void }): ReactNode {
     <EmptyState
       icon={MicVocal}
       title="Log your first show."
-      message="Keep track of every room you play, the set you did and how long you ran."
+      message="Every room you play, the set you did and how long you ran."
     >
       <Button label="Log a show" icon={Plus} onPress={onCreate} />
     </EmptyState>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { PerformedJokeSummary } from '@/data/shows/performed-joke-queries';
 
-import { describePerformedJoke } from './performed-joke-description';
+import { PerformedJokeLabel } from './performed-joke-label';
 
 interface SortablePerformedJokeRowProps {
   performedJoke: PerformedJokeSummary;
@@ -13,18 +12,10 @@ interface SortablePerformedJokeRowProps {
 }
 
 export function SortablePerformedJokeRow({ performedJoke, dragHandle }: SortablePerformedJokeRowProps): ReactNode {
-  const description = describePerformedJoke(performedJoke);
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {performedJoke.title}
-        </AppText>
-        {description !== '' && (
-          <AppText variant="secondary" color="foregroundMuted" isTabular>
-            {description}
-          </AppText>
-        )}
+        <PerformedJokeLabel performedJoke={performedJoke} />
       </View>
       {dragHandle}
     </View>

@@ -13,6 +13,7 @@ import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useRemovePerformedJoke, useSetJokeStart } from '@/hooks/shows/use-performed-joke-mutations';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { formatDuration } from '@/lib/duration';
+import { isJokeDeleted } from '@/lib/show-status';
 
 /** Returns the function that opens the menu. It offers the playback position at that moment as the start time. */
 export function usePerformedJokeMenu(
@@ -23,7 +24,7 @@ export function usePerformedJokeMenu(
   const openSheet = useOpenSheet();
   const { mutate: setStart } = useSetJokeStart();
   const { mutate: removeJoke } = useRemovePerformedJoke();
-  const { id, jokeId, title, startSec, jokeDurationSec } = performedJoke;
+  const { id, jokeId, title, startSec } = performedJoke;
 
   function openStartTimeSheet(initialSec: number): void {
     const maxSec = playback?.durationSec ?? MAX_SET_LENGTH_SEC;
@@ -56,7 +57,7 @@ export function usePerformedJokeMenu(
             <MenuItem icon={FlagOff} label="Clear start time" onPress={() => setStart({ id, startSec: null })} />
           </>
         )}
-        {jokeDurationSec !== null && (
+        {!isJokeDeleted(performedJoke) && (
           <MenuItem icon={NotebookPen} label="Open bit" onPress={() => pushScreen(`/jokes/${jokeId}`)} />
         )}
         <MenuItem icon={CircleMinus} label="Remove from show" isDestructive onPress={() => removeJoke(performedJoke)} />

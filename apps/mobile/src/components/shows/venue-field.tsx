@@ -13,6 +13,14 @@ import { getVenueKey, suggestVenues, type Venue } from '@/lib/venue';
 const VENUE_FIELD_NAMES = ['venueName', 'city', 'state'] as const;
 const MAX_LABEL_PART_LENGTH = 30;
 
+export const VENUE_NAME_FIELD_PROPS = {
+  label: 'Venue',
+  placeholder: 'Club, bar or open mic',
+  characterLimit: MAX_VENUE_NAME_LENGTH,
+  autoCapitalize: 'words',
+  autoCorrect: false,
+} as const;
+
 function getSuggestionLabel({ venueName, city }: Venue): string {
   return [venueName, city]
     .filter(Boolean)
@@ -40,12 +48,8 @@ export function VenueField({ form: { control, setValue, setFocus }, autoFocus }:
       <ControlledTextField
         control={control}
         name="venueName"
-        label="Venue"
-        placeholder="Club, bar or open mic"
-        characterLimit={MAX_VENUE_NAME_LENGTH}
+        {...VENUE_NAME_FIELD_PROPS}
         autoFocus={autoFocus}
-        autoCapitalize="words"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('city')}
