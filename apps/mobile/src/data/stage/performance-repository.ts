@@ -78,8 +78,8 @@ export function completeTiming(database: Database, performance: ActivePerformanc
 export function completeRecording(database: Database, performance: ActivePerformance, recording: Recording): string {
   return runWrite(database, () => {
     const showId = findOrCreateShow(database, performance).id;
-    const replacedAudioUri = attachRecording(database, showId, recording);
-    enqueueFileDeletions(database, performance.segmentPaths.concat(replacedAudioUri ?? []));
+    attachRecording(database, showId, recording);
+    enqueueFileDeletions(database, performance.segmentPaths);
     replaceStartTimes(database, showId, performance);
     deleteDeviceState(database, STATE_KEYS[performance.mode]);
     return showId;
