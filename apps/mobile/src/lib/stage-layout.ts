@@ -2,9 +2,9 @@ import clamp from 'lodash/clamp';
 
 import type { Size } from './digit-layout';
 
-// The window heights at which the stage has scale 1.
-const PORTRAIT_BASE_HEIGHT = 852;
-const LANDSCAPE_BASE_HEIGHT = 540;
+// The smallest windows in which the stage has scale 1.
+const PORTRAIT_BASE_SIZE = { width: 393, height: 852 };
+const LANDSCAPE_BASE_SIZE = { width: 786, height: 540 };
 const MIN_SCALE = 0.7;
 const MAX_SCALE = 1.5;
 
@@ -13,7 +13,8 @@ const MIN_JOKE_ROW_HEIGHT = 18;
 
 /** The factor by which the stage's controls and text grow or shrink with the window. */
 export function calculateStageScale({ width, height }: Size): number {
-  return clamp(height / (width > height ? LANDSCAPE_BASE_HEIGHT : PORTRAIT_BASE_HEIGHT), MIN_SCALE, MAX_SCALE);
+  const baseSize = width > height ? LANDSCAPE_BASE_SIZE : PORTRAIT_BASE_SIZE;
+  return clamp(Math.min(width / baseSize.width, height / baseSize.height), MIN_SCALE, MAX_SCALE);
 }
 
 /** Fits up to twelve jokes in `listHeight`. A longer list ends in half a row, which indicates that it scrolls. */

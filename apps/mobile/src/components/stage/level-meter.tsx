@@ -24,8 +24,7 @@ export function LevelMeter(): ReactNode {
   const colors = useColors();
   const scale = useStageScale();
 
-  if (isSignalLost)
-    return <StageNotice message="No sound is coming in. A call or another app may have the microphone." />;
+  if (isSignalLost) return <StageNotice message="No sound is coming in. A call may have the microphone." />;
   return (
     <View role="img" aria-label="Microphone level" accessible>
       <Svg width="100%" height={HEIGHT * scale} viewBox={`0 0 ${recentLevels.length * BAR_PITCH} ${HEIGHT}`}>

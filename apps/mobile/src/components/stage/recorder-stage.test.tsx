@@ -95,7 +95,7 @@ it.each([
   expect(screen.getByRole('timer')).toHaveStyle({ color });
 });
 
-it('says why it paused in the background', async () => {
+it('reports the reason for a pause in the background', async () => {
   await runRecorder();
 
   await emitAppState('background');
@@ -113,7 +113,7 @@ it('announces an interruption to screen readers', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/^A call/));
 });
 
-it('keeps recording in the background once that is switched on', async () => {
+it('keeps recording in the background once background recording is enabled', async () => {
   await (await createShowContext()).openRecorder();
   await pressControl('Keep recording when the screen is locked', 'switch');
   await pressControl('Start');
@@ -163,7 +163,7 @@ it('saves on Stop', async () => {
   expect(getShow()?.audioDurationSec).toBe(3);
 });
 
-it('keeps recording while Close asks what to do', async () => {
+it('keeps recording while the prompt after Close is open', async () => {
   const { microphone } = await runRecorder();
 
   await pressControl('Close');

@@ -38,7 +38,7 @@ export function RecordingSaveView({ onPostpone }: { onPostpone: () => void }): R
         <EmptyState
           icon={HardDrive}
           title="Couldn’t finish saving"
-          message="Your audio is still on this device. Free up some space, then try again. Setlight also tries each time it starts."
+          message="Your audio is still on this device. Free up some space, then try again."
         >
           <Button label="Try again" onPress={retrySave} />
           <Button

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetActions } from '@/components/ui/sheet-actions';
+import { TextButton } from '@/components/ui/text-button';
 import { useCloseSheet } from '@/hooks/ui/use-sheet';
 import type { PerformancePlan } from '@/lib/active-performance';
 import { formatDuration } from '@/lib/duration';
@@ -23,7 +23,7 @@ function buildMessage({ showInput, previousDurationSec }: PerformancePlan): stri
   return `It replaces the ${formatDuration(previousDurationSec)} saved for this show${venueSuffix}.`;
 }
 
-/** Not dismissible, because a stray tap on the backdrop would cancel the stop and lose its time. */
+/** Not dismissible, because an accidental tap on the backdrop would cancel the stop and lose its time. */
 export function SaveDurationSheet({
   plan,
   durationSec,
@@ -51,7 +51,7 @@ export function SaveDurationSheet({
             onConfirm={() => onSave(closeSheet)}
             onCancel={onCancel}
           />
-          <Button label="Discard this time" variant="link" onPress={handleDiscard} />
+          <TextButton label="Discard this time" color="error" onPress={handleDiscard} />
         </>
       }
     />

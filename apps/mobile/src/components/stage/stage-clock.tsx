@@ -7,14 +7,16 @@ import type { Size } from '@/lib/digit-layout';
 import { Countdown } from './countdown';
 import { ElapsedDigits } from './elapsed-digits';
 
-const MIN_DIGITS_HEIGHT = 60;
+const MIN_DIGITS_HEIGHT = 56;
 const MIN_DIGITS_HEIGHT_ABOVE_JOKES = 100;
 const COUNTDOWN_HEIGHT = 42;
+// The remainder is padding around the digits.
+const DIGITS_FILL_RATIO = 0.9;
 
 interface StageClockProps {
   isPaused: boolean;
   hasCountdown: boolean;
-  /** A joke list below takes all the height that the clock does not reserve. */
+  /** Raises the minimum height, because a joke list below can fill the rest. */
   isAboveJokes: boolean;
 }
 
@@ -25,6 +27,7 @@ export function StageClock({ isPaused, hasCountdown, isAboveJokes }: StageClockP
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
   const { width, height } = measuredSize ?? windowSize;
   const countdownHeight = hasCountdown ? COUNTDOWN_HEIGHT * scale : 0;
+  const digitBounds = { width: width * DIGITS_FILL_RATIO, height: (height - countdownHeight) * DIGITS_FILL_RATIO };
   const minHeight = (isAboveJokes ? MIN_DIGITS_HEIGHT_ABOVE_JOKES : MIN_DIGITS_HEIGHT) * scale + countdownHeight;
 
   return (
@@ -32,7 +35,7 @@ export function StageClock({ isPaused, hasCountdown, isAboveJokes }: StageClockP
       onLayout={(event) => setMeasuredSize(event.nativeEvent.layout)}
       style={[styles.clock, { flexBasis: minHeight }, measuredSize === null && styles.unmeasured]}
     >
-      <ElapsedDigits bounds={{ width, height: height - countdownHeight }} isDimmed={isPaused} />
+      <ElapsedDigits bounds={digitBounds} isDimmed={isPaused} />
       {hasCountdown && <Countdown height={countdownHeight} />}
     </View>
   );

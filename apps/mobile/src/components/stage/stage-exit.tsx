@@ -10,7 +10,7 @@ interface StageExitProps {
   onLeave: (showId: string | null) => void;
 }
 
-/** Reports `outcome` and leaves. It does so in an effect, when the performance's removal guards have unmounted. */
+/** Reports `outcome` and calls `onLeave` in an effect, which runs after the stage's `usePreventRemove` unmounts. */
 export function StageExit({ outcome, onLeave }: StageExitProps): ReactNode {
   const { displayToast } = useToaster();
 

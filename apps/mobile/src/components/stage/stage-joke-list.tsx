@@ -31,7 +31,7 @@ interface StageJokeListProps {
   pressProps?: PressableProps;
 }
 
-/** Sizes its text to the space that it gets, and keeps the current joke and the next ones in view. */
+/** Scales its text to its measured size, and keeps the current joke and the next ones in view. */
 export function StageJokeList({ jokes, currentIndex, isScrollEnabled, pressProps }: StageJokeListProps): ReactNode {
   const styles = useStyles();
   const listRef = useRef<FlatList<StageJoke>>(null);
@@ -88,7 +88,7 @@ export function StageJokeList({ jokes, currentIndex, isScrollEnabled, pressProps
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // The list gives up its space before the controls do.
+  // A flexShrink far above that of the controls makes the list shrink first.
   list: { flexGrow: 0, flexShrink: 1000 },
   row: {
     justifyContent: 'center',

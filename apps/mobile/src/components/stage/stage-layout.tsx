@@ -41,13 +41,14 @@ export function StageLayout({
   useClockTicks();
 
   // Each margin clears both the safe area and StageBorder.
-  const gutter = GUTTER * Math.max(1, scale);
+  const gutter = Math.max(GUTTER, SPACING.xl * scale);
   const margins = {
-    marginTop: Math.max(top + SPACING.sm, SPACING.md),
-    marginBottom: Math.max(bottom + SPACING.sm, SPACING.md),
+    marginTop: Math.max(top + SPACING.sm, gutter),
+    marginBottom: Math.max(bottom + SPACING.sm, gutter),
     marginLeft: left + gutter,
     marginRight: right + gutter,
   };
+  const controlSpacing = { gap: SPACING.md * scale, marginTop: SPACING.sm * scale };
 
   const jokeList = setup.jokes.length > 0 && (
     <StageJokeList
@@ -71,7 +72,7 @@ export function StageLayout({
           />
           {indicator && <View style={styles.centered}>{indicator}</View>}
           {!isLandscape && jokeList}
-          <View style={[styles.centered, styles.controls, { gap: SPACING.md * scale }]}>{children}</View>
+          <View style={[styles.centered, styles.controls, controlSpacing]}>{children}</View>
         </View>
         {isLandscape && jokeList && <View style={styles.column}>{jokeList}</View>}
       </View>

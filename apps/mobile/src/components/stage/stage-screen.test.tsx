@@ -47,7 +47,7 @@ describe('Perform', () => {
     expect(getShows()[0]).toMatchObject({ venueName: 'Unnamed venue', setListName: 'Tight five', durationSec: 3 });
   });
 
-  it('takes a recent venue in one tap', async () => {
+  it('selects a recent venue in one tap', async () => {
     const { getShows } = await openRecorderFromSetList();
     await recordThreeSeconds();
 
@@ -66,7 +66,7 @@ describe('Perform', () => {
     expect(screen.getByRole('heading', { name: 'Corner Tap' })).toBeOnTheScreen();
   });
 
-  it('discards a rehearsal', async () => {
+  it('discards the saved show from the venue prompt', async () => {
     const { getShows } = await openRecorderFromSetList();
     await recordThreeSeconds();
 
@@ -110,7 +110,7 @@ describe('from the editor of a new show', () => {
     expect(await screen.findByRole('heading', { name: 'Corner Tap' })).toBeOnTheScreen();
   });
 
-  it('leaves no editor behind the saved show', async () => {
+  it('removes the editor from the navigation stack', async () => {
     await recordThreeSeconds();
 
     await pressControl('Back');
@@ -119,7 +119,7 @@ describe('from the editor of a new show', () => {
   });
 });
 
-it('turns the time warning off in the settings', async () => {
+it('disables the time warning in the settings', async () => {
   await openScreen(() => '/settings/stage');
 
   await pressControl('The light, 1:00 before');

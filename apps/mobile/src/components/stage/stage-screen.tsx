@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
-import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { ShowNotFoundScreen } from '@/components/shows/show-not-found-screen';
 import { QueryContent } from '@/components/ui/query-content';
 import { useActivePerformance, usePerformanceOutcome } from '@/hooks/stage/use-active-performance';
 import { usePerformanceSetup } from '@/hooks/stage/use-performance-setup';
@@ -44,7 +44,7 @@ function StageContent({ mode, showId }: StageScreenProps): ReactNode {
     const Stage = setup.mode === 'recorder' ? RecorderStage : TimerStage;
     return <Stage setup={setup} onTargetChange={changeTarget} onStarted={releaseEditor} />;
   }
-  if (planQuery.data === null) return <NotFoundScreen title="This show isn’t here" />;
+  if (planQuery.data === null) return <ShowNotFoundScreen />;
   return (
     <StagePage onClose={() => leaveStage(null)}>
       <QueryContent query={planQuery}>{() => null}</QueryContent>

@@ -28,7 +28,7 @@ async function runTimer(savedDurationSec: number | null = null) {
   return testContext;
 }
 
-async function holdTimer(durationMs = 1_000) {
+async function longPressTimer(durationMs = 1_000) {
   const surface = screen.getByRole('button', { name: 'Pause timer' });
   await fireEvent(surface, 'pressIn');
   await fireEvent(surface, 'longPress');
@@ -36,7 +36,7 @@ async function holdTimer(durationMs = 1_000) {
   await fireEvent(surface, 'pressOut');
 }
 
-it('waits at 0:00 until it is tapped', async () => {
+it('stays at 0:00 until it is tapped', async () => {
   await openTimer();
 
   await advanceTime(5_000);
@@ -44,7 +44,7 @@ it('waits at 0:00 until it is tapped', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('0:00');
 });
 
-it('draws white digits in the light appearance', async () => {
+it('renders white digits in the light appearance', async () => {
   await openTimer();
 
   expect(screen.getByRole('timer')).toHaveStyle({ color: '#FFFFFF' });
@@ -97,7 +97,7 @@ it('displays a progress ring during a long press', async () => {
 it('keeps timing if a long press is released early', async () => {
   await runTimer();
 
-  await holdTimer(300);
+  await longPressTimer(300);
   await advanceTime(2_000);
 
   expect(screen.getByRole('heading', { name: 'Timing' })).toBeOnTheScreen();
@@ -105,7 +105,7 @@ it('keeps timing if a long press is released early', async () => {
 
 it('saves the duration at the start of the long press', async () => {
   const { getSavedDurationSec } = await runTimer();
-  await holdTimer();
+  await longPressTimer();
   await advanceTime(10_000);
 
   await pressControl('Save');
@@ -115,7 +115,7 @@ it('saves the duration at the start of the long press', async () => {
 
 it.each(['Save', 'Discard this time'])('leaves the stage after "%s"', async (buttonName) => {
   await runTimer();
-  await holdTimer();
+  await longPressTimer();
 
   await pressControl(buttonName);
 
@@ -125,14 +125,14 @@ it.each(['Save', 'Discard this time'])('leaves the stage after "%s"', async (but
 it('names the duration that a save would replace', async () => {
   await runTimer(612);
 
-  await holdTimer();
+  await longPressTimer();
 
   expect(screen.getByText('It replaces the 10:12 saved for this show at Laugh Cellar.')).toBeOnTheScreen();
 });
 
 it('loses no time to a cancelled stop', async () => {
   await runTimer();
-  await holdTimer();
+  await longPressTimer();
   await advanceTime(10_500);
 
   await pressControl('Keep timing');
@@ -142,7 +142,7 @@ it('loses no time to a cancelled stop', async () => {
 
 it('keeps the confirmation open if the save fails', async () => {
   const { database } = await runTimer();
-  await holdTimer();
+  await longPressTimer();
   rejectWrites(database);
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
@@ -165,7 +165,7 @@ it('stops on the screen reader action', async () => {
 it.each([
   ['Close', () => pressControl('Close')],
   ['Back', () => act(async () => router.back())],
-])('asks before %s leaves a running timer', async (_name, leaveScreen) => {
+])('asks for confirmation before %s leaves a running timer', async (_name, leaveScreen) => {
   await runTimer();
 
   await leaveScreen();
@@ -193,7 +193,7 @@ it('reopens a running timer after a relaunch', async () => {
 
 it('reopens an unanswered confirmation after a relaunch', async () => {
   const testContext = await runTimer();
-  await holdTimer();
+  await longPressTimer();
 
   await relaunchApp(testContext);
 
@@ -212,7 +212,7 @@ describe('with a draft at relaunch', () => {
   });
 
   it('offers the draft once the performance ends', async () => {
-    await holdTimer();
+    await longPressTimer();
 
     await pressControl('Save');
 

@@ -16,14 +16,14 @@ interface StageOpeners {
   openStageForShow: (mode: PerformanceMode, show: ShowDetail) => void;
   /**
    * The show is created when the performance starts, dated then; `showInput.venueName` may be blank.
-   * `discardEditorValues` is called at that moment, and must lift the calling editor's removal guard.
+   * `discardEditorValues` is called at that moment, and must disable the calling editor's `usePreventRemove`.
    */
   openStageForNewShow: (mode: PerformanceMode, showInput: ShowInput, discardEditorValues?: () => void) => void;
 }
 
 function describeReplacement(mode: PerformanceMode, { audioUri }: ShowDetail): string {
-  if (audioUri === null) return 'Its time and start times go when you save the new ones.';
-  if (mode === 'timer') return 'Its time goes when you save the new one. Its recording stays.';
+  if (audioUri === null) return 'Its time and start times are replaced when you save.';
+  if (mode === 'timer') return 'Its time is replaced when you save. Its recording stays.';
   return 'Its recording and start times are deleted once the new recording is saved.';
 }
 

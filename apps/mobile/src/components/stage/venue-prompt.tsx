@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_VENUE_NAME_LENGTH } from '@setlight/schema';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { VENUE_NAME_FIELD_PROPS } from '@/components/shows/venue-field';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ControlledTextField } from '@/components/ui/controlled-text-field';
@@ -75,11 +75,7 @@ export function VenuePrompt({ outcome, onLeave }: VenuePromptProps): ReactNode {
         <ControlledTextField
           control={control}
           name="venueName"
-          label="Venue"
-          placeholder="Club, bar or open mic"
-          characterLimit={MAX_VENUE_NAME_LENGTH}
-          autoCapitalize="words"
-          autoCorrect={false}
+          {...VENUE_NAME_FIELD_PROPS}
           enterKeyHint="done"
           onSubmitEditing={submitVenueName}
         />

@@ -74,8 +74,9 @@ export function createPerformanceController(database: Database, services: Record
       performance$.set(insertActivePerformance(database, performance));
       return;
     }
-    if (unsavedRecording$.peek())
+    if (unsavedRecording$.peek()) {
       throw new Error('unsavedRecording$ must be saved or discarded before a new recording');
+    }
     // The clocks start when the recorder is prepared, not when it is requested.
     await recorder.startSegment(performance, (path) => {
       performance$.set(insertActivePerformance(database, addSegment(startPerformance(setup, Date.now()), path)));

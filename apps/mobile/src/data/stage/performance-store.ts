@@ -36,7 +36,7 @@ interface PerformanceStore {
   discard: (performance: ActivePerformance) => void;
 }
 
-/** A stored timer continues. A stored recording lost its recorder with the process, so it is stopped. */
+/** A stored timer continues. A stored recording is stopped, because its recorder ended with the previous process. */
 export function createPerformanceStore(database: Database, files: FileStore): PerformanceStore {
   deleteQueuedFiles(database, files);
   const storedTiming = readStoredPerformance(database, 'timer');
@@ -64,7 +64,7 @@ export function createPerformanceStore(database: Database, files: FileStore): Pe
   }
 
   function discardPerformance(performance: ActivePerformance, status: 'discarded' | 'empty' = 'discarded'): void {
-    // The files go first, because on a full disk the write needs their space.
+    // The files are deleted first, because on a full disk the write needs their space.
     deleteUnattachedFiles(database, files, performance.segmentPaths);
     endPerformance(performance, buildUnsavedOutcome(performance, status));
     discardActivePerformance(database, performance);

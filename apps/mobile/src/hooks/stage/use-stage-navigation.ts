@@ -6,7 +6,7 @@ import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useNewShowRequest } from './use-new-show-request';
 
 interface StageNavigation {
-  /** Call it once the show is stored. If an editor opened the stage, its unsaved values are now that show's. */
+  /** Discards the unsaved values of the editor that opened the stage, if any. Call it once the show is stored. */
   releaseEditor: () => void;
   /** Leaves for the show `showId`, or for the previous screen if that is null. */
   leaveStage: (showId: string | null) => void;
