@@ -5,7 +5,7 @@ import type { ActivePerformance } from '@/lib/active-performance';
 
 import { StageButton } from './stage-button';
 
-// This button mounts at the position of Start, so it must ignore the second tap of a double tap.
+// This button replaces Start or Resume, so it must ignore the second tap of a double tap.
 const ACTIVATION_DELAY_MS = 400;
 
 export function NextJokeButton({ performance }: { performance: ActivePerformance }): ReactNode {

@@ -1,4 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
 import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
@@ -8,25 +7,18 @@ import { Button } from '@/components/ui/button';
 import { SPACING } from '@/constants/theme';
 import { usePerformanceCommand } from '@/hooks/stage/use-performance-command';
 
-export const START_FAILURE_MESSAGE =
-  'Couldn’t start recording. End any call, and check that this device has free space.';
-
+/** Pause stays mounted while `isPaused`, so that a double tap on it cannot hit Stop. */
 export function RecorderControls({ isPaused }: { isPaused: boolean }): ReactNode {
   const runCommand = usePerformanceCommand();
-
-  function togglePause(): void {
-    if (isPaused) runCommand((controller) => controller.resume(), START_FAILURE_MESSAGE);
-    else runCommand((controller) => controller.pause());
-  }
-
   return (
     <View style={styles.controls}>
       <Button
-        label={isPaused ? 'Resume' : 'Pause'}
-        icon={isPaused ? Circle : Pause}
+        label="Pause"
+        icon={Pause}
         isIconFilled
-        variant={isPaused ? 'destructive' : 'secondary'}
-        onPress={togglePause}
+        variant="secondary"
+        disabled={isPaused}
+        onPress={() => runCommand((controller) => controller.pause())}
         style={styles.control}
       />
       <Button

@@ -148,6 +148,15 @@ describe('while locked', () => {
     expect(screen.getByLabelText('Current bit: Gym')).toBeOnTheScreen();
   });
 
+  it('still resumes after an interruption', async () => {
+    await emitAppState('background');
+    await emitAppState('active');
+
+    await pressControl('Resume');
+
+    expect(screen.getByRole('heading', { name: 'Recording' })).toBeOnTheScreen();
+  });
+
   it('unlocks on a long press', async () => {
     await fireEvent(screen.getByRole('button', { name: 'Hold to unlock' }), 'longPress');
 

@@ -9,13 +9,15 @@ import { LevelMeter } from './level-meter';
 import { MicrophoneDeniedView } from './microphone-denied-view';
 import { NextJokeButton } from './next-joke-button';
 import { PauseNotice } from './pause-notice';
-import { RecorderControls, START_FAILURE_MESSAGE } from './recorder-controls';
+import { RecorderControls } from './recorder-controls';
 import { RecorderOptions } from './recorder-options';
 import { StageButton } from './stage-button';
 import { LOCKED_HINT, StageHint } from './stage-hint';
 import { StageLayout } from './stage-layout';
 import type { StageProps } from './stage-props';
 import { useLeaveRecordingPrompt } from './use-leave-recording-prompt';
+
+const START_FAILURE_MESSAGE = 'Couldn’t start recording. End any call, and check that this device has free space.';
 
 export function RecorderStage({ setup, onTargetChange, onStarted }: StageProps): ReactNode {
   const performance = useActivePerformance();
@@ -29,11 +31,19 @@ export function RecorderStage({ setup, onTargetChange, onStarted }: StageProps):
     runCommand((controller) => controller.start(setup).then(onStarted), START_FAILURE_MESSAGE);
   }
 
+  function resumeRecording(): void {
+    runCommand((controller) => controller.resume(), START_FAILURE_MESSAGE);
+  }
+
   if (performance) {
     const { pauseReason } = performance;
     return (
       <StageLayout {...layoutProps} indicator={pauseReason ? <PauseNotice reason={pauseReason} /> : <LevelMeter />}>
-        <NextJokeButton performance={performance} />
+        {pauseReason ? (
+          <StageButton label="Resume" icon={Circle} fill="error" onPress={resumeRecording} />
+        ) : (
+          <NextJokeButton performance={performance} />
+        )}
         {isLocked ? <StageHint text={LOCKED_HINT} /> : <RecorderControls isPaused={pauseReason !== null} />}
       </StageLayout>
     );
