@@ -1,18 +1,16 @@
 import VolumeOff from 'lucide-react-native/icons/volume-off';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 
 export function PlaybackErrorCard({ title, onRetry }: { title: string; onRetry?: () => void }): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
+  useAnnouncement(title);
   return (
     <Card style={styles.card}>
       <Icon icon={VolumeOff} color="warning" size={24} />

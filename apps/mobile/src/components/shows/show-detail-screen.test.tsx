@@ -1,8 +1,9 @@
 import type { ShowInput } from '@setlight/schema';
 import { createJokesWithTitles } from '@test/builders';
-import { advanceTime, createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
+import { performAccessibilityAction } from '@test/device-events';
+import { createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
 import { buildShowInput, createShowWithJokes, FUTURE_TIMESTAMP } from '@test/show-builders';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { deleteJoke } from '@/data/jokes/joke-repository';
 import { findShow, listShows } from '@/data/shows/show-queries';
@@ -15,12 +16,6 @@ async function openShow(overrides: Partial<ShowInput> = {}) {
   await renderApp(testContext, '/shows');
   await pressControl(/^Laugh Cellar/);
   return { database: testContext.database, setList };
-}
-
-async function performAccessibilityAction(controlName: string, actionName: string) {
-  const control = screen.getByRole('button', { name: controlName });
-  await fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTime(0);
 }
 
 function listJokeTitles() {

@@ -19,7 +19,7 @@ interface SaveDurationSheetProps {
 
 function buildMessage({ showInput, previousDurationSec }: PerformancePlan): string {
   const venueSuffix = isUnnamedVenue(showInput) ? '' : ` at ${showInput.venueName}`;
-  if (previousDurationSec === null) return `That’s your time on stage${venueSuffix}.`;
+  if (previousDurationSec === null) return `It’s logged as the length of your set${venueSuffix}.`;
   return `It replaces the ${formatDuration(previousDurationSec)} saved for this show${venueSuffix}.`;
 }
 

@@ -1,21 +1,18 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { getTintColor, RADIUS, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 
 import { MAX_STAGE_FONT_SCALE } from './stage-style';
 
 export function StageNotice({ message }: { message: string }): ReactNode {
   const styles = useStyles();
-  // Neither iOS nor Android announces a view for its alert role.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <View role="alert" accessible style={styles.notice}>
       <Icon icon={TriangleAlert} color="warning" />
