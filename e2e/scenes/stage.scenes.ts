@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getControl, tapControl } from '../support/controls';
+import { fillField, getControl, tapControl } from '../support/controls';
 import { defineScene } from '../support/scenes';
 import { advanceClock, runRecorder, runTimer, startTouchOnDigits, stopTimer, tapDigits } from '../support/stage';
 
@@ -81,6 +81,16 @@ definePerformScene('stage-venue-prompt', 'typical', async (page) => {
   await runRecorder(page, 92);
   await tapControl(page, 'Stop');
   await getControl(page, 'Where was that?', 'heading').waitFor();
+});
+definePerformScene('stage-venue-prompt-new-venue', 'typical', async (page) => {
+  await runRecorder(page, 92);
+  await tapControl(page, 'Stop');
+  await fillField(page, 'Venue', 'The Attic');
+});
+definePerformScene('stage-discard-recording', 'typical', async (page) => {
+  await runRecorder(page, 92);
+  await tapControl(page, 'Close');
+  await tapControl(page, 'Discard this recording');
 });
 definePerformScene('stage-timer-ready', 'typical', (page) => tapControl(page, 'Time it'));
 definePerformScene('stage-timer-warning', 'typical', async (page) => {

@@ -31,3 +31,11 @@ export function suggestVenues(venues: readonly Venue[], enteredVenue: Pick<Venue
   if (matches.some((venue) => getVenueKey(venue) === enteredKey)) return [];
   return matches.slice(0, MAX_SUGGESTION_COUNT);
 }
+
+/** Returns the only one of `venues` with the entered name if no location is entered, and otherwise `enteredVenue`. */
+export function resolveVenue(venues: readonly Venue[], enteredVenue: Venue): Venue {
+  if (formatLocation(enteredVenue) !== '') return enteredVenue;
+  const enteredKey = getVenueKey(enteredVenue);
+  const [match, otherMatch] = venues.filter(({ venueName }) => getVenueKey({ venueName, city: '' }) === enteredKey);
+  return match && !otherMatch ? match : enteredVenue;
+}

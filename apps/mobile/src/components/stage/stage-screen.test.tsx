@@ -66,6 +66,20 @@ describe('Perform', () => {
     expect(screen.getByRole('heading', { name: 'Corner Tap' })).toBeOnTheScreen();
   });
 
+  it.each([
+    ['laugh cellar ', '', { venueName: 'Laugh Cellar', city: 'Red Deer' }],
+    ['Corner Tap', 'Edmonton', { venueName: 'Corner Tap', city: 'Edmonton' }],
+  ])('saves the venue "%s" with the city "%s" as %j', async (venueName, city, expected) => {
+    const { getShows } = await openRecorderFromSetList();
+    await recordThreeSeconds();
+    await enterText('Venue', venueName);
+    await enterText('City', city);
+
+    await pressControl('Save');
+
+    expect(getShows()[0]).toMatchObject(expected);
+  });
+
   it('discards the saved show from the venue prompt', async () => {
     const { getShows } = await openRecorderFromSetList();
     await recordThreeSeconds();

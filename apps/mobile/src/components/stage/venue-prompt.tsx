@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ShowInput } from '@setlight/schema';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { LocationFields } from '@/components/shows/location-fields';
 import { VENUE_NAME_FIELD_PROPS } from '@/components/shows/venue-field';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -19,14 +21,13 @@ import { useVenues } from '@/hooks/shows/use-show-queries';
 import { useSetShowVenue } from '@/hooks/stage/use-set-show-venue';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { trimmedShowInputSchema } from '@/lib/show-input';
-import { formatLocation, getVenueKey, suggestVenues, type Venue } from '@/lib/venue';
+import { formatLocation, getVenueKey, resolveVenue, suggestVenues, type Venue } from '@/lib/venue';
 
 import { DiscardRecordingDialog } from './discard-recording-dialog';
 import { describeSavedOutcome } from './outcome-message';
 import { StagePage } from './stage-page';
 
 const RECENT_VENUE_COUNT = 3;
-const venueNameSchema = trimmedShowInputSchema.pick({ venueName: true });
 
 interface VenuePromptProps {
   outcome: SavedOutcome;
@@ -39,19 +40,20 @@ export function VenuePrompt({ outcome, onLeave }: VenuePromptProps): ReactNode {
   const openSheet = useOpenSheet();
   const venueMutation = useSetShowVenue(showId);
   const deleteMutation = useDeleteShow();
-  const { control, handleSubmit } = useForm({
-    defaultValues: { venueName: '' },
-    resolver: zodResolver(venueNameSchema),
+  const { control, handleSubmit } = useForm<ShowInput>({
+    defaultValues: { ...outcome.showInput, venueName: '' },
+    resolver: zodResolver(trimmedShowInputSchema.required()),
   });
   const venueName = useWatch({ control, name: 'venueName' });
-  const recentVenues = suggestVenues(useVenues().data ?? [], { venueName, city: '' }).slice(0, RECENT_VENUE_COUNT);
+  const venues = useVenues().data ?? [];
+  const recentVenues = suggestVenues(venues, { venueName, city: '' }).slice(0, RECENT_VENUE_COUNT);
 
-  function saveVenue(venue: Partial<Venue>): void {
+  function saveVenue(venue: Venue): void {
     venueMutation.mutate(venue, { onSuccess: () => onLeave(showId) });
   }
 
-  function submitVenueName(): void {
-    void handleSubmit(saveVenue)();
+  function submitForm(): void {
+    void handleSubmit((values) => saveVenue(resolveVenue(venues, values)))();
   }
 
   function deleteShow(): void {
@@ -77,7 +79,7 @@ export function VenuePrompt({ outcome, onLeave }: VenuePromptProps): ReactNode {
           name="venueName"
           {...VENUE_NAME_FIELD_PROPS}
           enterKeyHint="done"
-          onSubmitEditing={submitVenueName}
+          onSubmitEditing={submitForm}
         />
         {recentVenues.length > 0 && (
           <ListGroup title="Recent venues">
@@ -96,7 +98,10 @@ export function VenuePrompt({ outcome, onLeave }: VenuePromptProps): ReactNode {
         {venueName === '' ? (
           <Button label="Name it later" variant="secondary" onPress={() => onLeave(showId)} />
         ) : (
-          <Button label="Save" onPress={submitVenueName} />
+          <>
+            <LocationFields control={control} />
+            <Button label="Save" onPress={submitForm} />
+          </>
         )}
         <TextButton label="Discard, it was a rehearsal" color="error" onPress={discardShow} />
       </ScreenScrollView>

@@ -1,3 +1,5 @@
+import type { ShowInput } from '@setlight/schema';
+
 import type { ActivePerformance, PerformanceMode } from '@/lib/active-performance';
 import { isUnnamedVenue } from '@/lib/venue';
 
@@ -5,6 +7,7 @@ export interface SavedOutcome {
   status: 'saved';
   mode: PerformanceMode;
   showId: string;
+  showInput: ShowInput;
   durationSec: number;
   /** The recording was left unsaved by an earlier process. */
   isRecovered: boolean;
@@ -24,7 +27,7 @@ export function buildSavedOutcome(
   { mode, showInput, deletesShowOnDiscard }: ActivePerformance,
   result: Pick<SavedOutcome, 'showId' | 'durationSec' | 'isRecovered'>,
 ): SavedOutcome {
-  return { ...result, status: 'saved', mode, needsVenue: deletesShowOnDiscard && isUnnamedVenue(showInput) };
+  return { ...result, status: 'saved', mode, showInput, needsVenue: deletesShowOnDiscard && isUnnamedVenue(showInput) };
 }
 
 export function buildUnsavedOutcome(performance: ActivePerformance, status: UnsavedOutcome['status']): UnsavedOutcome {
