@@ -109,6 +109,7 @@ const TRASH_EDITS = {
 };
 
 const LIBRARY_EDITS = {
+  createJokeWithoutNotes: ({ database }) => createJoke(database, buildJokeInput({ notes: '' })),
   createJoke: ({ state, database }) => createJoke(database, buildJokeInput({ notes: createRequiredLine(state) })),
 };
 

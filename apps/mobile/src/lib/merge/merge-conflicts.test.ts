@@ -22,18 +22,22 @@ function mergeJokeEdits(localChanges, remoteChanges, baseFields = {}) {
 }
 
 describe('rule 3: a field that both sides changed', () => {
+  const notes = 'Shared';
+
   it.each([
     [DAY_3, 'Local'],
     [DAY_2, 'Remote'],
     [DAY_1, 'Remote'],
   ])('with a local updatedAt of %s is %j', (updatedAt, expectedTitle) => {
-    const jokes = mergeJokeEdits({ title: 'Local', updatedAt }, { title: 'Remote', updatedAt: DAY_2 });
+    const jokes = mergeJokeEdits({ title: 'Local', notes, updatedAt }, { title: 'Remote', notes, updatedAt: DAY_2 });
 
     expect(jokes).toMatchObject([{ title: expectedTitle }]);
   });
 
   it('is the live record’s if the later one is deleted', () => {
-    expect(mergeJokeEdits({ title: 'Local', ...DELETED }, { title: 'Remote' })).toMatchObject([{ title: 'Remote' }]);
+    const jokes = mergeJokeEdits({ title: 'Local', notes, ...DELETED }, { title: 'Remote', notes });
+
+    expect(jokes).toMatchObject([{ title: 'Remote' }]);
   });
 });
 
@@ -85,6 +89,22 @@ describe('rule 3: a joke’s other notes', () => {
   });
 });
 
+describe('rule 3: the other title of a joke with no notes', () => {
+  it('becomes the notes of a joke after the original', () => {
+    expect(mergeJokeEdits({ title: 'Local' }, { title: 'Remote' })).toMatchObject([
+      { title: 'Local', notes: '' },
+      { title: 'Local (other device)', notes: 'Remote' },
+    ]);
+  });
+
+  it.each([
+    ['it is unchanged', 'A'],
+    ['the kept title contains it', 'First.'],
+  ])('is not copied if %s', (_name, otherTitle) => {
+    expect(mergeJokeEdits({ title: 'First. Second.' }, { title: otherTitle })).toHaveLength(1);
+  });
+});
+
 describe('rule 3: topics', () => {
   it('take the additions and removals of both sides, in one letter case', () => {
     const jokes = mergeJokeEdits({ topics: ['Work', 'Food'] }, { topics: ['food', 'Pets'] }, { topics: ['Work'] });
@@ -92,7 +112,7 @@ describe('rule 3: topics', () => {
     expect(jokes).toMatchObject([{ topics: ['Food', 'Pets'] }]);
   });
 
-  it('are cut to the first 20', () => {
+  it('are truncated to the first 20', () => {
     const topics = times(20, String);
 
     expect(mergeJokeEdits({ topics }, { topics: ['Pets'] })).toMatchObject([{ topics }]);

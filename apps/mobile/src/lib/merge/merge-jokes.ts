@@ -13,7 +13,7 @@ import { mapVersions, type Sides, type Versions } from './versions';
 const COPY_TITLE_SUFFIX = ' (other device)';
 const UUID_LAST_GROUP_LENGTH = 12;
 
-/** A new joke that holds the notes that lost a conflict. */
+/** A new joke that holds the text that lost a conflict. */
 export interface ConflictCopy {
   joke: Joke;
   originalTitle: string;
@@ -37,6 +37,12 @@ export function hasUnmergedNotes(joke: JokeInput, base: JokeInput | undefined, m
   return joke.notes !== base?.notes && !mergedJoke.notes.includes(joke.notes);
 }
 
+/** Returns the text of `joke` that the merge would lose: its notes or, if it has none, its title. */
+function findUnmergedText(joke: Joke, base: Joke | undefined, mergedJoke: Joke): string | null {
+  if (joke.notes !== '') return hasUnmergedNotes(joke, base, mergedJoke) ? joke.notes : null;
+  return joke.title !== base?.title && !mergedJoke.title.includes(joke.title) ? joke.title : null;
+}
+
 export function getCopyTitle(title: string): string {
   const characters = Array.from(title).slice(0, MAX_JOKE_TITLE_LENGTH - COPY_TITLE_SUFFIX.length);
   return characters.join('') + COPY_TITLE_SUFFIX;
@@ -48,7 +54,7 @@ function deriveCopyId({ id, updatedAt }: Joke): string {
   return id.slice(0, -UUID_LAST_GROUP_LENGTH) + lastGroup;
 }
 
-/** Rule 3 for a joke's notes. Each copy shares its original's `sortIndex` and `deletedAt`. */
+/** Rule 3 for a joke's text. Each copy shares its original's `sortIndex` and `deletedAt`. */
 export function createConflictCopies(
   sides: Sides<Joke[]>,
   mergedJokes: Joke[],
@@ -62,14 +68,16 @@ export function createConflictCopies(
 
   for (const version of [...sides.local, ...sides.remote]) {
     const original = mergedJokesById.get(version.id);
-    if (!original || !hasUnmergedNotes(version, baseJokesById.get(version.id), original)) continue;
-    if (liveNotes.has(version.notes)) continue;
+    if (!original) continue;
+    const notes = findUnmergedText(version, baseJokesById.get(version.id), original);
+    if (notes === null || liveNotes.has(notes)) continue;
 
     const derivedId = deriveCopyId(version);
     const id = usedIds.has(derivedId) ? createUuid() : derivedId;
     const { title, sortIndex, deletedAt } = original;
     usedIds.add(id);
-    copies.push({ joke: { ...version, id, title: getCopyTitle(title), sortIndex, deletedAt }, originalTitle: title });
+    const joke = { ...version, id, title: getCopyTitle(title), notes, sortIndex, deletedAt };
+    copies.push({ joke, originalTitle: title });
   }
   return copies;
 }
