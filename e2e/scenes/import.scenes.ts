@@ -4,10 +4,10 @@ import { getControl, restartApp, tapControl } from '../support/controls';
 import { chooseFiles, previewPastedText } from '../support/import';
 import { defineScene } from '../support/scenes';
 
-const NOTES = `Smoke alarm
+const NOTES = `Smoke alarm (1:15)
 It only believes in fire when I make toast.
 
-Wedding DJ
+Wedding DJ - 2:30
 He took one request, and it was mine to leave.
 
 Airport bit

@@ -3,8 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { JokeRowContent } from '@/components/jokes/joke-row-content';
-import { JOKE_STATUS_LABELS } from '@/components/jokes/joke-status';
+import { getJokeLabel, JokeRowContent } from '@/components/jokes/joke-row-content';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Separator } from '@/components/ui/separator';
@@ -12,7 +11,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, RADIUS, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 import type { ImportCandidate } from '@/lib/import/import-preview';
-import { formatJokeDuration } from '@/lib/joke-duration';
 import { getFirstLine } from '@/lib/text';
 
 const CHECKBOX_SIZE = 24;
@@ -30,7 +28,7 @@ export function ImportCandidateRow({ candidate, isSelected, onToggle }: ImportCa
     <View>
       <Touchable
         role="checkbox"
-        aria-label={`${joke.title}, ${JOKE_STATUS_LABELS[joke.status]}, ${formatJokeDuration(joke.durationSec)}`}
+        aria-label={getJokeLabel(joke)}
         aria-checked={isSelected}
         disabled={!isValid}
         isRepeatable

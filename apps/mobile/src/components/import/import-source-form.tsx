@@ -17,7 +17,7 @@ import type { ImportSession } from '@/hooks/import/use-import-session';
 import { LastImportGroup } from './last-import-group';
 
 const PLACEHOLDER =
-  'Paste from your notes app, or cells from a spreadsheet.\n\nThe first line of each bit is its title.';
+  'Paste from your notes app, or cells from a spreadsheet.\n\nThe first line of each bit is its title. It can end with a length, like (2:30).';
 
 interface ImportSourceFormProps {
   session: ImportSession;

@@ -58,6 +58,13 @@ it.each([
   ]);
 });
 
+it.each([
+  ['Gym\nJanuary', ['It’s the same as Line 1.']],
+  ['Gym\nFebruary', []],
+])('gives %j after a joke with its title the problems %j', (text, expectedProblems) => {
+  expect(previewText(`Gym\nJanuary\n\n${text}`).candidates[1].problems).toEqual(expectedProblems);
+});
+
 it('accepts 10,000 jokes', () => {
   expect(previewText('Gym\n\n'.repeat(10_000)).candidates).toHaveLength(10_000);
 });

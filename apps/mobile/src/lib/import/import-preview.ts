@@ -63,6 +63,19 @@ function parseNamedSource(source: ImportSource, options: ImportOptions): ParsedS
   }
 }
 
+/** A repeat stays selected, so that an exported library imports unchanged. */
+function flagRepeatedCandidates(candidates: ImportCandidate[]): void {
+  const firstCandidatesByTitle = new Map<string, ImportCandidate>();
+  for (const candidate of candidates) {
+    const firstCandidate = firstCandidatesByTitle.get(candidate.joke.title);
+    if (!firstCandidate) {
+      firstCandidatesByTitle.set(candidate.joke.title, candidate);
+    } else if (firstCandidate.joke.notes === candidate.joke.notes) {
+      candidate.problems.push(`It’s the same as ${firstCandidate.location}.`);
+    }
+  }
+}
+
 /** Throws an `ImportError` if the sources hold no jokes, too many, or a table that cannot be read. */
 export function buildImportPreview(
   sources: ImportSource[],
@@ -86,6 +99,7 @@ export function buildImportPreview(
   if (preview.candidates.length === 0) {
     throw new ImportError('No bits found', 'There’s no text in that, or nothing below the column names.');
   }
+  flagRepeatedCandidates(preview.candidates);
   return preview;
 }
 

@@ -35,6 +35,6 @@ it.each([
   ['prose with commas', 'Well, I tried\nNo, really\nYes, twice'],
   ['an indented outline', 'Gym\n\tJanuary\n\tFebruary'],
   ['a copied list', '•\tGym\n\t•\tToast\n1.\tDogs'],
-])('does not take %s for a table', (_description, text) => {
+])('does not detect a table in %s', (_description, text) => {
   expect(createPastedSource(text).delimiter).toBeNull();
 });

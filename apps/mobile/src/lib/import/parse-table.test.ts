@@ -81,7 +81,7 @@ it.each([
   ]);
 });
 
-it('names each row that it leaves out', () => {
+it('names each row that it skips', () => {
   expect(previewText(`My bits\n${CLEAN_CSV}\nTotal,,,3:15,`).notices).toEqual([
     'Row 1: “My bits” isn’t a bit, so it’s left out.',
     'Row 5: “Total 3:15” isn’t a bit, so it’s left out.',

@@ -8,7 +8,7 @@ it.each([
   ['one blank line', 'Gym\nJanuary\n\nToast'],
   ['CRLF', 'Gym\r\nJanuary\r\n\r\nToast\r\n'],
   ['Unicode line separators', 'Gym\u2028January\u2029\u2029Toast'],
-  ['stray spaces', '\n Gym \nJanuary  \n \u00a0\n\nToast'],
+  ['extra whitespace', '\n Gym \nJanuary  \n \u00a0\n\nToast'],
   ['a separator line', 'Gym\nJanuary\n\n---\n\nToast'],
   ['Markdown headings', '# Gym\n\nJanuary\n\n## Toast'],
   ['bold titles', '**Gym**\nJanuary\n\n**Toast**'],
@@ -37,6 +37,20 @@ it('removes list markers from titles when it splits at every line', () => {
 
   expect(titles).toEqual(['Gym', 'Toast', 'Dogs', '3.5 stars']);
 });
+
+it.each(['Gym (2:30)', 'Gym [02:30]', 'Gym - 2:30', 'Gym — 2.5 min', '1. **Gym** (2,5 Minutes)', '**Gym (2:30)**'])(
+  'reads the duration at the end of the first line %j',
+  (line) => {
+    expect(parseText(line, 'lines').jokes).toMatchObject([{ joke: { title: 'Gym', durationSec: 150 } }]);
+  },
+);
+
+it.each(['Train at 2:30', 'Growing up (90s)', 'Smoke alarm (3:00 AM)', 'Gym (2)', '(2:30)'])(
+  'keeps the first line %j whole as the title',
+  (title) => {
+    expect(parseText(title, 'lines').jokes).toMatchObject([{ joke: { title, durationSec: 0 } }]);
+  },
+);
 
 it('reads a whole file as one joke', () => {
   expect(parseTitlesAndNotes('\nGym\n\n- January\n---\n# Tag\n', 'files')).toEqual([['Gym', '- January\n---\n# Tag']]);

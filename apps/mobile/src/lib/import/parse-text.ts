@@ -1,3 +1,4 @@
+import { parseDurationCell } from './duration-cell';
 import { assertJokeCount } from './import-limits';
 import { createParsedJoke, type ParsedJoke, type ParsedSource } from './parsed-joke';
 
@@ -14,7 +15,10 @@ interface TextBlock {
 const HEADING_PATTERN = /^#{1,6}\s+/;
 const SEPARATOR_PATTERN = /^[-=_*~#][-=_*~# ]{2,}$|^[—–⸻─][—–⸻─ -]*$/;
 const LIST_MARKER_PATTERN = /^(?:[-*+•◦▪☐☑]|\d{1,3}[.)])\s+(?:\[[ xX]\]\s+)?/;
-const BOLD_PATTERN = /^\*\*([^*]+)\*\*$/;
+const BOLD_PATTERN = /^\*\*([^*]+)\*\*/;
+// Stricter than a table's duration cell, because a title can end in "(90s)" or "(3:00 AM)".
+const DURATION = String.raw`\d\d?:[0-5]\d|\d\d?(?:[.,]\d)? ?min(?:ute)?s?`;
+const DURATION_SUFFIX_PATTERN = new RegExp(String.raw` (?:[([](${DURATION})[)\]]|[-–—] (${DURATION}))$`, 'i');
 
 /** The types of line that end a joke in each mode. */
 const BOUNDARY_TYPES: Record<TextSplitMode, LineType[]> = {
@@ -71,14 +75,25 @@ function splitBlocks(lines: string[], mode: TextSplitMode): TextBlock[] {
   return blocks;
 }
 
+/** Splits "Gym (2:30)", "Gym [2 min]" or "Gym - 2:30". */
+function splitDurationSuffix(line: string): { title: string; durationSec: number } {
+  const match = DURATION_SUFFIX_PATTERN.exec(line);
+  const durationSec = match && parseDurationCell(match[1] ?? match[2] ?? '', { numberUnit: null, clockUnit: null });
+  if (!match || typeof durationSec !== 'number') return { title: line, durationSec: 0 };
+  return { title: line.slice(0, match.index), durationSec };
+}
+
 function parseBlock({ lineNumber, firstLine, otherLines }: TextBlock): ParsedJoke {
-  const title = firstLine
+  const titleLine = firstLine
     .trim()
     .replace(HEADING_PATTERN, '')
     .replace(LIST_MARKER_PATTERN, '')
     .replace(BOLD_PATTERN, '$1');
   const notes = otherLines.join('\n').replace(/^\n+/, '').trimEnd();
-  return createParsedJoke({ title, notes, status: 'working', durationSec: 0, topics: [] }, `Line ${lineNumber}`);
+  return createParsedJoke(
+    { ...splitDurationSuffix(titleLine), notes, status: 'working', topics: [] },
+    `Line ${lineNumber}`,
+  );
 }
 
 export function parseText(text: string, mode: TextSplitMode): ParsedSource {

@@ -13,7 +13,10 @@ import { hasContent, type TableRow } from './table-rows';
 const MAX_QUOTED_LENGTH = 30;
 
 /** Either the attribute that a cell sets, or the reason why it sets none. */
-type AttributeResult = { values: Partial<JokeInput> } | { cause: string };
+interface AttributeResult {
+  values?: Partial<JokeInput>;
+  cause?: string;
+}
 
 export function quoteCell(cell: string): string {
   return `“${truncateText(cell.trim(), MAX_QUOTED_LENGTH)}”`;
@@ -54,13 +57,10 @@ export function parseTableJoke(row: TableRow, columns: TableColumn[], units: Col
     } else if (field === 'notes') {
       noteCells.push(cell);
     } else if (hasContent(cell)) {
-      const result = field && ATTRIBUTE_READERS[field](cell, units);
-      if (result && 'values' in result) {
-        Object.assign(joke, result.values);
-        continue;
-      }
-      otherCells.push(header === '' ? cell : `${header}: ${cell}`);
-      if (result) problems.push(`${quoteCell(cell)} ${result.cause}, so it’s kept in the notes.`);
+      const { values, cause }: AttributeResult = field === null ? {} : ATTRIBUTE_READERS[field](cell, units);
+      if (values) Object.assign(joke, values);
+      else otherCells.push(header === '' ? cell : `${header}: ${cell}`);
+      if (cause) problems.push(`${quoteCell(cell)} ${cause}, so it’s kept in the notes.`);
     }
   }
 
