@@ -128,6 +128,16 @@ describe('restore', () => {
     expect(listLocalTitles(testContext)).toEqual(['B', 'A']);
   });
 
+  it('warns of changes that are not backed up', async () => {
+    const testContext = await createBackedUpContext();
+    createJokesWithTitles(testContext.database, ['B']);
+    await renderApp(testContext, '/settings');
+
+    await pressControl('Restore from backup');
+
+    expect(screen.getByText(/including changes that aren’t backed up/)).toBeOnTheScreen();
+  });
+
   it('opens sign-in if the user is signed out', async () => {
     await renderApp(await createTestContext(), '/settings');
 

@@ -13,10 +13,11 @@ export interface RestoreDialogProps {
 
 export function RestoreDialog({ candidate, onConfirm }: RestoreDialogProps): ReactNode {
   const time = formatBackupTime(candidate.snapshot.exportedAt);
+  const changesClause = candidate.hasLocalChanges ? ', including changes that aren’t backed up' : '';
   return (
     <ConfirmDialog
       title="Restore this backup?"
-      message={`From ${time}. It replaces what is on this device. Your recordings stay.`}
+      message={`From ${time}. It replaces what is on this device${changesClause}. Your recordings stay.`}
       confirmLabel="Restore"
       onConfirm={onConfirm}
     >
@@ -30,7 +31,7 @@ export function UndoRestoreDialog({ candidate, onConfirm }: RestoreDialogProps):
   return (
     <ConfirmDialog
       title="Undo the restore?"
-      message={`This device goes back to ${time}. You can undo this too.`}
+      message={`This device goes back to ${time}, without any changes since. You can undo this too.`}
       confirmLabel="Undo"
       onConfirm={onConfirm}
     >

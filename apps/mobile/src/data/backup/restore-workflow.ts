@@ -8,7 +8,14 @@ import { countSnapshotRecords, type RecordCounts } from '@/lib/snapshot-records'
 
 import { runAuthorized } from './account-workflow';
 import type { BackupContext } from './backup-context';
-import { adoptBase, allowCloudReplacement, clearBase, isCloudReplacementAllowed, readBase } from './base-repository';
+import {
+  adoptBase,
+  allowCloudReplacement,
+  clearBase,
+  hasChangesSinceBase,
+  isCloudReplacementAllowed,
+  readBase,
+} from './base-repository';
 import { replaceRecords } from './replace-records';
 import { countLocalRecords } from './snapshot-queries';
 import { readUndoSnapshot, saveUndoSnapshot } from './undo-repository';
@@ -19,13 +26,20 @@ export interface RestoreCandidate {
   snapshot: Snapshot;
   snapshotCounts: RecordCounts;
   localCounts: RecordCounts;
+  /** Whether the device has changes that are not in the cloud. */
+  hasLocalChanges: boolean;
   isUndo?: boolean;
   /** Set if the Snapshot came from the server. */
   download?: { revision: string; baseRevision: string | undefined; isReplaceable: boolean };
 }
 
 export function buildRestoreCandidate(database: Database, snapshot: Snapshot): RestoreCandidate {
-  return { snapshot, snapshotCounts: countSnapshotRecords(snapshot), localCounts: countLocalRecords(database) };
+  return {
+    snapshot,
+    snapshotCounts: countSnapshotRecords(snapshot),
+    localCounts: countLocalRecords(database),
+    hasLocalChanges: hasChangesSinceBase(database),
+  };
 }
 
 export async function prepareCloudRestore(context: BackupContext): Promise<RestoreCandidate> {
