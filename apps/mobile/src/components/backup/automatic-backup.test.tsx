@@ -51,7 +51,7 @@ it('opens the copy of a joke that was kept in two versions', async () => {
 
   await pressControl('Open');
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('A (other device)');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('A (other version)');
 });
 
 it('merges only after the open editor is saved', async () => {
@@ -77,5 +77,5 @@ it('says where the merged notes went when an older draft is saved', async () => 
 
   await pressControl('Save');
 
-  expect(listToastMessages().at(-1)).toBe('Saved. The version from your other device is kept as “A (other device)”.');
+  expect(listToastMessages().at(-1)).toBe('Saved. The version from your other device is kept as “A (other version)”.');
 });

@@ -11,7 +11,7 @@ it.each([
   [{ showCount: 1 }, 'From your other device: 1 show.'],
   [{ jokeCount: 2, setListCount: 1, deletionCount: 3 }, 'From your other device: 2 bits, 1 set list and 3 deletions.'],
   [{ conflictCopies: buildCopies('AB') }, 'Kept both versions of “A” and “B”.'],
-  [{ conflictCopies: buildCopies('ABCDE') }, 'Kept both versions of “A”, “B”, “C” and 2 more, marked “other device”.'],
+  [{ conflictCopies: buildCopies('ABCDE') }, 'Kept both versions of “A”, “B”, “C” and 2 more, marked “other version”.'],
 ])('describes %j as %j', (summary, expectedMessage) => {
   expect(describeMerge({ ...EMPTY_SUMMARY, ...summary })).toBe(expectedMessage);
 });

@@ -23,7 +23,7 @@ function describeConflicts({ conflictCopies }: MergeSummary): string {
     .slice(0, MAX_NAMED_JOKE_COUNT)
     .map((copy) => `“${truncateText(copy.originalTitle, MAX_TITLE_LENGTH)}”`);
   const unnamedCount = conflictCopies.length - phrases.length;
-  if (unnamedCount > 0) phrases.push(`${formatInteger(unnamedCount)} more, marked “other device”`);
+  if (unnamedCount > 0) phrases.push(`${formatInteger(unnamedCount)} more, marked “other version”`);
   return `Kept both versions of ${joinPhrases(phrases)}.`;
 }
 

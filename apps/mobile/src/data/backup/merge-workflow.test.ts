@@ -156,7 +156,7 @@ it('keeps one copy when two devices resolve a conflict with the same version', a
 
   await enterForeground(phone);
 
-  expect(listCloudTitles(phone)).toEqual(['A', 'A (other device)']);
+  expect(listCloudTitles(phone)).toEqual(['A', 'A (other version)']);
 });
 
 it('loses nothing to a server that was restored from an old dump', async () => {

@@ -26,7 +26,7 @@ describe('saving a joke that changed under its draft', () => {
     expect(await commitJoke({ notes: 'Draft' }, { notes: 'Merged' })).toMatchObject({
       jokes: [
         { title: 'A', notes: 'Draft' },
-        { title: 'A (other device)', notes: 'Merged' },
+        { title: 'A (other version)', notes: 'Merged' },
       ],
       conflict: { resolution: 'copied' },
     });

@@ -45,7 +45,7 @@ describe('rule 3: a joke’s other notes', () => {
   it('become a joke after the original', () => {
     expect(mergeJokeEdits({ notes: 'Local' }, { notes: 'Remote' })).toMatchObject([
       { title: 'A', notes: 'Local', sortIndex: 0 },
-      { title: 'A (other device)', notes: 'Remote', sortIndex: 1 },
+      { title: 'A (other version)', notes: 'Remote', sortIndex: 1 },
     ]);
   });
 
@@ -61,7 +61,7 @@ describe('rule 3: a joke’s other notes', () => {
   it('get a title within the limit, in whole characters', () => {
     const [, copy] = mergeJokeEdits({ title: '🎤'.repeat(200), notes: 'Local' }, { notes: 'Remote' });
 
-    expect(copy.title).toBe(`${'🎤'.repeat(185)} (other device)`);
+    expect(copy.title).toBe(`${'🎤'.repeat(184)} (other version)`);
   });
 
   it('are not copied if the kept notes contain them', () => {
@@ -93,7 +93,7 @@ describe('rule 3: the other title of a joke with no notes', () => {
   it('becomes the notes of a joke after the original', () => {
     expect(mergeJokeEdits({ title: 'Local' }, { title: 'Remote' })).toMatchObject([
       { title: 'Local', notes: '' },
-      { title: 'Local (other device)', notes: 'Remote' },
+      { title: 'Local (other version)', notes: 'Remote' },
     ]);
   });
 

@@ -10,7 +10,7 @@ import { mergeRecords } from './merge-records';
 import { DERIVED_FIELDS } from './nested-records';
 import { mapVersions, type Sides, type Versions } from './versions';
 
-const COPY_TITLE_SUFFIX = ' (other device)';
+const COPY_TITLE_SUFFIX = ' (other version)';
 const UUID_LAST_GROUP_LENGTH = 12;
 
 /** A new joke that holds the text that lost a conflict. */
