@@ -2,11 +2,14 @@
 
 const MAX_TAP_DISTANCE = 10;
 
-// A sortable list's pan turns off touch scrolling in the whole list, where only its handles should.
 const style = document.createElement('style');
 style.textContent = `
+  /* A sortable list's pan turns off touch scrolling in the whole list, where only its handles should. */
   [style*='touch-action: none']:has([aria-label^='Reorder ']) { touch-action: pan-y !important; }
   [aria-label^='Reorder '] { touch-action: none; }
+  /* A downward drag moves a sheet unless its content can scroll that way. */
+  [role='dialog'] > * { container-type: scroll-state; }
+  @container not scroll-state(scrollable: top) { [role='dialog'] > * > * { touch-action: pan-down; } }
 `;
 document.head.append(style);
 

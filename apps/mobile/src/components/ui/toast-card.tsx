@@ -37,7 +37,8 @@ export function ToastCard({ content: { message, tone = 'info', action }, onHide 
       <AppText variant="secondary" style={styles.message}>
         {message}
       </AppText>
-      {action && <TextButton label={action.label} onPress={handleActionPress} />}
+      {/* Without cancelable={false}, the toast's swipe responder takes any tap that moves on iOS. */}
+      {action && <TextButton label={action.label} cancelable={false} onPress={handleActionPress} />}
     </View>
   );
 }

@@ -15,20 +15,29 @@ const TAB_BAR_CLEARANCE = 80;
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const containerRef = useRef<ToastContainer>(null);
+  const isBottomReservedRef = useRef(false);
   const insets = useSafeAreaInsets();
 
   function displayToast(content: ToastContent): void {
     AccessibilityInfo.announceForAccessibility(content.message);
     containerRef.current?.hideAll();
     containerRef.current?.show(content.message, {
-      placement: KeyboardController.isVisible() ? 'top' : 'bottom',
+      placement: isBottomReservedRef.current || KeyboardController.isVisible() ? 'top' : 'bottom',
       duration: content.action || content.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
       data: content,
     });
   }
 
+  function reserveBottomArea(): () => void {
+    containerRef.current?.hideAll();
+    isBottomReservedRef.current = true;
+    return () => {
+      isBottomReservedRef.current = false;
+    };
+  }
+
   return (
-    <ToasterContext value={{ displayToast }}>
+    <ToasterContext value={{ displayToast, reserveBottomArea }}>
       {children}
       <ToastContainer
         ref={containerRef}

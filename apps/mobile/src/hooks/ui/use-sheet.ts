@@ -7,6 +7,7 @@ import { useActiveColorScheme } from './use-theme';
 
 export const SheetHostContext = createContext<((sheet: ReactNode, colorScheme: ColorScheme) => void) | null>(null);
 export const CloseSheetContext = createContext<(() => void) | null>(null);
+export const IsSheetClosingContext = createContext(false);
 
 /**
  * Returns the function that presents an element that renders a `Sheet`, above every screen and any open sheet.

@@ -11,6 +11,8 @@ export interface ToastContent {
 export interface Toaster {
   /** Replaces the visible toast, and announces the message to screen readers. */
   displayToast: (content: ToastContent) => void;
+  /** Hides the visible toast, and displays later ones at the top until the returned function is called. */
+  reserveBottomArea: () => () => void;
 }
 
 export const ToasterContext = createContext<Toaster | null>(null);
