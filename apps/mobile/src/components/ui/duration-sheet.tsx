@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useCloseSheet } from '@/hooks/ui/use-sheet';
-import { SECONDS_PER_MINUTE } from '@/lib/duration';
 import { joinDurationFields, splitDuration } from '@/lib/duration-fields';
 
 import { AppText } from './app-text';
 import { Button } from './button';
 import { DurationFieldInput } from './duration-field-input';
+import { DurationPresets } from './duration-presets';
 import { DurationStopwatch } from './duration-stopwatch';
-import { OptionButton, OptionButtonGroup } from './option-button';
 import { Sheet } from './sheet';
 import { SheetActions } from './sheet-actions';
 import { TextButton } from './text-button';
@@ -106,16 +105,7 @@ export function DurationSheet({
   return (
     <Sheet title={title} message={message} footer={footer} isDismissible={!isStopwatchRunning}>
       {presetMinutes && (
-        <OptionButtonGroup>
-          {presetMinutes.map((minutes) => (
-            <OptionButton
-              key={minutes}
-              label={`${minutes} min`}
-              isSelected={durationSec === minutes * SECONDS_PER_MINUTE}
-              onPress={() => confirmDuration(minutes * SECONDS_PER_MINUTE)}
-            />
-          ))}
-        </OptionButtonGroup>
+        <DurationPresets presetMinutes={presetMinutes} selectedSec={durationSec} onSelect={confirmDuration} />
       )}
       {isStopwatchRunning ? <AppText variant="notes">{stopwatchText}</AppText> : fieldInputs}
     </Sheet>

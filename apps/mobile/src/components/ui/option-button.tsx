@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { playSelectionFeedback } from '@/hooks/ui/haptics';
@@ -12,10 +12,11 @@ interface OptionButtonProps {
   label: string;
   isSelected?: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One of several short choices, such as a preset or a suggestion. */
-export function OptionButton({ label, isSelected = false, onPress }: OptionButtonProps): ReactNode {
+export function OptionButton({ label, isSelected = false, onPress, style }: OptionButtonProps): ReactNode {
   const styles = useStyles();
 
   function handlePress(): void {
@@ -24,7 +25,13 @@ export function OptionButton({ label, isSelected = false, onPress }: OptionButto
   }
 
   return (
-    <Touchable aria-label={label} aria-selected={isSelected} isRepeatable onPress={handlePress} style={styles.target}>
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      isRepeatable
+      onPress={handlePress}
+      style={[styles.target, style]}
+    >
       <View style={[styles.capsule, isSelected && styles.selectedCapsule]}>
         <AppText variant="secondaryStrong" color={isSelected ? 'background' : 'foreground'} numberOfLines={1}>
           {label}
