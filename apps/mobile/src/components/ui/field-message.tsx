@@ -45,6 +45,6 @@ export function FieldMessage({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  message: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

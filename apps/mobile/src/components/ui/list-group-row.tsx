@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, Switch, View } from 'react-native';
 
 import { ICON_TINTS, RADIUS, SPACING } from '@/constants/theme';
 import { playSelectionFeedback } from '@/hooks/ui/haptics';
@@ -140,7 +140,8 @@ export function SwitchRow({ onChange, ...props }: SwitchRowProps): ReactNode {
     <View aria-hidden style={styles.switch}>
       <Switch
         value={props.isChecked}
-        thumbColor={colors.onPrimary}
+        // On iOS, a thumb colour removes the thumb's shadow.
+        thumbColor={Platform.select({ android: colors.onPrimary })}
         trackColor={{ false: ICON_TINTS.gray, true: colors.primary }}
       />
     </View>
