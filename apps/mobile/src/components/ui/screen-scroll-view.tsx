@@ -1,6 +1,11 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { GUTTER, SPACING } from '@/constants/theme';
 import { useScrollBottomPadding } from '@/hooks/ui/use-scroll-bottom-padding';
@@ -11,8 +16,12 @@ const CARET_CLEARANCE = 56;
 /** The scrolling body of a screen: applies the gutter and keeps the caret above the keyboard. */
 export function ScreenScrollView({ contentContainerStyle, ...props }: KeyboardAwareScrollViewProps): ReactNode {
   const paddingBottom = useScrollBottomPadding();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollViewRef);
+
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       bottomOffset={CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

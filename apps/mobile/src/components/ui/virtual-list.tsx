@@ -1,4 +1,5 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -24,6 +25,7 @@ export function VirtualList<T extends { id: string }>({
   const previousResetKeyRef = useRef(scrollResetKey);
   const paddingBottom = useScrollBottomPadding();
   const rowCount = props.data?.length ?? 0;
+  useScrollToTop(listRef);
 
   useEffect(() => {
     if (scrollResetKey === previousResetKeyRef.current) return;
