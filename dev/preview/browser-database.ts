@@ -8,6 +8,7 @@ import { openMigratedDatabase } from '@/data/database/database';
 import type { SqliteOrm } from '@/platform/services';
 
 import { documentFiles } from './browser-files';
+import { throwIfFailureRequested } from './simulated-failure';
 import { insertSampleLibrary } from '../sample-data/insert-sample-library';
 
 const STORAGE_KEY = 'database';
@@ -24,6 +25,7 @@ function saveDatabase(sqlite: SqlJsDatabase): void {
 
 /** Opens sql.js, and copies the database to IndexedDB after each task that wrote to it. */
 export async function openBrowserDatabase(): Promise<SqliteOrm> {
+  throwIfFailureRequested('database');
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
   const savedBytes = await get<Uint8Array>(STORAGE_KEY);
   const sqlite = new Database(savedBytes);
@@ -31,6 +33,7 @@ export async function openBrowserDatabase(): Promise<SqliteOrm> {
   const orm = drizzle(sqlite, {
     logger: {
       logQuery: (query) => {
+        if (query.includes('from "set_lists"')) throwIfFailureRequested('query');
         if (/^(insert|update|delete|commit)/i.test(query)) scheduleSave();
       },
     },

@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { COLORS, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import type { DateTimeInputProps } from '@/platform/services';
 
+import { throwIfFailureRequested } from './simulated-failure';
+
 export function BrowserDateTimeInput({ value, colorScheme, onChange }: DateTimeInputProps): ReactNode {
+  throwIfFailureRequested('render');
   return (
     <input
       type="datetime-local"
