@@ -17,6 +17,15 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. A list whose rows measure 0 would mount rows without end. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+
+        &,
+        * {
+          visibility: hidden !important;
+        }
+      }
       /* Native inputs have no focus ring or frame, and a multiline one grows with its text. */
       input,
       textarea,
@@ -27,14 +36,36 @@
         field-sizing: content;
       }
       select {
-        padding: 0 12px;
+        appearance: none;
+        padding: 0 16px;
         border: 0;
-        background: transparent;
+        background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 10 5'%3E%3Cpath d='M0 0h10L5 5z' fill='%23858990'/%3E%3C/svg%3E")
+          right 16px center / 10px no-repeat;
         font-size: 16px !important;
       }
       option {
         background: Canvas;
         color: CanvasText;
+      }
+      /* A switch of a phone's size. Its children are the track, the thumb and an invisible input. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+
+        > :nth-child(1) {
+          height: 100%;
+          border-radius: 16px !important;
+        }
+        > :nth-child(2) {
+          left: 0;
+          width: 27px !important;
+          height: 27px !important;
+          margin: 2px !important;
+          background: white !important;
+        }
+        &:has(:checked) > :nth-child(2) {
+          left: 20px;
+        }
       }
       /* The stand-ins for the mail composer, the share sheet and the print dialog. */
       dialog {
