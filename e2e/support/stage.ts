@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getControl, tapControl } from './controls';
-import { getCenter, startTouch } from './touch';
+import { getCenter, startTouch, tapPoint } from './touch';
 
 /** Moves `Date.now()` forward and freezes it there. Timeouts and animations keep running. */
 export async function advanceClock(page: Page, durationSec: number) {
@@ -10,8 +10,7 @@ export async function advanceClock(page: Page, durationSec: number) {
 }
 
 export async function tapDigits(page: Page) {
-  const { x, y } = await getCenter(page.getByRole('timer'));
-  await page.touchscreen.tap(x, y);
+  await tapPoint(page, await getCenter(page.getByRole('timer')));
 }
 
 /** Starts where "Time it" opens the stage, and ends with the timer running at exactly `durationSec`. */
