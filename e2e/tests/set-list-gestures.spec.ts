@@ -81,9 +81,7 @@ test.describe('in a short set', () => {
   });
 
   test('adds one joke on a double tap', async ({ page }) => {
-    const { x, y } = await getCenter(getAvailableJoke(page, 'Self-checkout'));
-
-    await page.mouse.dblclick(x, y, { delay: 60 });
+    await getAvailableJoke(page, 'Self-checkout').dblclick({ delay: 60 });
 
     await page.waitForTimeout(GESTURE_EFFECT_DELAY_MS);
     await expectSetTitles(page, [...INITIAL_TITLES, 'Self-checkout']);
