@@ -18,6 +18,13 @@ beforeEach(async () => {
   showId = createRecordedShow(database).show.id;
 });
 
+/** Returns the deleted paths. */
+function flushDeletionQueue() {
+  const deleteFile = jest.fn();
+  deleteQueuedFiles(database, { deleteFile });
+  return deleteFile.mock.calls.flat();
+}
+
 describe('attachRecording', () => {
   it('stores the recording with its rounded duration', () => {
     attachRecording(database, showId, NEW_RECORDING);
@@ -31,12 +38,16 @@ describe('attachRecording', () => {
     expect(listWaveformLevels(database, showId)).toEqual([1]);
   });
 
-  it('returns the replaced audioUri', () => {
-    expect(attachRecording(database, showId, NEW_RECORDING)).toBe('recordings/show.m4a');
+  it('queues the deletion of the replaced file', () => {
+    attachRecording(database, showId, NEW_RECORDING);
+
+    expect(flushDeletionQueue()).toEqual(['recordings/show.m4a']);
   });
 
-  it('returns no audioUri if the same file is attached again', () => {
-    expect(attachRecording(database, showId, RECORDING)).toBeNull();
+  it('keeps a file that is attached again', () => {
+    attachRecording(database, showId, RECORDING);
+
+    expect(flushDeletionQueue()).toEqual([]);
   });
 });
 
@@ -51,12 +62,9 @@ describe.each([
   });
 
   it('queues the deletion of the audio file', () => {
-    const files = { deleteFile: jest.fn() };
     removeRecording(database, showId);
 
-    deleteQueuedFiles(database, files);
-
-    expect(files.deleteFile.mock.calls).toEqual([['recordings/show.m4a']]);
+    expect(flushDeletionQueue()).toEqual(['recordings/show.m4a']);
   });
 
   it('deletes the waveform', () => {

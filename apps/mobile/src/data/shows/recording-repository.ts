@@ -16,25 +16,23 @@ export interface Recording {
   levels: number[];
 }
 
-/** Keeps the show's duration. Returns the previous `audioUri`, whose file the caller deletes after the commit. */
-export function detachRecording(database: Database, showId: string): string | null {
+/** Keeps the show's duration. Queues the audio file for `deleteQueuedFiles`. */
+export function detachRecording(database: Database, showId: string): void {
   const previousAudioUri = findShow(database, showId)?.audioUri ?? null;
   runWrite(database, () => {
     updateRecord(database, shows, showId, { audioUri: null, audioDurationSec: null });
     database.orm.delete(waveforms).where(eq(waveforms.showId, showId)).run();
     if (previousAudioUri !== null) enqueueFileDeletions(database, [previousAudioUri]);
   });
-  return previousAudioUri;
 }
 
-/** Returns the `audioUri` that `recording` replaces, whose file the caller deletes after the commit. */
-export function attachRecording(database: Database, showId: string, recording: Recording): string | null {
+/** Queues the audio file that `recording` replaces for `deleteQueuedFiles`. */
+export function attachRecording(database: Database, showId: string, recording: Recording): void {
   const { audioUri, levels } = recording;
   const durationSec = Math.round(recording.durationSec);
-  return runWrite(database, () => {
-    const previousAudioUri = detachRecording(database, showId);
+  runWrite(database, () => {
+    detachRecording(database, showId);
     updateRecord(database, shows, showId, { audioUri, audioDurationSec: durationSec, durationSec });
     database.orm.insert(waveforms).values({ showId, levels }).run();
-    return previousAudioUri === audioUri ? null : previousAudioUri;
   });
 }

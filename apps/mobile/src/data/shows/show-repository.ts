@@ -46,10 +46,10 @@ export function updateShow(database: Database, id: string, changes: ShowChanges)
   });
 }
 
-/** Keeps the show's jokes. Returns its former `audioUri`, whose file the caller deletes after the commit. */
-export function deleteShow(database: Database, id: string): string | null {
-  return runWrite(database, () => {
+/** Keeps the show's jokes. Queues its audio file for `deleteQueuedFiles`. */
+export function deleteShow(database: Database, id: string): void {
+  runWrite(database, () => {
     updateRecord(database, shows, id, { deletedAt: getCurrentTimestamp() });
-    return detachRecording(database, id);
+    detachRecording(database, id);
   });
 }
