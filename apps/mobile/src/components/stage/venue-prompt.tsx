@@ -34,7 +34,7 @@ interface VenuePromptProps {
   onLeave: (showId: string | null) => void;
 }
 
-/** Follows the save of a show without a venue, so closing it loses nothing. */
+/** Follows the save of a show without a venue. Closing it saves an entered venue. */
 export function VenuePrompt({ outcome, onLeave }: VenuePromptProps): ReactNode {
   const { showId } = outcome;
   const openSheet = useOpenSheet();
@@ -45,11 +45,16 @@ export function VenuePrompt({ outcome, onLeave }: VenuePromptProps): ReactNode {
     resolver: zodResolver(trimmedShowInputSchema.required()),
   });
   const venueName = useWatch({ control, name: 'venueName' });
+  const hasVenueName = venueName.trim() !== '';
   const venues = useVenues().data ?? [];
   const recentVenues = suggestVenues(venues, { venueName, city: '' }).slice(0, RECENT_VENUE_COUNT);
 
+  function openShow(): void {
+    onLeave(showId);
+  }
+
   function saveVenue(venue: Venue): void {
-    venueMutation.mutate(venue, { onSuccess: () => onLeave(showId) });
+    venueMutation.mutate(venue, { onSuccess: openShow });
   }
 
   function submitForm(): void {
@@ -66,7 +71,7 @@ export function VenuePrompt({ outcome, onLeave }: VenuePromptProps): ReactNode {
   }
 
   return (
-    <StagePage onClose={() => onLeave(showId)}>
+    <StagePage onClose={hasVenueName ? submitForm : openShow}>
       <ScreenScrollView>
         <View style={styles.heading}>
           <AppText role="heading" variant="tabTitle">
@@ -95,8 +100,8 @@ export function VenuePrompt({ outcome, onLeave }: VenuePromptProps): ReactNode {
             ))}
           </ListGroup>
         )}
-        {venueName === '' ? (
-          <Button label="Name it later" variant="secondary" onPress={() => onLeave(showId)} />
+        {!hasVenueName ? (
+          <Button label="Name it later" variant="secondary" onPress={openShow} />
         ) : (
           <>
             <LocationFields control={control} />

@@ -1,4 +1,4 @@
-import { buildShowInput, createShowWithJokes } from '@test/show-builders';
+import { buildShowInput, createShowWithJokes, FUTURE_TIMESTAMP } from '@test/show-builders';
 import { createTestDatabase } from '@test/test-database';
 
 import { deleteSetList } from '@/data/set-lists/set-list-repository';
@@ -70,6 +70,14 @@ describe('listVenues', () => {
     createShow(database, buildShowInput({ city: 'Red Deer', performedAt: '2025-02-01T20:00:00Z' }));
 
     expect(listVenues(database).map((venue) => venue.city)).toEqual(['Red Deer', 'Calgary']);
+  });
+
+  it('lists a venue with only future shows last', async () => {
+    const database = await createTestDatabase();
+    createShow(database, buildShowInput({ venueName: 'Future', performedAt: FUTURE_TIMESTAMP }));
+    createShow(database, buildShowInput({ venueName: 'Past' }));
+
+    expect(listVenues(database).map((venue) => venue.venueName)).toEqual(['Past', 'Future']);
   });
 
   it('omits the unnamed venue', async () => {

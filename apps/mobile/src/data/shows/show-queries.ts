@@ -4,6 +4,7 @@ import { and, desc, eq, gte, isNull, max, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/data/database/database';
 import { readRows } from '@/data/database/read-rows';
 import { setLists, shows, waveforms } from '@/data/database/tables';
+import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { findSetList } from '@/data/set-lists/set-list-queries';
 import { NO_ROW_LIMIT } from '@/lib/row-limit';
 import { normalizeSearchText } from '@/lib/search-text';
@@ -98,10 +99,12 @@ export function listShows(database: Database, searchText = '', rowLimit = NO_ROW
   return readRows(database, query);
 }
 
-/** Lists each named venue of the live shows once, as its latest show spells it, most recent first. */
+/** Lists each named venue of the live shows once, as its latest past show spells it, most recent first. */
 export function listVenues(database: Database): Venue[] {
+  // A venue that has only future shows sorts last.
+  const pastPerformedAt = sql`iif(${shows.performedAt} <= ${getCurrentTimestamp()}, ${shows.performedAt}, '')`;
   // With one max() in the select list, SQLite takes the other columns from the row that has the maximum.
-  const lastPerformedAt = max(shows.performedAt);
+  const lastPerformedAt = max(pastPerformedAt).as('last_performed_at');
   const query = database.orm
     .select({ venueName: shows.venueName, city: shows.city, state: shows.state, lastPerformedAt })
     .from(shows)
