@@ -35,7 +35,7 @@ export const activePerformanceSchema = performanceSetupSchema.extend({
   jokeStartSecs: z.array(z.number()),
   /** Relative to the document directory, in recording order. */
   segmentPaths: z.array(z.string()),
-  /** Of all segments. While one is being recorded, it ends at the last checkpoint. */
+  /** Of all segments. While one is being recorded, it ends at the last command or checkpoint. */
   waveform: waveformSchema,
 });
 

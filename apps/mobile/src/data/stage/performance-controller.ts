@@ -5,7 +5,6 @@ import {
   type PauseReason,
   type PerformanceSetup,
 } from '@/lib/active-performance';
-import type { Waveform } from '@/lib/audio-levels';
 import { createExclusiveRunner } from '@/lib/concurrency';
 import {
   addSegment,
@@ -61,7 +60,7 @@ export function createPerformanceController(database: Database, services: Record
   function enqueueCommand(command: PerformanceCommand, target$ = performance$): Promise<void> {
     return runExclusively(async () => {
       const performance = target$.peek();
-      if (performance) await command(performance);
+      if (performance) await command(recorder.addWaveform(performance));
     });
   }
 
@@ -121,12 +120,13 @@ export function createPerformanceController(database: Database, services: Record
     ).catch((error: unknown) => console.warn(`Storing the segment end "${reason}" failed`, error));
   }
 
-  function handleCheckpoint(waveform: Waveform): void {
+  // Setting performance$ here would re-render the stage, so each command gets the waveform from the recorder.
+  function handleCheckpoint(): void {
     const performance = performance$.peek();
     try {
-      if (performance) store.update({ ...performance, waveform });
+      if (performance) writeActivePerformance(database, recorder.addWaveform(performance));
     } catch (error) {
-      console.warn(`Storing the waveform at ${waveform.durationSec} s failed`, error);
+      console.warn('Storing the waveform checkpoint failed', error);
     }
   }
 

@@ -1,7 +1,6 @@
 import { observable, type Observable } from '@legendapp/state';
 
 import type { ActivePerformance } from '@/lib/active-performance';
-import type { Waveform } from '@/lib/audio-levels';
 import { alignWithSegment } from '@/lib/performance-transitions';
 import { MS_PER_SECOND } from '@/lib/stopwatch';
 
@@ -13,7 +12,7 @@ const CHECKPOINT_INTERVAL_SEC = 10;
 interface RecorderListeners {
   onSegmentEnd: (reason: SegmentEndReason) => void;
   /** Called periodically while recording, so that the waveform can survive process death. */
-  onCheckpoint: (waveform: Waveform) => void;
+  onCheckpoint: () => void;
 }
 
 /** Records a performance one segment at a time. Without a current segment, `performance` is returned unchanged. */
@@ -23,7 +22,9 @@ export interface PerformanceRecorder {
   startSegment: (performance: ActivePerformance, persistPath: (path: string) => void) => Promise<void>;
   /** Returns `performance` with the elapsed time of its audio. */
   alignElapsed: (performance: ActivePerformance, nowMs: number) => ActivePerformance;
-  /** Releases the microphone. Returns `performance` with the elapsed time and the waveform of its audio. */
+  /** Returns `performance` with the waveform of its audio. */
+  addWaveform: (performance: ActivePerformance) => ActivePerformance;
+  /** Releases the microphone. Returns `performance` with the elapsed time of its audio. */
   endSegment: (performance: ActivePerformance, nowMs: number) => Promise<ActivePerformance>;
 }
 
@@ -44,11 +45,10 @@ export function createPerformanceRecorder(
     let checkpointSec = 0;
 
     function handleSample(segmentSec: number, levelDbfs: number): void {
-      const positionSec = getPositionSec(performance, segmentSec);
-      meter.addSample(positionSec, levelDbfs);
+      meter.addSample(getPositionSec(performance, segmentSec), levelDbfs);
       if (segmentSec - checkpointSec < CHECKPOINT_INTERVAL_SEC) return;
       checkpointSec = segmentSec;
-      onCheckpoint(meter.getWaveform(positionSec));
+      onCheckpoint();
     }
 
     segment = await recordSegment(services, {
@@ -64,14 +64,17 @@ export function createPerformanceRecorder(
     return segment ? alignWithSegment(performance, nowMs, segment.getDurationSec()) : performance;
   }
 
-  async function endSegment(performance: ActivePerformance, nowMs: number): Promise<ActivePerformance> {
+  function addWaveform(performance: ActivePerformance): ActivePerformance {
     if (!segment) return performance;
-    const segmentSec = segment.getDurationSec();
-    await segment.stop();
-    segment = null;
-    const waveform = meter.getWaveform(getPositionSec(performance, segmentSec));
-    return { ...alignWithSegment(performance, nowMs, segmentSec), waveform };
+    return { ...performance, waveform: meter.getWaveform(getPositionSec(performance, segment.getDurationSec())) };
   }
 
-  return { meterReading$: meter.reading$, inputName$, startSegment, alignElapsed, endSegment };
+  async function endSegment(performance: ActivePerformance, nowMs: number): Promise<ActivePerformance> {
+    const alignedPerformance = alignElapsed(performance, nowMs);
+    await segment?.stop();
+    segment = null;
+    return alignedPerformance;
+  }
+
+  return { meterReading$: meter.reading$, inputName$, startSegment, alignElapsed, addWaveform, endSegment };
 }

@@ -47,6 +47,15 @@ describe('after process death', () => {
     expect(listWaveformLevels(database, show.id)).toEqual([0.5, 1, 0.5].flatMap((level) => Array(20).fill(level)));
   });
 
+  it('keeps the waveform if a command followed the last checkpoint', async () => {
+    const { database, controller, show, relaunchController } = await runRecorder(12);
+    await controller.startNextJoke();
+
+    await relaunchController().save();
+
+    expect(listWaveformLevels(database, show.id)).toHaveLength(48);
+  });
+
   it('keeps the start times', async () => {
     const { controller, relaunchController, getStartSecs } = await runRecorder(20);
     await controller.startNextJoke();
