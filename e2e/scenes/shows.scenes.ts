@@ -6,6 +6,7 @@ import { defineScene } from '../support/scenes';
 const TYPICAL_URL = '/shows?sample=typical';
 const EXTREME_URL = '/shows?sample=extreme';
 const TYPICAL_SHOW = /10:12/;
+const TIMED_SHOW = /4:51/;
 const EXTREME_SHOW = /3:01:40/;
 const JOKE_MENU = 'Options for Airport bit';
 
@@ -55,7 +56,7 @@ defineScene('show-detail-playback-error', {
     await createTapSequence(TYPICAL_SHOW, 'Play')(page);
   },
 });
-defineScene('show-detail-timed', { url: TYPICAL_URL, arrange: createTapSequence(/4:51/) });
+defineScene('show-detail-timed', { url: TYPICAL_URL, arrange: createTapSequence(TIMED_SHOW) });
 defineScene('show-detail-upcoming', { url: TYPICAL_URL, arrange: createTapSequence(/Upcoming/) });
 defineScene('show-reorder', { url: TYPICAL_URL, arrange: createTapSequence(TYPICAL_SHOW, 'Reorder') });
 defineScene('show-joke-menu', {
@@ -80,6 +81,14 @@ defineScene('show-delete-recording', {
   arrange: createTapSequence(TYPICAL_SHOW, 'More', 'Delete recording'),
 });
 defineScene('show-menu', { url: TYPICAL_URL, arrange: createTapSequence(TYPICAL_SHOW, 'More') });
+defineScene('show-duration', {
+  url: TYPICAL_URL,
+  arrange: createTapSequence(TIMED_SHOW, 'More', 'Edit time on stage'),
+});
+defineScene('show-duration-remove', {
+  url: TYPICAL_URL,
+  arrange: createTapSequence(TIMED_SHOW, 'More', 'Edit time on stage', 'Remove time'),
+});
 defineScene('show-delete', { url: TYPICAL_URL, arrange: createTapSequence(TYPICAL_SHOW, 'More', 'Delete show') });
 
 defineScene('show-editor-new', { url: TYPICAL_URL, arrange: createTapSequence('New show') });

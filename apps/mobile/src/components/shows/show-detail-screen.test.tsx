@@ -1,6 +1,7 @@
 import type { ShowInput } from '@setlight/schema';
 import { createJokesWithTitles } from '@test/builders';
 import { performAccessibilityAction } from '@test/device-events';
+import { selectPickerOption } from '@test/pickers';
 import { createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
 import { buildShowInput, createShowWithJokes, FUTURE_TIMESTAMP } from '@test/show-builders';
 import { screen } from '@testing-library/react-native';
@@ -145,6 +146,30 @@ it('displays the notes after they are saved', async () => {
   await pressControl('Save');
 
   expect(screen.getByText('Full room')).toBeOnTheScreen();
+});
+
+describe('after a duration is entered', () => {
+  beforeEach(async () => {
+    await openShow();
+    await pressControl('More');
+    await pressControl('Edit time on stage');
+    await selectPickerOption('Minutes', '7');
+    await pressControl('Done');
+  });
+
+  it('displays it', () => {
+    expect(screen.getByText('7:00')).toBeOnTheScreen();
+  });
+
+  it('removes it after a confirmation', async () => {
+    await pressControl('More');
+    await pressControl('Edit time on stage');
+    await pressControl('Remove time');
+
+    await pressControl('Remove');
+
+    expect(screen.queryByText('7:00')).not.toBeOnTheScreen();
+  });
 });
 
 it('expands long notes', async () => {

@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MicOff from 'lucide-react-native/icons/mic-off';
+import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
@@ -12,6 +13,9 @@ import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useDeleteRecording, useDeleteShow } from '@/hooks/shows/use-delete-show';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { formatDateTime } from '@/lib/dates';
+import { isUpcoming } from '@/lib/show-status';
+
+import { useShowDurationSheet } from './use-show-duration-sheet';
 
 function describeShowDeletion({ venueName, audioUri }: ShowDetail): string {
   const showOutcome = `Your show at ${venueName} goes to Trash, in Settings.`;
@@ -22,6 +26,7 @@ function describeShowDeletion({ venueName, audioUri }: ShowDetail): string {
 export function ShowMenuButton({ show }: { show: ShowDetail }): ReactNode {
   const { pushScreen, goBack } = useScreenNavigation();
   const openSheet = useOpenSheet();
+  const openDurationSheet = useShowDurationSheet(show);
   const { mutate: deleteShow } = useDeleteShow();
   const { mutate: deleteRecording } = useDeleteRecording();
 
@@ -60,6 +65,7 @@ export function ShowMenuButton({ show }: { show: ShowDetail }): ReactNode {
             onPress={() => pushScreen(`/set-lists/${show.setListId}`)}
           />
         )}
+        {!isUpcoming(show) && <MenuItem icon={Timer} label="Edit time on stage" onPress={openDurationSheet} />}
         {show.audioUri !== null && (
           <MenuItem icon={MicOff} label="Delete recording" isDestructive onPress={confirmRecordingDeletion} />
         )}

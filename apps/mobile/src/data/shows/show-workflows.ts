@@ -5,10 +5,13 @@ import { runWrite } from '@/data/database/transaction';
 import { createJoke } from '@/data/jokes/joke-repository';
 import { createSetList } from '@/data/set-lists/set-list-repository';
 import { formatFullDate } from '@/lib/dates';
+import { isJokeDeleted, isUpcoming } from '@/lib/show-status';
 import { truncateText } from '@/lib/text';
 
-import { appendJokeToShow } from './performed-joke-repository';
+import { appendJokeToShow, clearStartTimes } from './performed-joke-repository';
+import { syncShowWithSetList } from './performed-joke-sync';
 import { findShowDetail } from './show-queries';
+import { updateShow } from './show-repository';
 
 /** Creates a set list of the show's live jokes in their performed order, named after the venue and the date. */
 export function createSetListFromShow(database: Database, showId: string): SetList {
@@ -17,7 +20,7 @@ export function createSetListFromShow(database: Database, showId: string): SetLi
 
   const dateSuffix = `, ${formatFullDate(show.performedAt)}`;
   const name = truncateText(show.venueName, MAX_SET_LIST_NAME_LENGTH - dateSuffix.length) + dateSuffix;
-  const jokeIds = show.performedJokes.filter((joke) => joke.jokeDurationSec !== null).map((joke) => joke.jokeId);
+  const jokeIds = show.performedJokes.filter((joke) => !isJokeDeleted(joke)).map((joke) => joke.jokeId);
   return createSetList(database, { name, lengthMode: 'auto', manualLengthSec: null, targetLengthSec: null }, jokeIds);
 }
 
@@ -27,5 +30,15 @@ export function createJokeInShow(database: Database, showId: string, title: stri
     const joke = createJoke(database, { title, notes: '', status: 'working', durationSec: 0, topics: [] });
     appendJokeToShow(database, showId, joke);
     return joke;
+  });
+}
+
+/** Clears the show's duration and start times. A show that becomes upcoming again copies its set list. */
+export function clearShowTiming(database: Database, showId: string): void {
+  runWrite(database, () => {
+    updateShow(database, showId, { durationSec: null });
+    clearStartTimes(database, showId);
+    const show = findShowDetail(database, showId);
+    if (show && isUpcoming(show)) syncShowWithSetList(database, showId);
   });
 }
