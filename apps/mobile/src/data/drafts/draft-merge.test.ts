@@ -18,7 +18,7 @@ async function commitStaleDraft(adapter, values, draftChanges, recordChanges) {
   return { conflict, ...readRecords(database) };
 }
 
-describe('saving a joke that changed under its draft', () => {
+describe('saving a joke that changed after its draft started', () => {
   const commitJoke = (draftChanges, recordChanges) =>
     commitStaleDraft(jokeAdapter, buildJokeInput({ title: 'A', notes: 'Base' }), draftChanges, recordChanges);
 
@@ -52,7 +52,7 @@ describe('saving a joke that changed under its draft', () => {
   });
 });
 
-describe('saving a show that changed under its draft', () => {
+describe('saving a show that changed after its draft started', () => {
   const commitShow = (draftChanges, recordChanges) =>
     commitStaleDraft(showAdapter, buildShowInput(), draftChanges, recordChanges);
 

@@ -1,20 +1,16 @@
 import type { Show } from '@setlight/schema';
-import { and, desc, eq, gt, isNull, lte, max, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, max, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/data/database/database';
 import { readRows } from '@/data/database/read-rows';
 import { jokes, performedJokes, shows } from '@/data/database/tables';
-import { getCurrentTimestamp } from '@/data/database/timestamps';
+import { buildPastShowCondition } from '@/data/shows/past-show-condition';
 import type { JokeResult } from '@/lib/joke-history';
 import type { Venue } from '@/lib/venue';
 
 /** A show, with one joke's result there. */
 export type JokeHistoryEntry = Pick<Show, 'id' | 'performedAt' | 'audioUri'> & Venue & JokeResult;
-
-function buildPastShowCondition(): SQL | undefined {
-  return and(isNull(shows.deletedAt), lte(shows.performedAt, getCurrentTimestamp()));
-}
 
 /** Lists the live, past shows that include the joke, newest first. */
 export function listJokeHistory(database: Database, jokeId: string): JokeHistoryEntry[] {

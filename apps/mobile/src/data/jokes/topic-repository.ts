@@ -1,5 +1,5 @@
 import { MAX_TOPIC_COUNT, topicSchema } from '@setlight/schema';
-import { and, eq, lt, notInArray, sql } from 'drizzle-orm';
+import { and, count, eq, lt, notInArray, sql } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { inIdList } from '@/data/database/in-id-list';
@@ -45,6 +45,6 @@ export function addTopicToJokes(database: Database, { jokeIds, topic }: AddTopic
       .where(acceptsTopic)
       .run();
     orm.insert(jokeTopics).select(newTopicRows).run();
-    return { skippedCount: orm.select({ id: jokes.id }).from(jokes).where(lacksTopic).all().length };
+    return orm.select({ skippedCount: count() }).from(jokes).where(lacksTopic).get() ?? { skippedCount: 0 };
   });
 }

@@ -75,7 +75,7 @@ it('advances updatedAt when the items change', async () => {
   expect(Date.parse(findSetList(database, setListId)!.updatedAt)).toBeGreaterThan(initialTime);
 });
 
-it('passes a change on to an upcoming show', async () => {
+it('propagates a change to an upcoming show', async () => {
   const { database, setListId, idA } = await createFixture();
   const show = createShow(database, buildShowInput({ setListId, performedAt: FUTURE_TIMESTAMP }));
 

@@ -43,7 +43,7 @@ it.each([
 ])('rejects %s', (_description, changes) => {
   const setList = createEmptySetList(database);
 
-  expect(() => updateSetList(database, setList.id, changes)).toThrow();
+  expect(() => updateSetList(database, setList.id, changes)).toThrow(expect.objectContaining({ name: 'ZodError' }));
   expect(findSetList(database, setList.id)).toEqual(setList);
 });
 

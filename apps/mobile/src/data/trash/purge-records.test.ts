@@ -57,7 +57,7 @@ it('keeps a record that was undeleted after it was listed', () => {
   expect(listJokes(database)).toMatchObject([{ title: 'A' }]);
 });
 
-it('leaves a show with the latest title of a purged joke', () => {
+it('keeps the latest title of a purged joke in its show', () => {
   const { show, jokeIds } = createShowWithJokes(database, ['Airport', 'Banking']);
   updateJoke(database, jokeIds[0], buildJokeInput({ title: 'Yogurt' }));
   deleteJoke(database, jokeIds[0]);
@@ -67,7 +67,7 @@ it('leaves a show with the latest title of a purged joke', () => {
   expect(listPerformedJokes(database, show.id)).toMatchObject([{ title: 'Yogurt' }, { title: 'Banking' }]);
 });
 
-it('leaves a show with the jokes of a purged set list', () => {
+it('keeps the jokes of a purged set list in its show', () => {
   const { show, setList } = createShowWithJokes(database, ['A']);
   deleteSetList(database, setList.id);
 
@@ -103,6 +103,6 @@ it('keeps the audio file if the write fails', async () => {
   await createDeletedShowWithRecording('recordings/show.aac');
   rejectWrites(database);
 
-  expect(purgeAllItems).toThrow();
+  expect(purgeAllItems).toThrow('readonly database');
   expect(documentFiles.listFiles('recordings')).toEqual(['recordings/show.aac']);
 });

@@ -11,14 +11,14 @@ import type { TrashItem } from './trash-queries';
 
 type TrashItemKey = Pick<TrashItem, 'recordType' | 'id'>;
 
-/** Matches no live record: a sync can put one back while the confirmation is open. */
+/** Matches no live record: a merge can undelete one while the confirmation is open. */
 function buildPurgeCondition(table: typeof jokes | typeof setLists | typeof shows, ids: string[]): SQL {
   return sql`${isNotNull(table.deletedAt)} and ${inIdList(table.id, ids)}`;
 }
 
 function purgeJokes({ orm }: Database, ids: string[]): void {
   const isPurged = buildPurgeCondition(jokes, ids);
-  // The shows' updatedAt stays, so that this copy never wins a merge against an edit on another device.
+  // Leaves the shows' updatedAt unchanged, so that a merge never prefers this copy to another device's edit.
   orm
     .update(performedJokes)
     .set({ title: sql`${jokes.title}` })

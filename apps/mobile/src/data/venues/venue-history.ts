@@ -1,8 +1,8 @@
-import { and, eq, isNull, lte, max, sql } from 'drizzle-orm';
+import { and, eq, max, sql } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { performedJokes, shows } from '@/data/database/tables';
-import { getCurrentTimestamp } from '@/data/database/timestamps';
+import { buildPastShowCondition } from '@/data/shows/past-show-condition';
 import { getVenueKey, isUnnamedVenue, type Venue } from '@/lib/venue';
 
 /** By joke id, the `performedAt` of the latest show at one venue that has the joke. */
@@ -16,13 +16,7 @@ export function getVenueHistory(database: Database, venue: Venue): VenueHistory 
     .select({ jokeId: performedJokes.jokeId, lastPerformedAt: max(shows.performedAt).as('last_performed_at') })
     .from(shows)
     .innerJoin(performedJokes, eq(performedJokes.showId, shows.id))
-    .where(
-      and(
-        eq(shows.venueKey, getVenueKey(venue)),
-        isNull(shows.deletedAt),
-        lte(shows.performedAt, getCurrentTimestamp()),
-      ),
-    )
+    .where(and(eq(shows.venueKey, getVenueKey(venue)), buildPastShowCondition()))
     .groupBy(performedJokes.jokeId)
     .as('latest_shows');
 
