@@ -20,9 +20,9 @@ test.describe('a recorded show', () => {
   });
 
   test('plays from a tapped joke', async ({ page }) => {
-    await tapControl(page, 'Landlord’s nephew, at 2:41');
+    await tapControl(page, 'Landlord’s nephew, at 2:14');
 
-    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', /^2:4[2-9] of 10:12$/);
+    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', /^2:(1[5-9]|2[0-2]) of 10:12$/);
   });
 
   test('seeks to where a drag on the waveform ends', async ({ page }) => {
