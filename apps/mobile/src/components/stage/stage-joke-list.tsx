@@ -54,7 +54,7 @@ export function StageJokeList({ jokes, currentIndex, isScrollEnabled, pressProps
     return (
       <Pressable
         accessible={false}
-        focusable={false}
+        tabIndex={-1}
         {...pressProps}
         style={[styles.row, { minHeight: rowHeight }, isCurrent && styles.currentRow]}
       >
