@@ -7,6 +7,9 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
+// React's scheduler reads a global after a test file ends. Projects that share a worker must agree on this.
+const testEnvironmentOptions = { globalsCleanup: 'off' };
+
 /** Tests that need no React Native: run once, in Node. */
 const logicProject = {
   displayName: 'logic',
@@ -18,6 +21,9 @@ const logicProject = {
   moduleNameMapper,
   setupFiles: ['<rootDir>/test/setup-storage.ts'],
   restoreMocks: true,
+  // Reading a global through Jest's sandbox is slow, so these are passed to each module as arguments.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Reflect', 'Set', 'String', 'Symbol'],
+  testEnvironmentOptions,
 };
 
 /**
@@ -42,7 +48,7 @@ function createPlatformProject(platform) {
       '\\.[jt]sx?$': transformer,
       '\\.mjs$': transformer,
     },
-    testEnvironmentOptions: { ...iosPreset.testEnvironmentOptions, globalsCleanup: 'off' },
+    testEnvironmentOptions: { ...iosPreset.testEnvironmentOptions, ...testEnvironmentOptions },
     transformIgnorePatterns: iosPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('|expo|', '|expo|lucide-react-native|'),
     ),
@@ -54,6 +60,9 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+  // The default leaves one of two cores idle.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1.5GB',
   // The first test of a file transforms the app, which takes up to two minutes with a cold cache.
   testTimeout: 180_000,
 };
