@@ -13,12 +13,17 @@ import { IconButton } from '@/components/ui/icon-button';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useInputName } from '@/hooks/stage/use-recorder';
+import { useStageScale } from '@/hooks/stage/use-stage-scale';
 import type { PerformanceSetup, PerformanceStatus } from '@/lib/active-performance';
 import { isUnnamedVenue } from '@/lib/venue';
 
 import { LockButton, type LockProps } from './lock-button';
 import { PausedBanner } from './paused-banner';
-import { MAX_STAGE_FONT_SCALE } from './stage-style';
+import { getFontSizeStyle, MAX_STAGE_FONT_SCALE } from './stage-style';
+
+const STATUS_FONT_SIZE = 17;
+const STATUS_ICON_SIZE = 20;
+const RECORDING_ICON_SIZE = 12;
 
 interface StatusLabelProps {
   icon: LucideIcon;
@@ -29,11 +34,19 @@ interface StatusLabelProps {
 
 function StatusLabel({ icon, label, detail, isRecording = false }: StatusLabelProps): ReactNode {
   const color = isRecording ? 'error' : 'foreground';
+  const iconSize = isRecording ? RECORDING_ICON_SIZE : STATUS_ICON_SIZE;
+  const scale = Math.max(1, useStageScale());
   return (
     <>
       <View style={styles.row}>
-        <Icon icon={icon} color={color} size={isRecording ? 12 : 20} isFilled={isRecording} />
-        <AppText role="heading" variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}>
+        <Icon icon={icon} color={color} size={iconSize * scale} isFilled={isRecording} />
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          color={color}
+          style={getFontSizeStyle(STATUS_FONT_SIZE * scale)}
+          maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
+        >
           {label}
         </AppText>
       </View>
