@@ -189,6 +189,7 @@ describe('restore', () => {
     await pressControl('Restore');
 
     await pressControl(/^Backup now/);
+    await screen.findByRole('heading', { name: 'Your backup differs' });
     await pressControl('Replace cloud backup');
     await pressControl('Replace');
 

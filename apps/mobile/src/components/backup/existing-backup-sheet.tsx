@@ -78,9 +78,13 @@ export function ExistingBackupSheet({ candidate, onConfirm, onMerge, onReplace }
   const explanation = hasLocalRecords
     ? 'Combine keeps everything from both. Restore replaces what is on this device.'
     : 'Restore it to bring your material to this device.';
+  // The cloud Snapshot is replaceable only after a restore from a file or an undo.
+  const { title, cause } = download?.isReplaceable
+    ? { title: 'Your backup differs', cause: `It’s from ${time}, and a restore changed this device.` }
+    : { title: 'This account has a backup', cause: `From ${time}.` };
 
   return (
-    <Sheet title="This account has a backup" message={`From ${time}. ${explanation}`} footer={footer}>
+    <Sheet title={title} message={`${cause} ${explanation}`} footer={footer}>
       <RecordCountTable candidate={candidate} />
     </Sheet>
   );

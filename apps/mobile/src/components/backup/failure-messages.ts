@@ -15,7 +15,7 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   keychainLocked: 'Unlock this device to continue.',
   invalidCode: 'That code is wrong or has expired. Check the newest e-mail, or send a new code.',
   noSnapshot: 'This account has no backup yet.',
-  choiceRequired: 'This account already has a backup.',
+  choiceRequired: 'This device and your backup differ.',
   remoteChanged: 'Your other device is backing up right now.',
   mergeDeferred: 'Changes from your other device are waiting.',
   newerSchema: 'The backup is from a newer Setlight. Update the app to use it.',

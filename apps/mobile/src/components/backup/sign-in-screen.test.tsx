@@ -98,7 +98,7 @@ describe('sign-in', () => {
     await signInToAccountWithBackup(testContext);
     await pressControl('Not now');
 
-    await pressControl('Backup now, This account already has a backup. Tap to choose what to keep.');
+    await pressControl('Backup now, This device and your backup differ. Tap to choose what to keep.');
 
     expect(await screen.findByRole('heading', { name: 'This account has a backup' })).toBeOnTheScreen();
   });
