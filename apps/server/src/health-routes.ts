@@ -9,7 +9,7 @@ export const healthRoutes: FastifyPluginAsync<{ database: Database }> = async (a
     try {
       await database.execute(sql`SELECT 1`);
     } catch (error) {
-      throw new ApiError('database_unavailable', 'PostgreSQL did not answer', { cause: error });
+      throw new ApiError('database_unavailable', 'PostgreSQL did not respond', { cause: error });
     }
     return { status: 'ok' };
   });

@@ -24,7 +24,7 @@ it('names PORT when the port is in use', async () => {
   await expect(startTestServer({ PORT: port })).rejects.toThrow(`PORT ${port}: listen EADDRINUSE`);
 });
 
-it('passes the health check while PostgreSQL answers', async () => {
+it('passes the health check while PostgreSQL responds', async () => {
   const server = await startTestServer();
 
   expect(await server.sendRequest('GET', '/health')).toMatchObject({ status: 200, body: { status: 'ok' } });
@@ -42,7 +42,7 @@ it('fails the health check while PostgreSQL is down', async () => {
   });
 });
 
-it('answers a valid token with 500, not 401, while PostgreSQL is down', async () => {
+it('responds to a valid token with 500, not 401, while PostgreSQL is down', async () => {
   const proxy = await startDatabaseProxy(getDatabaseUrl());
   const server = await startTestServer({ DATABASE_URL: proxy.url });
   const client = await server.signIn();
@@ -79,7 +79,7 @@ it.each([
   ['a malformed URL', '/%', '{}', 400, 'invalid_request'],
   ['malformed JSON', '/auth/verify', '{', 400, 'invalid_request'],
   ['a sign-in body over 4 KB', '/auth/verify', '{}'.padEnd(4_097), 413, 'payload_too_large'],
-])('answers %s in the error format', async (_description, path, body, status, code) => {
+])('responds to %s in the error format', async (_description, path, body, status, code) => {
   const server = await startTestServer();
 
   const response = await server.sendRequest('POST', path, { 'content-type': 'application/json' }, body);
@@ -90,7 +90,7 @@ it.each([
 it.each([
   ['https://app.example.com', 'https://app.example.com'],
   ['https://other.example.com', null],
-])('answers a preflight from %s with the allowed origin %s', async (origin, expected) => {
+])('responds to a preflight from %s with the allowed origin %s', async (origin, expected) => {
   const server = await startTestServer({ CORS_ORIGIN: 'https://app.example.com' });
 
   const response = await server.sendRequest('OPTIONS', '/snapshot', { origin, 'access-control-request-method': 'PUT' });

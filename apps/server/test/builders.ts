@@ -28,6 +28,6 @@ export function buildEnvironment(overrides = {}) {
   };
 }
 
-export function buildWrongCode(code: string) {
+export function buildInvalidCode(code: string) {
   return code === '000000' ? '000001' : '000000';
 }

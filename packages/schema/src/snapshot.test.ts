@@ -17,7 +17,7 @@ function buildSnapshot(overrides = {}) {
   return { ...header, jokes: [joke], setLists: [setList], items: [item], shows: [show], ...overrides };
 }
 
-it('fills in the optional fields that a Snapshot omits', () => {
+it('defaults the optional fields that a Snapshot omits', () => {
   expect(snapshotSchema.parse(buildSnapshot())).toMatchObject({
     jokes: [{ topics: [], deletedAt: null }],
     setLists: [{ manualLengthSec: null, targetLengthSec: null }],

@@ -16,7 +16,7 @@ it.each([
   ['PUT', '/snapshot'],
   ['POST', '/auth/sign-out'],
   ['DELETE', '/account'],
-])('answers %s %s with 401 for an unknown token', async (method, path) => {
+])('responds to %s %s with 401 for an unknown token', async (method, path) => {
   const server = await startTestServer();
 
   const response = await server.createClient('unknown').sendRequest(method, path);

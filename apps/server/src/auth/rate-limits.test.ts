@@ -14,7 +14,7 @@ it('allows an address 5 codes an hour across servers', async () => {
   expect(await countStatuses(8, (index) => servers[index % 2].requestCode())).toEqual({ 204: 5, 429: 3 });
 });
 
-it('sends the rest of the window as Retry-After', async () => {
+it('sends the remaining window as Retry-After', async () => {
   const server = await startTestServer();
   await countStatuses(5, () => server.requestCode());
 

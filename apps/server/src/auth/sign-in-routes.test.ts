@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { buildWrongCode } from '../../test/builders';
+import { buildInvalidCode } from '../../test/builders';
 import { runQuery } from '../../test/test-database';
 import { countStatuses, startTestServer } from '../../test/test-server';
 
@@ -24,7 +24,7 @@ it('exchanges the code for a 32-byte token', async () => {
   expect(Buffer.from(response.body.token, 'base64url')).toHaveLength(32);
 });
 
-it('signs in to one account whatever the case of the address', async () => {
+it('signs in to one account regardless of the case of the address', async () => {
   const server = await startTestServer();
   const firstClient = await server.signIn('comic@example.com');
   await firstClient.putSnapshot();
@@ -34,7 +34,7 @@ it('signs in to one account whatever the case of the address', async () => {
   expect((await secondClient.getSnapshot()).status).toBe(200);
 });
 
-it.each(['known@example.com', 'unknown@example.com'])('answers a code request for %s with 204', async (email) => {
+it.each(['known@example.com', 'unknown@example.com'])('responds to a code request for %s with 204', async (email) => {
   const server = await startTestServer();
   await server.signIn('known@example.com');
 
@@ -72,7 +72,7 @@ it('refuses a code that a newer one replaced', async () => {
 it.each([
   [9, 200],
   [10, 400],
-])('answers a code that is %i minutes old with %i', async (ageMinutes, expectedStatus) => {
+])('responds to a code that is %i minutes old with %i', async (ageMinutes, expectedStatus) => {
   const server = await startTestServer();
   const code = await server.obtainCode();
   await runQuery(`UPDATE sign_in_codes SET expires_at = expires_at - interval '${ageMinutes} minutes'`);
@@ -84,10 +84,10 @@ it.each([
   [4, 200],
   [5, 400],
   [20, 400],
-])('answers the right code after %i concurrent wrong ones with %i', async (attemptCount, expectedStatus) => {
+])('responds to the valid code after %i concurrent invalid ones with %i', async (attemptCount, expectedStatus) => {
   const server = await startTestServer();
   const code = await server.obtainCode();
-  await countStatuses(attemptCount, () => server.verifyCode(buildWrongCode(code)));
+  await countStatuses(attemptCount, () => server.verifyCode(buildInvalidCode(code)));
 
   expect((await server.verifyCode(code)).status).toBe(expectedStatus);
 });
@@ -95,12 +95,12 @@ it.each([
 it('resets the attempt count for a new code', async () => {
   const server = await startTestServer();
   const code = await server.obtainCode();
-  await countStatuses(5, () => server.verifyCode(buildWrongCode(code)));
+  await countStatuses(5, () => server.verifyCode(buildInvalidCode(code)));
 
   expect((await server.verifyCode(await server.obtainCode())).status).toBe(200);
 });
 
-it('answers 503 when SMTP fails', async () => {
+it('responds to 503 when SMTP fails', async () => {
   const server = await startTestServer();
   server.inbox.isAvailable = false;
 

@@ -8,13 +8,13 @@ import { startSignedInClient, startTestServer } from '../../test/test-server';
 const MEGABYTE = 1024 * 1024;
 const GZIP_HEADERS = { 'content-encoding': 'gzip' };
 
-it.each(['/snapshot', '/snapshot/meta'])('answers GET %s with 404 before the first upload', async (path) => {
+it.each(['/snapshot', '/snapshot/meta'])('responds to GET %s with 404 before the first upload', async (path) => {
   const client = await startSignedInClient();
 
   expect(await client.sendRequest('GET', path)).toMatchObject({ status: 404, body: { code: 'snapshot_not_found' } });
 });
 
-it('answers an upload with its meta object', async () => {
+it('responds to an upload with its meta object', async () => {
   const client = await startSignedInClient();
 
   const { body } = await client.putSnapshot();
@@ -71,7 +71,7 @@ it.each([
   ['identity', 'identity'],
   ['gzip;q=0', 'identity'],
   ['br', 'identity'],
-])('answers Accept-Encoding: %s with the %s encoding', async (acceptEncoding, expectedEncoding) => {
+])('responds to Accept-Encoding: %s with the %s encoding', async (acceptEncoding, expectedEncoding) => {
   const client = await startSignedInClient();
   const json = buildSnapshotJson({ shows: [buildShow({ notes: [...Array(200_000).keys()].join() })] });
   await client.putSnapshot(json);
@@ -107,7 +107,7 @@ it.each([
 it.each([
   [32 * MEGABYTE, 200],
   [32 * MEGABYTE + 1, 413],
-])('answers a body of %i bytes with %i', async (byteCount, expectedStatus) => {
+])('responds to a body of %i bytes with %i', async (byteCount, expectedStatus) => {
   const client = await startSignedInClient();
 
   expect((await client.putSnapshot(buildSnapshotJson().padEnd(byteCount))).status).toBe(expectedStatus);
