@@ -1,14 +1,22 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type ConsoleMessage } from '@playwright/test';
 
 export { expect };
 
-/** Each test gets a new device with no data, and fails if the app throws an uncaught error. */
+/** React logs each error that a boundary catches. The browser's own messages, such as a 404, have no arguments. */
+function isUnexpectedError(message: ConsoleMessage) {
+  return message.type() === 'error' && message.args().length > 0 && !message.text().includes('Simulated');
+}
+
+/** Each test gets a new device with no data, and fails if the app throws or logs an error. */
 export const test = baseTest.extend({
   baseURL: process.env.PREVIEW_URL,
   page: async ({ page }, runTest) => {
-    const uncaughtErrors: Error[] = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (isUnexpectedError(message)) errorMessages.push(message.text());
+    });
     await runTest(page);
-    expect(uncaughtErrors).toEqual([]);
+    expect(errorMessages).toEqual([]);
   },
 });

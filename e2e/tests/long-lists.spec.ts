@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getControl, getVisibleText, tapControl } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { addJoke } from '../support/jokes';
 
 const WHEEL_DISTANCE = 1_000_000;
 
@@ -30,4 +31,10 @@ test('selects the jokes past the initial limit', async ({ page }) => {
   await tapControl(page, /Select all/);
 
   await expect(getVisibleText(page, '5,000 selected')).toBeVisible();
+});
+
+test('lists jokes that are added in succession', async ({ page }) => {
+  for (const title of ['First', 'Second', 'Third']) await addJoke(page, { title });
+
+  await expect(getVisibleText(page, /^(First|Second|Third)$/)).toHaveCount(3);
 });
