@@ -67,3 +67,12 @@ test('hides a toast that would cover a new sheet', async ({ page }) => {
 
   await expect(page.getByRole('status')).toBeHidden({ timeout: 2_000 });
 });
+
+test('leaves a screen that fails to render with Back', async ({ page }) => {
+  await page.goto('/shows/new?failure=render');
+  await getControl(page, 'Something went wrong', 'heading').waitFor();
+
+  await tapControl(page, 'Back');
+
+  await expect(getControl(page, 'Jokes', 'heading')).toBeVisible();
+});

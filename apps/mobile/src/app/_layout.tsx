@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { AutomaticBackup } from '@/components/backup/automatic-backup';
+import { CrashScreen, RootCrashScreen } from '@/components/navigation/crash-screen';
 import { RootNavigator } from '@/components/navigation/root-navigator';
 import { RootProviders } from '@/components/navigation/root-providers';
 
-export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
+export const ErrorBoundary = RootCrashScreen;
 
-// A deep link opens above the tabs, so Back returns to them.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // A deep link opens above the tabs, so Back returns to them.
+  anchor: '(tabs)',
+  screenErrorBoundary: CrashScreen,
+};
 
 export default function RootLayout(): ReactNode {
   return (

@@ -5,13 +5,28 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 
 import { AppearanceProvider } from './appearance-provider';
+import { StackHeader } from './stack-header';
 
-/** Replaces the root layout, providers included, when a render throws. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+function CrashMessage({ retry }: ErrorBoundaryProps): ReactNode {
+  return <ErrorState title="Something went wrong" message="Your material is safe." onRetry={() => void retry()} />;
+}
+
+/** Replaces one screen whose render throws. The rest of the app keeps running. */
+export function CrashScreen(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <Screen>
+      <StackHeader />
+      <CrashMessage {...props} />
+    </Screen>
+  );
+}
+
+/** Replaces the root layout, providers included, when a render outside the screens throws. */
+export function RootCrashScreen(props: ErrorBoundaryProps): ReactNode {
   return (
     <AppearanceProvider>
       <Screen>
-        <ErrorState title="Something went wrong" message="Your material is safe." onRetry={() => void retry()} />
+        <CrashMessage {...props} />
       </Screen>
     </AppearanceProvider>
   );
