@@ -40,7 +40,7 @@ export function BadgeButton({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, maxWidth: '100%' },
+  target: { justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, maxWidth: '100%' },
   capsule: {
     flexDirection: 'row',
     alignItems: 'center',
