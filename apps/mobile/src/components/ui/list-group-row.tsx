@@ -11,16 +11,12 @@ import { useColors } from '@/hooks/ui/use-theme';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
+import { RowText, type RowTextProps } from './row-text';
 import { Touchable } from './touchable';
 
-interface RowContentProps {
-  label: string;
-  /** Shortens the label in the middle instead of wrapping it. */
-  isSingleLine?: boolean;
-  description?: string;
+interface RowContentProps extends RowTextProps {
   icon?: LucideIcon;
   iconTint?: keyof typeof ICON_TINTS;
-  isDestructive?: boolean;
   /** The current value, at the end of the row. */
   valueLabel?: string;
   accessory?: ReactNode;
@@ -32,14 +28,11 @@ function getAccessibleLabel({ label, valueLabel, description }: RowContentProps)
 
 /** A row of a `ListGroup` that only displays information. */
 export function StaticRow({
-  label,
-  isSingleLine = false,
-  description,
   icon,
   iconTint = 'gray',
-  isDestructive = false,
   valueLabel,
   accessory,
+  ...textProps
 }: RowContentProps): ReactNode {
   return (
     <View style={styles.row}>
@@ -48,21 +41,7 @@ export function StaticRow({
           <Icon icon={icon} color="onPrimary" size={17} />
         </View>
       )}
-      <View style={styles.text}>
-        <AppText
-          variant="bodyMedium"
-          color={isDestructive ? 'error' : 'foreground'}
-          numberOfLines={isSingleLine ? 1 : undefined}
-          ellipsizeMode="middle"
-        >
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="secondary" color="foregroundMuted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowText {...textProps} />
       {valueLabel !== undefined && <AppText color="foregroundMuted">{valueLabel}</AppText>}
       {accessory}
     </View>
@@ -159,6 +138,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   iconTile: { padding: 6, borderRadius: RADIUS.icon, borderCurve: 'continuous' },
-  text: { flex: 1 },
   switch: { pointerEvents: 'none' },
 });

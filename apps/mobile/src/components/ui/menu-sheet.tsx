@@ -6,9 +6,9 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useCloseSheet } from '@/hooks/ui/use-sheet';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 
-import { AppText } from './app-text';
 import { Button } from './button';
 import { Icon } from './icon';
+import { RowText, type RowTextProps } from './row-text';
 import { Sheet } from './sheet';
 import { Touchable } from './touchable';
 
@@ -28,19 +28,16 @@ export function MenuSheet({ title, message, children }: MenuSheetProps): ReactNo
   );
 }
 
-interface MenuItemProps {
+interface MenuItemProps extends RowTextProps {
   icon: LucideIcon;
-  label: string;
-  description?: string;
-  isDestructive?: boolean;
   /** Called after the menu is closed. */
   onPress: () => void;
 }
 
-export function MenuItem({ icon, label, description, isDestructive = false, onPress }: MenuItemProps): ReactNode {
+export function MenuItem({ icon, onPress, ...textProps }: MenuItemProps): ReactNode {
   const styles = useStyles();
   const closeSheet = useCloseSheet();
-  const color = isDestructive ? 'error' : 'foreground';
+  const { label, description, isDestructive } = textProps;
 
   function handlePress(): void {
     closeSheet();
@@ -50,18 +47,9 @@ export function MenuItem({ icon, label, description, isDestructive = false, onPr
   return (
     <Touchable aria-label={label} accessibilityHint={description} onPress={handlePress} style={styles.item}>
       <View style={styles.iconCircle}>
-        <Icon icon={icon} color={color} />
+        <Icon icon={icon} color={isDestructive ? 'error' : 'foreground'} />
       </View>
-      <View style={styles.text}>
-        <AppText variant="bodyMedium" color={color}>
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="secondary" color="foregroundMuted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowText {...textProps} />
     </Touchable>
   );
 }
@@ -69,5 +57,4 @@ export function MenuItem({ icon, label, description, isDestructive = false, onPr
 const useStyles = createStylesHook((colors) => ({
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 6 },
   iconCircle: { padding: 10, borderRadius: RADIUS.capsule, backgroundColor: colors.controlFill },
-  text: { flex: 1 },
 }));
