@@ -57,7 +57,7 @@ export function SetLengthCard({ setList, items, venueButton }: SetLengthCardProp
   );
   const timeline = <SetTimeline items={items} targetLengthSec={targetLengthSec} isAnimated />;
   const itemCounts = (
-    <AppText variant="secondary" color="foregroundMuted" style={!venueButton && styles.shrinkable}>
+    <AppText variant="secondary" color="foregroundMuted" style={{ flexShrink: venueButton ? 0 : 1 }}>
       {formatItemCounts(items)}
     </AppText>
   );
@@ -108,6 +108,5 @@ const styles = StyleSheet.create({
   singleRowCard: { columnGap: SPACING.md, paddingTop: 6, paddingBottom: 6, paddingRight: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACING.sm },
   lengthRow: { flexWrap: 'wrap', columnGap: 0, marginBottom: SPACING.sm, marginRight: -SPACING.xs },
-  shrinkable: { flexShrink: 1 },
   flexible: { flex: 1 },
 });
