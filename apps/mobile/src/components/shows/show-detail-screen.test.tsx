@@ -1,7 +1,6 @@
 import type { ShowInput } from '@setlight/schema';
 import { createJokesWithTitles } from '@test/builders';
 import { performAccessibilityAction } from '@test/device-events';
-import { selectPickerOption } from '@test/pickers';
 import { createTestContext, enterText, pressControl, renderApp } from '@test/render-app';
 import { buildShowInput, createShowWithJokes, FUTURE_TIMESTAMP } from '@test/show-builders';
 import { screen } from '@testing-library/react-native';
@@ -153,7 +152,8 @@ describe('after a duration is entered', () => {
     await openShow();
     await pressControl('More');
     await pressControl('Edit time on stage');
-    await selectPickerOption('Minutes', '7');
+    await pressControl('Type instead');
+    await enterText('Minutes', '7');
     await pressControl('Done');
   });
 
