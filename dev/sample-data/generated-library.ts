@@ -1,8 +1,8 @@
 import type { Joke, PerformedJoke, Rating, SetList, SetListItem, Snapshot } from '@setlight/schema';
 import times from 'lodash/times';
 
-import type { SnapshotRecords } from '@/lib/snapshot-records';
-import type { Venue } from '@/lib/venue';
+import type { SnapshotRecords } from '@/lib/backup/snapshot-records';
+import type { Venue } from '@/lib/shows/venue';
 
 import { generateNotes, generateTitle, generateTopics, generateVenues } from './generated-text';
 import { createRandom, generateUuid, pickDistinctItems, pickInteger, pickItem, type Random } from './random';

@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 import upperFirst from 'lodash/upperFirst';
 
-import type { Venue } from '@/lib/venue';
+import type { Venue } from '@/lib/shows/venue';
 
 import { pickDistinctItems, pickInteger, pickItem, type Random } from './random';
 

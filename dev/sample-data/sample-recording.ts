@@ -3,7 +3,7 @@ import times from 'lodash/times';
 import type { Database } from '@/data/database/database';
 import { assembleRecording } from '@/data/recordings/assemble-recording';
 import { attachRecording } from '@/data/shows/recording-repository';
-import { normalizeLevel } from '@/lib/audio-levels';
+import { normalizeLevel } from '@/lib/stage/audio-levels';
 import type { FileStore } from '@/platform/files';
 
 import { createAdtsBytes, getSpeechLevelDbfs } from '../fakes/synthetic-audio';

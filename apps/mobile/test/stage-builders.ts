@@ -2,7 +2,7 @@ import { listPerformedJokes } from '@/data/shows/performed-joke-queries';
 import { findShow } from '@/data/shows/show-queries';
 import { createPerformanceController, type PerformanceController } from '@/data/stage/performance-controller';
 import { findShowPlan } from '@/data/stage/performance-plan';
-import { getElapsedSec, getPerformanceStatus, type PerformanceSetup } from '@/lib/active-performance';
+import { getElapsedSec, getPerformanceStatus, type PerformanceSetup } from '@/lib/stage/active-performance';
 
 import { buildShowInput, createShowWithJokes } from './show-builders';
 import { createTestDatabase } from './test-database';

@@ -6,7 +6,7 @@ import times from 'lodash/times';
 import { Dimensions } from 'react-native';
 
 import { replaceRecords } from '@/data/backup/replace-records';
-import type { SnapshotRecords } from '@/lib/snapshot-records';
+import type { SnapshotRecords } from '@/lib/backup/snapshot-records';
 
 const WINDOW_SIZE = { width: 393, height: 852 };
 const TIMESTAMP = '2025-03-14T12:00:00.000Z';

@@ -1,7 +1,7 @@
 import { readRecords } from '@/data/backup/snapshot-queries';
 import type { Database } from '@/data/database/database';
 import { deviceState, jokes, setLists, shows } from '@/data/database/tables';
-import { isLive, type SnapshotRecords } from '@/lib/snapshot-records';
+import { isLive, type SnapshotRecords } from '@/lib/backup/snapshot-records';
 
 import { ACCOUNT_EMAIL, createMemoryStorage, launchDevice, signInDevice } from '../backup-device';
 import { createBackupTestServices } from '../backup-test-services';

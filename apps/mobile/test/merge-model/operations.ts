@@ -1,7 +1,7 @@
 import { isCloudReplacementAllowed } from '@/data/backup/base-repository';
 import { buildRestoreCandidate, prepareUndoRestore } from '@/data/backup/restore-workflow';
 import { readUndoExportedAt } from '@/data/backup/undo-repository';
-import { BackupError } from '@/lib/backup-error';
+import { BackupError } from '@/lib/backup/backup-error';
 
 import {
   ACCOUNT_EMAIL,

@@ -9,8 +9,8 @@ import type { BackupState } from '@/data/backup/backup-store';
 import { useBackupState } from '@/hooks/backup/use-backup-state';
 import { useBackUpNow } from '@/hooks/backup/use-snapshot-mutations';
 import { useToaster } from '@/hooks/ui/use-toaster';
-import { getFailureReason } from '@/lib/backup-error';
-import { formatBackupTime, getBackupStatus, type BackupStatus } from '@/lib/backup-status';
+import { getFailureReason } from '@/lib/backup/backup-error';
+import { formatBackupTime, getBackupStatus, type BackupStatus } from '@/lib/backup/backup-status';
 
 import { FAILURE_MESSAGES } from './failure-messages';
 import { useQueuedBackupHandler } from './use-queued-backup-handler';

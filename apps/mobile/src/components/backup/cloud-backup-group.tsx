@@ -14,7 +14,7 @@ import {
   useSetAutoBackup,
 } from '@/hooks/backup/use-snapshot-mutations';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
-import { formatBackupTime } from '@/lib/backup-status';
+import { formatBackupTime } from '@/lib/backup/backup-status';
 
 import { BackupNowRow } from './backup-now-row';
 import { RestoreDialog, UndoRestoreDialog } from './restore-dialogs';

@@ -12,7 +12,7 @@ import { SPACING } from '@/constants/theme';
 import type { CodeRequest } from '@/data/backup/backup-store';
 import { useSignIn } from '@/hooks/backup/use-account-mutations';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
-import { extractCodeDigits } from '@/lib/sign-in-code';
+import { extractCodeDigits } from '@/lib/backup/sign-in-code';
 
 import { describeFailure } from './failure-messages';
 import { ResendCodeButton } from './resend-code-button';

@@ -8,7 +8,7 @@ import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import type { CloudSnapshot } from '@/data/backup/base-repository';
 import { useCloseSheet, useOpenSheet } from '@/hooks/ui/use-sheet';
-import { formatBackupTime } from '@/lib/backup-status';
+import { formatBackupTime } from '@/lib/backup/backup-status';
 
 import { RecordCountTable } from './record-count-table';
 import type { RestoreDialogProps } from './restore-dialogs';

@@ -1,4 +1,4 @@
-import { BackupError, getFailureReason, type FailureReason } from '@/lib/backup-error';
+import { BackupError, getFailureReason, type FailureReason } from '@/lib/backup/backup-error';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/lib/duration';
 import { formatCount } from '@/lib/text';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import type { RestoreCandidate } from '@/data/backup/restore-workflow';
-import { formatBackupTime } from '@/lib/backup-status';
+import { formatBackupTime } from '@/lib/backup/backup-status';
 
 import { RecordCountTable } from './record-count-table';
 

@@ -4,7 +4,7 @@ import { StackHeader } from '@/components/navigation/stack-header';
 import { Screen } from '@/components/ui/screen';
 import type { CodeRequest } from '@/data/backup/backup-store';
 import { useBackupState } from '@/hooks/backup/use-backup-state';
-import { isCodeExpired } from '@/lib/sign-in-code';
+import { isCodeExpired } from '@/lib/backup/sign-in-code';
 
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useToaster, type ToastContent } from '@/hooks/ui/use-toaster';
-import { getFailureReason, type FailureReason } from '@/lib/backup-error';
+import { getFailureReason, type FailureReason } from '@/lib/backup/backup-error';
 
 import { describeFailure, FAILURE_MESSAGES } from './failure-messages';
 

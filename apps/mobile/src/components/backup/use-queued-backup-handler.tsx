@@ -6,7 +6,7 @@ import {
   useReplaceCloudSnapshot,
 } from '@/hooks/backup/use-snapshot-mutations';
 import { useToaster } from '@/hooks/ui/use-toaster';
-import { getFailureReason, type FailureReason } from '@/lib/backup-error';
+import { getFailureReason, type FailureReason } from '@/lib/backup/backup-error';
 
 import { ExistingBackupSheet } from './existing-backup-sheet';
 import { useFailureToasts } from './use-failure-toasts';

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { createStylesHook } from '@/hooks/ui/use-theme';
-import { formatJokeDuration } from '@/lib/joke-duration';
+import { formatJokeDuration } from '@/lib/jokes/joke-duration';
 
 import { JokeDurationSheet } from './joke-duration-sheet';
 

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { SPACING } from '@/constants/theme';
 import type { JokeSummary } from '@/data/jokes/joke-queries';
 import { formatFullDate } from '@/lib/dates';
-import { formatJokeDuration } from '@/lib/joke-duration';
+import { formatJokeDuration } from '@/lib/jokes/joke-duration';
 
 import { JOKE_STATUS_COLORS, JOKE_STATUS_LABELS } from './joke-status';
 

@@ -9,7 +9,7 @@ import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import type { PlaybackController } from '@/data/playback/playback-controller';
 import { usePlaybackRate, usePlaybackStatus } from '@/hooks/playback/use-playback-state';
 import { createStylesHook } from '@/hooks/ui/use-theme';
-import { getNextPlaybackRate, NORMAL_PLAYBACK_RATE } from '@/lib/playback';
+import { getNextPlaybackRate, NORMAL_PLAYBACK_RATE } from '@/lib/playback/playback';
 
 // A larger label would push the other controls off centre.
 const MAX_RATE_FONT_SCALE = 1.3;

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import type { PlaybackController } from '@/data/playback/playback-controller';
 import { useColors } from '@/hooks/ui/use-theme';
-import { SKIP_INTERVAL_SEC } from '@/lib/playback';
+import { SKIP_INTERVAL_SEC } from '@/lib/playback/playback';
 
 const ICON_SIZE = 36;
 // Lucide's arrowheads lie inside the circle, where they would touch the interval's digits.

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { calculateBarHeights } from '@/lib/waveform-bars';
+import { calculateBarHeights } from '@/lib/playback/waveform-bars';
 
 export const WAVEFORM_HEIGHT = 48;
 

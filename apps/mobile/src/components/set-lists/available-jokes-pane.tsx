@@ -18,7 +18,7 @@ import { useJokeList } from '@/hooks/jokes/use-joke-queries';
 import { useEditorLayout } from '@/hooks/set-lists/use-editor-layout';
 import type { JokeDrag } from '@/hooks/set-lists/use-joke-drag';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
-import { calculateRemainingSec } from '@/lib/set-length';
+import { calculateRemainingSec } from '@/lib/set-lists/set-length';
 
 import { ActiveFilterButtons } from './active-filter-buttons';
 import { AvailableFilterSheet, formatDurationLimit } from './available-filter-sheet';

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-n
 import { getTintColor, GUTTER, RADIUS, SPACING } from '@/constants/theme';
 import { DROP_GAP_HEIGHT, type DropTarget } from '@/hooks/set-lists/use-drop-target';
 import { createStylesHook } from '@/hooks/ui/use-theme';
-import { getRowOffset } from '@/lib/drag-geometry';
+import { getRowOffset } from '@/lib/set-lists/drag-geometry';
 
 /** Shared by the gap and the rows' layout transition, so that their opposite movements cancel after a drop. */
 export const ROW_SHIFT_DURATION_MS = 200;

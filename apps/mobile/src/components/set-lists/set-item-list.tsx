@@ -8,7 +8,7 @@ import type { AppendScroll } from '@/hooks/set-lists/use-append-scroll';
 import type { DropTarget } from '@/hooks/set-lists/use-drop-target';
 import { useMoveSetListItem, useRemoveSetListItem } from '@/hooks/set-lists/use-set-list-items';
 import { useScrollBottomPadding } from '@/hooks/ui/use-scroll-bottom-padding';
-import { addStartTimes } from '@/lib/set-length';
+import { addStartTimes } from '@/lib/set-lists/set-length';
 
 import { DropTargetRow, ROW_SHIFT_DURATION_MS } from './drop-gap';
 import { SetItemRow } from './set-item-row';

@@ -11,7 +11,7 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import type { SetListItemSummary } from '@/data/set-lists/set-list-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { formatDuration } from '@/lib/duration';
-import { formatJokeDuration } from '@/lib/joke-duration';
+import { formatJokeDuration } from '@/lib/jokes/joke-duration';
 
 import { UntimedButton } from './untimed-button';
 

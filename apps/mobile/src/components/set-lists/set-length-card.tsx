@@ -10,7 +10,7 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import type { SetListItemSummary } from '@/data/set-lists/set-list-queries';
 import { useEditorLayout } from '@/hooks/set-lists/use-editor-layout';
 import { formatDuration } from '@/lib/duration';
-import { calculateSetLengthSec, describeTargetDifference, formatItemCounts } from '@/lib/set-length';
+import { calculateSetLengthSec, describeTargetDifference, formatItemCounts } from '@/lib/set-lists/set-length';
 
 import { SetLengthValue } from './set-length-value';
 import { SetTimeline } from './set-timeline';

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { SetListSummary } from '@/data/set-lists/set-list-queries';
 import { formatDuration } from '@/lib/duration';
-import { calculateSetLengthSec, describeTargetDifference, formatItemCounts } from '@/lib/set-length';
+import { calculateSetLengthSec, describeTargetDifference, formatItemCounts } from '@/lib/set-lists/set-length';
 
 import { SetTimeline } from './set-timeline';
 import { TargetDifferenceBadge } from './target-difference-badge';

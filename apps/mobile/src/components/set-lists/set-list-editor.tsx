@@ -9,7 +9,7 @@ import { useEditorLayout } from '@/hooks/set-lists/use-editor-layout';
 import { useSetListItems } from '@/hooks/set-lists/use-set-list-items';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { useVenueHistory } from '@/hooks/venues/use-venue-history';
-import type { Venue } from '@/lib/venue';
+import type { Venue } from '@/lib/shows/venue';
 
 import type { AvailableJokesFilter } from './available-filter-sheet';
 import { SetLengthCard } from './set-length-card';

@@ -12,7 +12,7 @@ import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { useEditorLayout } from '@/hooks/set-lists/use-editor-layout';
 import { useSetListName } from '@/hooks/set-lists/use-set-list-name';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
-import { isDefaultSetListName } from '@/lib/set-list-name';
+import { isDefaultSetListName } from '@/lib/set-lists/set-list-name';
 
 import { SetListActions } from './set-list-actions';
 

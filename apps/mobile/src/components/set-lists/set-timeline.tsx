@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { createStylesHook } from '@/hooks/ui/use-theme';
-import { calculateTimelineLayout } from '@/lib/timeline-layout';
+import { calculateTimelineLayout } from '@/lib/set-lists/timeline-layout';
 
 const SEGMENT_RADIUS = 3;
 const POSITION_TRANSITION: CSSTransitionProperties = { transitionProperty: ['left', 'width'], transitionDuration: 250 };

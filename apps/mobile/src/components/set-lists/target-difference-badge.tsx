@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Badge, type BadgeColor } from '@/components/ui/badge';
 import { formatSignedDuration } from '@/lib/duration';
-import { getTargetStatus, type TargetStatus } from '@/lib/set-length';
+import { getTargetStatus, type TargetStatus } from '@/lib/set-lists/set-length';
 
 const STATUS_COLORS: Record<TargetStatus, BadgeColor> = {
   over: 'error',

@@ -7,7 +7,7 @@ import { ControlledTextField } from '@/components/ui/controlled-text-field';
 import { FormField } from '@/components/ui/form-field';
 import { PickerInput } from '@/components/ui/picker-input';
 import { SPACING } from '@/constants/theme';
-import { isCustomRegion, REGIONS } from '@/lib/regions';
+import { isCustomRegion, REGIONS } from '@/lib/shows/regions';
 
 const MIN_COLUMN_WIDTH = 136;
 const CUSTOM_OPTION_VALUE = 'custom';

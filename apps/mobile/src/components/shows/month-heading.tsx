@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { ShowSummary } from '@/data/shows/show-queries';
 import { formatMonth } from '@/lib/dates';
-import { formatShowTotals, type ShowMonth } from '@/lib/show-months';
+import { formatShowTotals, type ShowMonth } from '@/lib/shows/show-months';
 
 export function MonthHeading({ month }: { month: ShowMonth<ShowSummary> }): ReactNode {
   return (

@@ -8,7 +8,7 @@ import { useOpenStage } from '@/components/stage/use-open-stage';
 import { Button } from '@/components/ui/button';
 import { SPACING } from '@/constants/theme';
 import type { DraftForm } from '@/hooks/drafts/use-draft-form';
-import type { PerformanceMode } from '@/lib/active-performance';
+import type { PerformanceMode } from '@/lib/stage/active-performance';
 
 export function NewShowStageButtons({ editor }: { editor: DraftForm<ShowInput> }): ReactNode {
   const { openStageForNewShow } = useOpenStage();

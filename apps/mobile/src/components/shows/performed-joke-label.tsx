@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import type { PerformedJokeSummary } from '@/data/shows/performed-joke-queries';
 import { formatDuration } from '@/lib/duration';
-import { isJokeDeleted } from '@/lib/show-status';
+import { isJokeDeleted } from '@/lib/shows/show-status';
 
 /** Formats as "at 2:44 · Deleted", without the parts that do not apply. */
 export function describePerformedJoke(performedJoke: PerformedJokeSummary): string {

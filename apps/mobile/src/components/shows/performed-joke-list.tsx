@@ -11,7 +11,7 @@ import { usePlayingJokeId } from '@/hooks/playback/use-playback-state';
 import { useMovePerformedJoke } from '@/hooks/shows/use-performed-joke-mutations';
 import { useScrollBottomPadding } from '@/hooks/ui/use-scroll-bottom-padding';
 import { useVenueHistory } from '@/hooks/venues/use-venue-history';
-import { isUpcoming } from '@/lib/show-status';
+import { isUpcoming } from '@/lib/shows/show-status';
 
 import { PerformedJokeRow } from './performed-joke-row';
 import { PlannedJokeRow } from './planned-joke-row';

@@ -10,7 +10,7 @@ import type { PlaybackController } from '@/data/playback/playback-controller';
 import type { PerformedJokeSummary } from '@/data/shows/performed-joke-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useRemovePerformedJoke } from '@/hooks/shows/use-performed-joke-mutations';
-import { isJokeDeleted } from '@/lib/show-status';
+import { isJokeDeleted } from '@/lib/shows/show-status';
 
 import { describePerformedJoke, PerformedJokeLabel } from './performed-joke-label';
 import { RatingButtons } from './rating-buttons';

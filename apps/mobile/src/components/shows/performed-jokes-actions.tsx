@@ -9,7 +9,7 @@ import type { ShowDetail } from '@/data/shows/show-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useCreateSetListFromShow } from '@/hooks/shows/use-performed-joke-mutations';
 import { useToaster } from '@/hooks/ui/use-toaster';
-import { isJokeDeleted, isUpcoming } from '@/lib/show-status';
+import { isJokeDeleted, isUpcoming } from '@/lib/shows/show-status';
 
 export function PerformedJokesActions({ show, onReorder }: { show: ShowDetail; onReorder: () => void }): ReactNode {
   const { pushScreen } = useScreenNavigation();

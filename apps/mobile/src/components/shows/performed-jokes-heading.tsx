@@ -11,7 +11,7 @@ import { TextButton } from '@/components/ui/text-button';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { ShowDetail } from '@/data/shows/show-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
-import { isUpcoming } from '@/lib/show-status';
+import { isUpcoming } from '@/lib/shows/show-status';
 
 /** An upcoming show follows its set list, so its jokes are edited there. */
 function getEditAction(show: ShowDetail): { label: string; icon: LucideIcon; href: Href } {

@@ -7,8 +7,8 @@ import { appendVenueHistoryLabel, VenueHistoryMarker } from '@/components/venues
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { PerformedJokeSummary } from '@/data/shows/performed-joke-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
-import { formatJokeDuration } from '@/lib/joke-duration';
-import { isJokeDeleted } from '@/lib/show-status';
+import { formatJokeDuration } from '@/lib/jokes/joke-duration';
+import { isJokeDeleted } from '@/lib/shows/show-status';
 
 interface PlannedJokeRowProps {
   performedJoke: PerformedJokeSummary;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { VirtualList } from '@/components/ui/virtual-list';
 import type { ShowSummary } from '@/data/shows/show-queries';
-import { groupShowsByMonth, type ShowMonth } from '@/lib/show-months';
+import { groupShowsByMonth, type ShowMonth } from '@/lib/shows/show-months';
 
 import { MonthHeading } from './month-heading';
 import { ShowRow } from './show-row';

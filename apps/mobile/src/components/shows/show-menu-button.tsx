@@ -13,7 +13,7 @@ import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useDeleteRecording, useDeleteShow } from '@/hooks/shows/use-delete-show';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { formatDateTime } from '@/lib/dates';
-import { isUpcoming } from '@/lib/show-status';
+import { isUpcoming } from '@/lib/shows/show-status';
 
 import { useShowDurationSheet } from './use-show-duration-sheet';
 

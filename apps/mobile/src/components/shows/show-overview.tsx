@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { SPACING } from '@/constants/theme';
 import type { ShowDetail } from '@/data/shows/show-queries';
 import { formatDateTime } from '@/lib/dates';
-import { formatLocation } from '@/lib/venue';
+import { formatLocation } from '@/lib/shows/venue';
 
 import { getSetListLabel } from './set-list-label';
 import { ShowStatusBadge } from './show-status-badge';

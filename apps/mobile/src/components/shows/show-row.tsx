@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { ShowSummary } from '@/data/shows/show-queries';
 import { formatDateTime, formatTime } from '@/lib/dates';
-import { formatLocation } from '@/lib/venue';
+import { formatLocation } from '@/lib/shows/venue';
 
 import { DateTile } from './date-tile';
 import { getSetListLabel } from './set-list-label';

@@ -13,7 +13,7 @@ import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useRemovePerformedJoke, useSetJokeStart } from '@/hooks/shows/use-performed-joke-mutations';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
 import { formatDuration } from '@/lib/duration';
-import { isJokeDeleted } from '@/lib/show-status';
+import { isJokeDeleted } from '@/lib/shows/show-status';
 
 /** Returns the function that opens the menu. It offers the playback position at that moment as the start time. */
 export function usePerformedJokeMenu(

@@ -7,8 +7,8 @@ import { ControlledTextField } from '@/components/ui/controlled-text-field';
 import { OptionButton } from '@/components/ui/option-button';
 import { GUTTER, SPACING } from '@/constants/theme';
 import { useVenues } from '@/hooks/shows/use-show-queries';
+import { getVenueKey, suggestVenues, type Venue } from '@/lib/shows/venue';
 import { truncateText } from '@/lib/text';
-import { getVenueKey, suggestVenues, type Venue } from '@/lib/venue';
 
 const VENUE_FIELD_NAMES = ['venueName', 'city', 'state'] as const;
 const MAX_LABEL_PART_LENGTH = 30;

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { useElapsedSec, useTimeWarning } from '@/hooks/stage/use-stage-clock';
-import { calculateDigitFontSize, DIGIT_HEIGHT_EM, type Size } from '@/lib/digit-layout';
 import { formatDuration } from '@/lib/duration';
+import { calculateDigitFontSize, DIGIT_HEIGHT_EM, type Size } from '@/lib/stage/digit-layout';
 
 import { getFontSizeStyle, LINE_HEIGHT_EM, TIME_WARNING_COLORS } from './stage-style';
 

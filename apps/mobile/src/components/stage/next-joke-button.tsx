@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { usePerformanceCommand } from '@/hooks/stage/use-performance-command';
-import type { ActivePerformance } from '@/lib/active-performance';
+import type { ActivePerformance } from '@/lib/stage/active-performance';
 
 import { StageButton } from './stage-button';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { PauseReason } from '@/lib/active-performance';
+import type { PauseReason } from '@/lib/stage/active-performance';
 
 import { StageNotice } from './stage-notice';
 

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
-import type { PerformanceMode } from '@/lib/active-performance';
-import { buildNewShowInput } from '@/lib/show-input';
+import { buildNewShowInput } from '@/lib/shows/show-input';
+import type { PerformanceMode } from '@/lib/stage/active-performance';
 
 import { useOpenStage } from './use-open-stage';
 

@@ -4,9 +4,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { SheetActions } from '@/components/ui/sheet-actions';
 import { TextButton } from '@/components/ui/text-button';
 import { useCloseSheet } from '@/hooks/ui/use-sheet';
-import type { PerformancePlan } from '@/lib/active-performance';
 import { formatDuration } from '@/lib/duration';
-import { isUnnamedVenue } from '@/lib/venue';
+import { isUnnamedVenue } from '@/lib/shows/venue';
+import type { PerformancePlan } from '@/lib/stage/active-performance';
 
 interface SaveDurationSheetProps {
   plan: PerformancePlan;

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useStageScale } from '@/hooks/stage/use-stage-scale';
-import type { Size } from '@/lib/digit-layout';
+import type { Size } from '@/lib/stage/digit-layout';
 
 import { Countdown } from './countdown';
 import { ElapsedDigits } from './elapsed-digits';

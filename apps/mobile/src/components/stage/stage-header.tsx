@@ -14,8 +14,8 @@ import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useInputName } from '@/hooks/stage/use-recorder';
 import { useStageScale } from '@/hooks/stage/use-stage-scale';
-import type { PerformanceSetup, PerformanceStatus } from '@/lib/active-performance';
-import { isUnnamedVenue } from '@/lib/venue';
+import { isUnnamedVenue } from '@/lib/shows/venue';
+import type { PerformanceSetup, PerformanceStatus } from '@/lib/stage/active-performance';
 
 import { LockButton, type LockProps } from './lock-button';
 import { PausedBanner } from './paused-banner';

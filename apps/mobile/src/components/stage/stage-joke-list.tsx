@@ -7,9 +7,9 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { DISPLAY_FONTS } from '@/constants/typography';
 import { useStageScale } from '@/hooks/stage/use-stage-scale';
 import { createStylesHook } from '@/hooks/ui/use-theme';
-import type { PerformancePlan } from '@/lib/active-performance';
-import type { Size } from '@/lib/digit-layout';
-import { calculateJokeRowHeight } from '@/lib/stage-layout';
+import type { PerformancePlan } from '@/lib/stage/active-performance';
+import type { Size } from '@/lib/stage/digit-layout';
+import { calculateJokeRowHeight } from '@/lib/stage/stage-layout';
 
 import { getFontSizeStyle } from './stage-style';
 

@@ -6,7 +6,7 @@ import { GUTTER, MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { useActivePerformance } from '@/hooks/stage/use-active-performance';
 import { useClockTicks } from '@/hooks/stage/use-stage-clock';
 import { useStageScale } from '@/hooks/stage/use-stage-scale';
-import { getPerformanceStatus, type PerformanceSetup } from '@/lib/active-performance';
+import { getPerformanceStatus, type PerformanceSetup } from '@/lib/stage/active-performance';
 
 import type { LockProps } from './lock-button';
 import { StageBorder } from './stage-border';

@@ -1,4 +1,4 @@
-import type { PerformanceSetup } from '@/lib/active-performance';
+import type { PerformanceSetup } from '@/lib/stage/active-performance';
 
 /** The props of `RecorderStage` and `TimerStage`. */
 export interface StageProps {

@@ -7,7 +7,7 @@ import { useActivePerformance, usePerformanceOutcome } from '@/hooks/stage/use-a
 import { usePerformanceSetup } from '@/hooks/stage/use-performance-setup';
 import { useHasUnsavedRecording } from '@/hooks/stage/use-recorder';
 import { useStageNavigation } from '@/hooks/stage/use-stage-navigation';
-import { getPerformanceStatus, type PerformanceMode } from '@/lib/active-performance';
+import { getPerformanceStatus, type PerformanceMode } from '@/lib/stage/active-performance';
 
 import { RecorderStage } from './recorder-stage';
 import { RecordingSaveView } from './recording-save-view';

@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
-import type { TimeWarning } from '@/lib/time-warning';
+import type { TimeWarning } from '@/lib/stage/time-warning';
 
 // Larger supporting text would leave no room for the digits in landscape.
 export const MAX_STAGE_FONT_SCALE = 1.5;

@@ -4,7 +4,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { useActivePerformance } from '@/hooks/stage/use-active-performance';
 import { usePerformanceCommand } from '@/hooks/stage/use-performance-command';
 import { playSelectionFeedback } from '@/hooks/ui/haptics';
-import { getPerformanceStatus, type PerformanceStatus } from '@/lib/active-performance';
+import { getPerformanceStatus, type PerformanceStatus } from '@/lib/stage/active-performance';
 
 import { NextJokeButton } from './next-joke-button';
 import { LOCKED_HINT, StageHint } from './stage-hint';

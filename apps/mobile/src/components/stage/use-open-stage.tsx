@@ -7,9 +7,9 @@ import type { ShowDetail } from '@/data/shows/show-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { useNewShowRequest } from '@/hooks/stage/use-new-show-request';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
-import type { PerformanceMode } from '@/lib/active-performance';
-import { buildNewShowInput } from '@/lib/show-input';
-import { isPerformed } from '@/lib/show-status';
+import { buildNewShowInput } from '@/lib/shows/show-input';
+import { isPerformed } from '@/lib/shows/show-status';
+import type { PerformanceMode } from '@/lib/stage/active-performance';
 
 interface StageOpeners {
   /** If `show` was already performed, first asks whether to log a new show or to replace that performance. */

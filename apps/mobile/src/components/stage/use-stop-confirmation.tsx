@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useActivePerformance } from '@/hooks/stage/use-active-performance';
 import { usePerformanceCommand } from '@/hooks/stage/use-performance-command';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
-import { getStoppedDurationSec, type PerformancePlan } from '@/lib/active-performance';
+import { getStoppedDurationSec, type PerformancePlan } from '@/lib/stage/active-performance';
 
 import { SaveDurationSheet } from './save-duration-sheet';
 

@@ -20,8 +20,8 @@ import { useDeleteShow } from '@/hooks/shows/use-delete-show';
 import { useVenues } from '@/hooks/shows/use-show-queries';
 import { useSetShowVenue } from '@/hooks/stage/use-set-show-venue';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
-import { trimmedShowInputSchema } from '@/lib/show-input';
-import { formatLocation, getVenueKey, resolveVenue, suggestVenues, type Venue } from '@/lib/venue';
+import { trimmedShowInputSchema } from '@/lib/shows/show-input';
+import { formatLocation, getVenueKey, resolveVenue, suggestVenues, type Venue } from '@/lib/shows/venue';
 
 import { DiscardRecordingDialog } from './discard-recording-dialog';
 import { describeSavedOutcome } from './outcome-message';

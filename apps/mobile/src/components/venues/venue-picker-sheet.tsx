@@ -12,9 +12,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { SheetActions } from '@/components/ui/sheet-actions';
 import { useVenues } from '@/hooks/shows/use-show-queries';
 import { useCloseSheet } from '@/hooks/ui/use-sheet';
+import { formatLocation, getVenueKey, type Venue } from '@/lib/shows/venue';
+import { searchVenues } from '@/lib/shows/venue-search';
 import { formatCount } from '@/lib/text';
-import { formatLocation, getVenueKey, type Venue } from '@/lib/venue';
-import { searchVenues } from '@/lib/venue-search';
 
 // A sheet's content is not virtualized. The other venues are found by search.
 const MAX_LISTED_VENUE_COUNT = 10;

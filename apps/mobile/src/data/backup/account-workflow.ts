@@ -1,5 +1,5 @@
 import { getCurrentTimestamp } from '@/data/database/timestamps';
-import { BackupError, getFailureReason } from '@/lib/backup-error';
+import { BackupError, getFailureReason } from '@/lib/backup/backup-error';
 
 import type { BackupContext } from './backup-context';
 import { NEW_QUEUE_ENTRY, type CodeRequest } from './backup-store';

@@ -1,7 +1,7 @@
 import { snapshotMetaSchema, tokenResponseSchema, type Snapshot, type SnapshotMeta } from '@setlight/schema';
 import type { AxiosInstance, AxiosResponse } from 'axios';
 
-import { BackupError } from '@/lib/backup-error';
+import { BackupError } from '@/lib/backup/backup-error';
 
 import { parseResponseBody, sendRequest, type ApiRequest } from './send-request';
 

@@ -1,5 +1,5 @@
 import { getCurrentTimestamp } from '@/data/database/timestamps';
-import { getFailureReason, requiresUserAction } from '@/lib/backup-error';
+import { getFailureReason, requiresUserAction } from '@/lib/backup/backup-error';
 
 import { runAuthorized } from './account-workflow';
 import type { BackupContext } from './backup-context';

@@ -2,7 +2,7 @@ import { observable, type Observable } from '@legendapp/state';
 import { SCHEMA_VERSION } from '@setlight/schema';
 import * as z from 'zod';
 
-import { failureReasonSchema } from '@/lib/backup-error';
+import { failureReasonSchema } from '@/lib/backup/backup-error';
 
 // One key, so that a change to several fields is atomic.
 const STORAGE_KEY = 'backup';

@@ -6,7 +6,7 @@ import type { Database } from '@/data/database/database';
 import { deleteDeviceState, readDeviceState, writeDeviceState } from '@/data/database/device-state';
 import { deviceState } from '@/data/database/tables';
 import { getChangeCount, runTransaction } from '@/data/database/transaction';
-import { areRecordsEqual } from '@/lib/snapshot-records';
+import { areRecordsEqual } from '@/lib/backup/snapshot-records';
 
 import { readRecords } from './snapshot-queries';
 

@@ -3,9 +3,9 @@ import type { Snapshot } from '@setlight/schema';
 import type { Database } from '@/data/database/database';
 import { deleteDeviceState, readDeviceState, writeDeviceState } from '@/data/database/device-state';
 import { runTransaction } from '@/data/database/transaction';
+import type { SnapshotRecords } from '@/lib/backup/snapshot-records';
 import { EMPTY_BASE, mergeSnapshots } from '@/lib/merge/merge-snapshots';
 import { addMergeSummaries, mergeSummarySchema, type MergeSummary } from '@/lib/merge/merge-summary';
-import type { SnapshotRecords } from '@/lib/snapshot-records';
 
 import type { BackupContext } from './backup-context';
 import {

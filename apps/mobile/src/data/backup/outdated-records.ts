@@ -3,7 +3,7 @@ import { inIdList } from '@/data/database/in-id-list';
 import { readRows } from '@/data/database/read-rows';
 import { jokes, performedJokes, setListItems, setLists, shows } from '@/data/database/tables';
 import { readJokes } from '@/data/jokes/joke-records';
-import { areValuesEqual, indexById, type SnapshotRecords } from '@/lib/snapshot-records';
+import { areValuesEqual, indexById, type SnapshotRecords } from '@/lib/backup/snapshot-records';
 
 import { readShows } from './snapshot-queries';
 

@@ -8,8 +8,8 @@ import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
 import { insertJokeRows } from '@/data/jokes/joke-rows';
-import { normalizeRecords, type SnapshotRecords } from '@/lib/snapshot-records';
-import { getVenueKey } from '@/lib/venue';
+import { normalizeRecords, type SnapshotRecords } from '@/lib/backup/snapshot-records';
+import { getVenueKey } from '@/lib/shows/venue';
 
 import { deleteOutdatedRecords } from './outdated-records';
 

@@ -3,8 +3,8 @@ import type { Snapshot } from '@setlight/schema';
 import type { Database } from '@/data/database/database';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { runTransaction } from '@/data/database/transaction';
-import { BackupError } from '@/lib/backup-error';
-import { countSnapshotRecords, type RecordCounts } from '@/lib/snapshot-records';
+import { BackupError } from '@/lib/backup/backup-error';
+import { countSnapshotRecords, type RecordCounts } from '@/lib/backup/snapshot-records';
 
 import { runAuthorized } from './account-workflow';
 import type { BackupContext } from './backup-context';

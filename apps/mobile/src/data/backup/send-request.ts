@@ -2,7 +2,7 @@ import { apiErrorSchema, type ApiErrorCode } from '@setlight/schema';
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
 import type * as z from 'zod';
 
-import { BackupError, type FailureReason } from '@/lib/backup-error';
+import { BackupError, type FailureReason } from '@/lib/backup/backup-error';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 

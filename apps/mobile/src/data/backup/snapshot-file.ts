@@ -1,8 +1,8 @@
 import type { Snapshot } from '@setlight/schema';
 import dayjs from 'dayjs';
 
-import { BackupError } from '@/lib/backup-error';
-import { parseSnapshot } from '@/lib/parse-snapshot';
+import { BackupError } from '@/lib/backup/backup-error';
+import { parseSnapshot } from '@/lib/backup/parse-snapshot';
 import type { PickedDocument } from '@/platform/files';
 import type { PlatformServices } from '@/platform/services';
 

@@ -6,7 +6,7 @@ import { readRows } from '@/data/database/read-rows';
 import { jokes, performedJokes, setListItems, setLists, shows } from '@/data/database/tables';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { readJokes } from '@/data/jokes/joke-records';
-import type { RecordCounts, SnapshotRecords } from '@/lib/snapshot-records';
+import type { RecordCounts, SnapshotRecords } from '@/lib/backup/snapshot-records';
 
 export function readShows(database: Database): Snapshot['shows'] {
   const { venueKey, audioUri, audioDurationSec, ...columns } = getTableColumns(shows);

@@ -3,7 +3,7 @@ import { createTestDatabase } from '@test/test-database';
 
 import { waveforms } from '@/data/database/tables';
 import { findShow } from '@/data/shows/show-queries';
-import { parseSnapshot } from '@/lib/parse-snapshot';
+import { parseSnapshot } from '@/lib/backup/parse-snapshot';
 
 import { loadBackupStore } from './backup-store';
 import { readBase } from './base-repository';

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { Database } from '@/data/database/database';
 import { readDeviceState, writeDeviceState } from '@/data/database/device-state';
 import { getChangeCount } from '@/data/database/transaction';
-import { validateSnapshot } from '@/lib/parse-snapshot';
+import { validateSnapshot } from '@/lib/backup/parse-snapshot';
 
 import { readSnapshot } from './snapshot-queries';
 

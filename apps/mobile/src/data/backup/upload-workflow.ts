@@ -1,6 +1,6 @@
 import { getChangeCount } from '@/data/database/transaction';
-import { BackupError } from '@/lib/backup-error';
-import { parseSnapshot } from '@/lib/parse-snapshot';
+import { BackupError } from '@/lib/backup/backup-error';
+import { parseSnapshot } from '@/lib/backup/parse-snapshot';
 
 import type { BackupContext } from './backup-context';
 import {

@@ -4,9 +4,9 @@ import type { Database } from '@/data/database/database';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { readJokes } from '@/data/jokes/joke-records';
 import { findSetList, listSetListItems, listSetListSummaries } from '@/data/set-lists/set-list-queries';
+import { listLiveRecordsInOrder } from '@/lib/backup/snapshot-records';
 import type { ExportedLibrary } from '@/lib/export/library-text';
 import type { ExportedSetList } from '@/lib/export/set-list-text';
-import { listLiveRecordsInOrder } from '@/lib/snapshot-records';
 
 /** Lists the live jokes with their notes and topics, in the user's order. */
 export function listJokeInputs(database: Database): JokeInput[] {

@@ -5,7 +5,7 @@ import { createTestDatabase } from '@test/test-database';
 
 import type { Database } from '@/data/database/database';
 import { deleteShow } from '@/data/shows/show-repository';
-import { measureDurationSec } from '@/lib/joke-history';
+import { measureDurationSec } from '@/lib/jokes/joke-history';
 
 import { listJokeHistory } from './joke-history-queries';
 

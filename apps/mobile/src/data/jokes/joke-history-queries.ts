@@ -6,8 +6,8 @@ import type { Database } from '@/data/database/database';
 import { readRows } from '@/data/database/read-rows';
 import { jokes, performedJokes, shows } from '@/data/database/tables';
 import { buildPastShowCondition } from '@/data/shows/past-show-condition';
-import type { JokeResult } from '@/lib/joke-history';
-import type { Venue } from '@/lib/venue';
+import type { JokeResult } from '@/lib/jokes/joke-history';
+import type { Venue } from '@/lib/shows/venue';
 
 /** A show, with one joke's result there. */
 export type JokeHistoryEntry = Pick<Show, 'id' | 'performedAt' | 'audioUri'> & Venue & JokeResult;

@@ -5,7 +5,7 @@ import { createTestDatabase } from '@test/test-database';
 
 import type { Database } from '@/data/database/database';
 import { deleteSetList } from '@/data/set-lists/set-list-repository';
-import type { JokeSortOrder } from '@/lib/joke-sort-order';
+import type { JokeSortOrder } from '@/lib/jokes/joke-sort-order';
 
 import { countJokesByStatus, countSetListsWithJokes, findJoke, listJokes, type JokeFilter } from './joke-queries';
 import { createJoke, deleteJoke, setJokeDuration, updateJoke } from './joke-repository';

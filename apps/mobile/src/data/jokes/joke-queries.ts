@@ -18,7 +18,7 @@ import type { Database } from '@/data/database/database';
 import { inIdList } from '@/data/database/in-id-list';
 import { readRows } from '@/data/database/read-rows';
 import { jokes, jokeTexts, jokeTopics, setListItems, setLists } from '@/data/database/tables';
-import type { JokeSortOrder } from '@/lib/joke-sort-order';
+import type { JokeSortOrder } from '@/lib/jokes/joke-sort-order';
 import { NO_ROW_LIMIT } from '@/lib/row-limit';
 import { normalizeSearchText } from '@/lib/search-text';
 

@@ -3,9 +3,9 @@ import type { Joke } from '@setlight/schema';
 import type { Database } from '@/data/database/database';
 import { insertRows } from '@/data/database/insert-rows';
 import { jokes, jokeSearchTexts, jokeTexts, jokeTopics } from '@/data/database/tables';
+import { getTopicKey } from '@/lib/jokes/topics';
 import { normalizeSearchText } from '@/lib/search-text';
 import { getFirstLine, truncateText } from '@/lib/text';
-import { getTopicKey } from '@/lib/topics';
 
 // One line of the widest list column.
 const MAX_NOTES_PREVIEW_LENGTH = 120;

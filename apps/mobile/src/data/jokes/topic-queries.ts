@@ -2,7 +2,7 @@ import { count, desc, eq, isNull, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { jokes, jokeTopics } from '@/data/database/tables';
-import { getTopicKey } from '@/lib/topics';
+import { getTopicKey } from '@/lib/jokes/topics';
 
 export interface TopicSummary {
   name: string;

@@ -6,7 +6,7 @@ import { inIdList } from '@/data/database/in-id-list';
 import { jokes, jokeTopics } from '@/data/database/tables';
 import { getNextUpdatedAt } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
-import { getTopicKey } from '@/lib/topics';
+import { getTopicKey } from '@/lib/jokes/topics';
 
 import { selectJokeIdsWithTopic } from './topic-queries';
 

@@ -1,7 +1,7 @@
 import { observable, type Observable } from '@legendapp/state';
 import clamp from 'lodash/clamp';
 
-import { NORMAL_PLAYBACK_RATE } from '@/lib/playback';
+import { NORMAL_PLAYBACK_RATE } from '@/lib/playback/playback';
 import type { AudioPlayer, PlayerStatus } from '@/platform/audio';
 import type { PlatformServices } from '@/platform/services';
 

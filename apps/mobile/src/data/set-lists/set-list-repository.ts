@@ -8,7 +8,7 @@ import { createRecordTimestamps, getCurrentTimestamp } from '@/data/database/tim
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
 import type { MoveRequest } from '@/lib/ordering';
-import { getDefaultSetListName, getSetListCopyName } from '@/lib/set-list-name';
+import { getDefaultSetListName, getSetListCopyName } from '@/lib/set-lists/set-list-name';
 
 import { findSetList, listSetListItems, listSetLists } from './set-list-queries';
 

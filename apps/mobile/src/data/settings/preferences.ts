@@ -4,7 +4,7 @@ import { syncObservable } from '@legendapp/state/sync';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppearancePreference } from '@/constants/theme';
-import type { JokeSortOrder } from '@/lib/joke-sort-order';
+import type { JokeSortOrder } from '@/lib/jokes/joke-sort-order';
 
 export interface Preferences {
   appearance: AppearancePreference;

@@ -12,7 +12,7 @@ import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
 import { findSetList, listSetListItems } from '@/data/set-lists/set-list-queries';
-import { hasResult } from '@/lib/show-status';
+import { hasResult } from '@/lib/shows/show-status';
 
 import { listPerformedJokes } from './performed-joke-queries';
 import { findShow, isShowPerformed } from './show-queries';

@@ -2,8 +2,8 @@ import { showInputSchema, type ShowInput } from '@setlight/schema';
 
 import type { Database } from '@/data/database/database';
 import type { RecordAdapter } from '@/data/drafts/edit-session';
-import { trimmedShowInputSchema } from '@/lib/show-input';
-import { resolveVenue } from '@/lib/venue';
+import { trimmedShowInputSchema } from '@/lib/shows/show-input';
+import { resolveVenue } from '@/lib/shows/venue';
 
 import { findShow, listVenues } from './show-queries';
 import { createShow, updateShow } from './show-repository';

@@ -8,9 +8,9 @@ import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { findSetList } from '@/data/set-lists/set-list-queries';
 import { NO_ROW_LIMIT } from '@/lib/row-limit';
 import { normalizeSearchText } from '@/lib/search-text';
-import { getMonthStart } from '@/lib/show-months';
-import { isPerformed } from '@/lib/show-status';
-import { isUnnamedVenue, type Venue } from '@/lib/venue';
+import { getMonthStart } from '@/lib/shows/show-months';
+import { isPerformed } from '@/lib/shows/show-status';
+import { isUnnamedVenue, type Venue } from '@/lib/shows/venue';
 
 import { listPerformedJokes, type PerformedJokeSummary } from './performed-joke-queries';
 

@@ -6,8 +6,8 @@ import { shows } from '@/data/database/tables';
 import { createRecordTimestamps, getCurrentTimestamp } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
-import { trimmedShowInputSchema } from '@/lib/show-input';
-import { getVenueKey } from '@/lib/venue';
+import { trimmedShowInputSchema } from '@/lib/shows/show-input';
+import { getVenueKey } from '@/lib/shows/venue';
 
 import { copySetListJokes } from './performed-joke-sync';
 import { detachRecording } from './recording-repository';

@@ -5,7 +5,7 @@ import { runWrite } from '@/data/database/transaction';
 import { createJoke } from '@/data/jokes/joke-repository';
 import { createSetList } from '@/data/set-lists/set-list-repository';
 import { formatFullDate } from '@/lib/dates';
-import { isJokeDeleted, isUpcoming } from '@/lib/show-status';
+import { isJokeDeleted, isUpcoming } from '@/lib/shows/show-status';
 import { truncateText } from '@/lib/text';
 
 import { appendJokeToShow, clearStartTimes } from './performed-joke-repository';

@@ -1,6 +1,6 @@
 import { observable, type Observable } from '@legendapp/state';
 
-import { buildWaveform, normalizeLevel, type Waveform } from '@/lib/audio-levels';
+import { buildWaveform, normalizeLevel, type Waveform } from '@/lib/stage/audio-levels';
 
 const RECENT_LEVEL_COUNT = 56;
 const PEAKS_PER_SECOND = 4;

@@ -7,7 +7,7 @@ import { disableSetListSync } from '@/data/shows/performed-joke-sync';
 import { attachRecording } from '@/data/shows/recording-repository';
 import { listShows } from '@/data/shows/show-queries';
 import { deleteShow, updateShow } from '@/data/shows/show-repository';
-import type { PerformanceSetup } from '@/lib/active-performance';
+import type { PerformanceSetup } from '@/lib/stage/active-performance';
 
 import { findShowPlan } from './performance-plan';
 

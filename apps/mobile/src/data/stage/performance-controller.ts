@@ -1,11 +1,11 @@
 import type { Database } from '@/data/database/database';
+import { createExclusiveRunner } from '@/lib/concurrency';
 import {
   getPerformanceStatus,
   type ActivePerformance,
   type PauseReason,
   type PerformanceSetup,
-} from '@/lib/active-performance';
-import { createExclusiveRunner } from '@/lib/concurrency';
+} from '@/lib/stage/active-performance';
 import {
   addSegment,
   cancelStop,
@@ -14,7 +14,7 @@ import {
   startNextJoke,
   startPerformance,
   stopPerformance,
-} from '@/lib/performance-transitions';
+} from '@/lib/stage/performance-transitions';
 
 import { createPerformanceRecorder, type PerformanceRecorder } from './performance-recorder';
 import { insertActivePerformance, writeActivePerformance } from './performance-repository';

@@ -1,7 +1,7 @@
 import type { ShowInput } from '@setlight/schema';
 
-import type { ActivePerformance, PerformanceMode } from '@/lib/active-performance';
-import { isUnnamedVenue } from '@/lib/venue';
+import { isUnnamedVenue } from '@/lib/shows/venue';
+import type { ActivePerformance, PerformanceMode } from '@/lib/stage/active-performance';
 
 export interface SavedOutcome {
   status: 'saved';

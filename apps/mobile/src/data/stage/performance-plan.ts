@@ -4,8 +4,8 @@ import type { Database } from '@/data/database/database';
 import { findSetList, listSetListItems } from '@/data/set-lists/set-list-queries';
 import { isSetListSyncDisabled } from '@/data/shows/performed-joke-sync';
 import { findShowDetail, isShowPerformed } from '@/data/shows/show-queries';
-import type { PerformancePlan } from '@/lib/active-performance';
-import { UNNAMED_VENUE_NAME } from '@/lib/venue';
+import { UNNAMED_VENUE_NAME } from '@/lib/shows/venue';
+import type { PerformancePlan } from '@/lib/stage/active-performance';
 
 type PlannedJokes = PerformancePlan['jokes'];
 

@@ -1,8 +1,8 @@
 import { observable, type Observable } from '@legendapp/state';
 
-import type { ActivePerformance } from '@/lib/active-performance';
-import { alignWithSegment } from '@/lib/performance-transitions';
-import { MS_PER_SECOND } from '@/lib/stopwatch';
+import { MS_PER_SECOND } from '@/lib/jokes/stopwatch';
+import type { ActivePerformance } from '@/lib/stage/active-performance';
+import { alignWithSegment } from '@/lib/stage/performance-transitions';
 
 import { createLevelMeter, type MeterReading } from './level-meter';
 import { recordSegment, type RecordingServices, type Segment, type SegmentEndReason } from './record-segment';

@@ -11,7 +11,7 @@ import { syncShowWithSetList } from '@/data/shows/performed-joke-sync';
 import { attachRecording, type Recording } from '@/data/shows/recording-repository';
 import { findShow, isShowPerformed } from '@/data/shows/show-queries';
 import { createShow, deleteShow, updateShow } from '@/data/shows/show-repository';
-import { activePerformanceSchema, type ActivePerformance, type PerformanceMode } from '@/lib/active-performance';
+import { activePerformanceSchema, type ActivePerformance, type PerformanceMode } from '@/lib/stage/active-performance';
 
 // Each mode has its own key, so that the timer never overwrites a recording that could not be saved.
 const STATE_KEYS = { recorder: 'activeRecording', timer: 'activeTiming' };

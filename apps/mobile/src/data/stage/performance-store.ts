@@ -2,8 +2,8 @@ import { batch, observable, type Observable } from '@legendapp/state';
 
 import type { Database } from '@/data/database/database';
 import { deleteQueuedFiles, deleteUnattachedFiles } from '@/data/recordings/file-deletion';
-import { getStoppedDurationSec, type ActivePerformance } from '@/lib/active-performance';
-import { stopPerformance } from '@/lib/performance-transitions';
+import { getStoppedDurationSec, type ActivePerformance } from '@/lib/stage/active-performance';
+import { stopPerformance } from '@/lib/stage/performance-transitions';
 import type { FileStore } from '@/platform/files';
 
 import { buildSavedOutcome, buildUnsavedOutcome, type PerformanceOutcome } from './performance-outcome';

@@ -1,8 +1,8 @@
 import type { Database } from '@/data/database/database';
 import { assembleRecording } from '@/data/recordings/assemble-recording';
 import { deleteQueuedFiles, deleteUnattachedFiles } from '@/data/recordings/file-deletion';
-import type { ActivePerformance } from '@/lib/active-performance';
-import { padWaveform } from '@/lib/audio-levels';
+import type { ActivePerformance } from '@/lib/stage/active-performance';
+import { padWaveform } from '@/lib/stage/audio-levels';
 import type { FileStore } from '@/platform/files';
 
 import { completeRecording } from './performance-repository';

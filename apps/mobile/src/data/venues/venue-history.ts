@@ -3,7 +3,7 @@ import { and, eq, max, sql } from 'drizzle-orm';
 import type { Database } from '@/data/database/database';
 import { performedJokes, shows } from '@/data/database/tables';
 import { buildPastShowCondition } from '@/data/shows/past-show-condition';
-import { getVenueKey, isUnnamedVenue, type Venue } from '@/lib/venue';
+import { getVenueKey, isUnnamedVenue, type Venue } from '@/lib/shows/venue';
 
 /** By joke id, the `performedAt` of the latest show at one venue that has the joke. */
 export type VenueHistory = Record<string, string>;

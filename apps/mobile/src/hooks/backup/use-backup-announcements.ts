@@ -3,7 +3,7 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useUserActivity } from '@/hooks/ui/use-user-activity';
-import type { FailureReason } from '@/lib/backup-error';
+import type { FailureReason } from '@/lib/backup/backup-error';
 import type { MergeSummary } from '@/lib/merge/merge-summary';
 
 import { useBackupController } from './use-backup-controller';

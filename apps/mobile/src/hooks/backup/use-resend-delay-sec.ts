@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { getResendDelaySec } from '@/lib/sign-in-code';
+import { getResendDelaySec } from '@/lib/backup/sign-in-code';
 
 const TICK_INTERVAL_MS = 1000;
 

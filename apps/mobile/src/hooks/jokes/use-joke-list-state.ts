@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useRowLimit, type RowLimitState } from '@/hooks/database/use-row-limit';
 import { usePreference } from '@/hooks/settings/use-preference';
-import type { JokeSortOrder } from '@/lib/joke-sort-order';
+import type { JokeSortOrder } from '@/lib/jokes/joke-sort-order';
 
 type JokeListMode = 'browse' | 'reorder' | 'select';
 

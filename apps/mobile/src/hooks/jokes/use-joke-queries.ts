@@ -14,7 +14,7 @@ import {
 import { listTopics, type TopicSummary } from '@/data/jokes/topic-queries';
 import { getDatabaseQueryKey } from '@/hooks/database/query-client';
 import { useDatabaseQuery, useLongListQuery } from '@/hooks/database/use-database-query';
-import type { JokeSortOrder } from '@/lib/joke-sort-order';
+import type { JokeSortOrder } from '@/lib/jokes/joke-sort-order';
 import { INITIAL_ROW_LIMIT, NO_ROW_LIMIT } from '@/lib/row-limit';
 
 export function getJokeListKey(filter: JokeFilter, sortOrder: JokeSortOrder, rowLimit = NO_ROW_LIMIT): QueryKey {

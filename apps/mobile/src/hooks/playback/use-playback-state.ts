@@ -2,7 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import type { PerformedJoke } from '@setlight/schema';
 
 import type { PlaybackController, PlaybackStatus } from '@/data/playback/playback-controller';
-import { findJokeIdAtPosition } from '@/lib/playback';
+import { findJokeIdAtPosition } from '@/lib/playback/playback';
 
 export function usePlaybackStatus({ state$ }: PlaybackController): PlaybackStatus {
   return useValue(state$.status);

@@ -20,7 +20,7 @@ import {
   getRowOffset,
   type Point,
   type Rectangle,
-} from '@/lib/drag-geometry';
+} from '@/lib/set-lists/drag-geometry';
 
 /** Also the estimated height of a row that the list has not rendered yet. */
 export const DROP_GAP_HEIGHT = 64;

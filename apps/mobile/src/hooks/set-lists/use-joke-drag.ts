@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { JokeSummary } from '@/data/jokes/joke-queries';
 import { playDragFeedback } from '@/hooks/ui/haptics';
-import type { Point } from '@/lib/drag-geometry';
+import type { Point } from '@/lib/set-lists/drag-geometry';
 
 import type { DropTarget } from './use-drop-target';
 

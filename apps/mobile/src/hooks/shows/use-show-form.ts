@@ -5,7 +5,7 @@ import { showAdapter } from '@/data/shows/show-adapter';
 import { findShow } from '@/data/shows/show-queries';
 import { useDatabase } from '@/hooks/database/use-database';
 import { useDraftForm, type DraftForm, type LeaveBlockedHandler } from '@/hooks/drafts/use-draft-form';
-import { buildNewShowInput } from '@/lib/show-input';
+import { buildNewShowInput } from '@/lib/shows/show-input';
 
 export interface ShowFormOptions {
   /** Null for a new show. */

@@ -11,7 +11,7 @@ import {
   type ShowSummary,
 } from '@/data/shows/show-queries';
 import { useDatabaseQuery, useLongListQuery } from '@/hooks/database/use-database-query';
-import type { Venue } from '@/lib/venue';
+import type { Venue } from '@/lib/shows/venue';
 
 /** The result carries its own `searchText`, because the previous result stays on screen while the next one loads. */
 export function useShows(

@@ -2,7 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import { useEffect } from 'react';
 
 import type { PerformanceOutcome } from '@/data/stage/performance-outcome';
-import type { ActivePerformance } from '@/lib/active-performance';
+import type { ActivePerformance } from '@/lib/stage/active-performance';
 
 import { usePerformanceController } from './use-performance-controller';
 

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { buildNewShowPlan, findShowPlan } from '@/data/stage/performance-plan';
 import { useDatabaseQuery } from '@/hooks/database/use-database-query';
 import { usePreference } from '@/hooks/settings/use-preference';
-import type { PerformanceMode, PerformancePlan, PerformanceSetup } from '@/lib/active-performance';
-import { buildNewShowInput } from '@/lib/show-input';
-import { isUnnamedVenue } from '@/lib/venue';
+import { buildNewShowInput } from '@/lib/shows/show-input';
+import { isUnnamedVenue } from '@/lib/shows/venue';
+import type { PerformanceMode, PerformancePlan, PerformanceSetup } from '@/lib/stage/active-performance';
 
 import { useNewShowRequest } from './use-new-show-request';
 

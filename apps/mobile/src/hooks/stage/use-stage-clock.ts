@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 
 import { preferences$ } from '@/data/settings/preferences';
 import { useAppStateChange } from '@/hooks/platform/use-app-state-change';
-import { getElapsedSec, getRemainingSec, type ActivePerformance } from '@/lib/active-performance';
-import { getTimeWarning, type TimeWarning } from '@/lib/time-warning';
+import { getElapsedSec, getRemainingSec, type ActivePerformance } from '@/lib/stage/active-performance';
+import { getTimeWarning, type TimeWarning } from '@/lib/stage/time-warning';
 
 import { usePerformanceController } from './use-performance-controller';
 

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { calculateStageScale } from '@/lib/stage-layout';
+import { calculateStageScale } from '@/lib/stage/stage-layout';
 
 export function useStageScale(): number {
   return calculateStageScale(useWindowDimensions());

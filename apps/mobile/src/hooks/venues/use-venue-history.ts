@@ -1,6 +1,6 @@
 import { getVenueHistory, type VenueHistory } from '@/data/venues/venue-history';
 import { useDatabaseQuery } from '@/hooks/database/use-database-query';
-import { getVenueKey, type Venue } from '@/lib/venue';
+import { getVenueKey, type Venue } from '@/lib/shows/venue';
 
 const EMPTY_HISTORY: VenueHistory = {};
 

@@ -1,8 +1,8 @@
 import type { JokeInput, SetListInput } from '@setlight/schema';
 
 import { formatDuration } from '@/lib/duration';
-import { formatJokeDuration } from '@/lib/joke-duration';
-import { calculateSetLengthSec } from '@/lib/set-length';
+import { formatJokeDuration } from '@/lib/jokes/joke-duration';
+import { calculateSetLengthSec } from '@/lib/set-lists/set-length';
 import { formatCount } from '@/lib/text';
 
 export interface ExportedSetList extends SetListInput {

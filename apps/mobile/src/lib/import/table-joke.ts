@@ -1,7 +1,7 @@
 import { MAX_JOKE_DURATION_SEC, MAX_TOPIC_COUNT, MAX_TOPIC_LENGTH, type JokeInput } from '@setlight/schema';
 
 import { unescapeCell } from '@/lib/export/cell-escaping';
-import { formatJokeDuration } from '@/lib/joke-duration';
+import { formatJokeDuration } from '@/lib/jokes/joke-duration';
 import { truncateText } from '@/lib/text';
 
 import { parseDurationCell, type ColumnUnits } from './duration-cell';

@@ -1,8 +1,8 @@
 import { MAX_JOKE_TITLE_LENGTH, MAX_TOPIC_COUNT, type Joke, type JokeInput } from '@setlight/schema';
 import uniqBy from 'lodash/uniqBy';
 
-import { indexById, isLive } from '@/lib/snapshot-records';
-import { getTopicKey } from '@/lib/topics';
+import { indexById, isLive } from '@/lib/backup/snapshot-records';
+import { getTopicKey } from '@/lib/jokes/topics';
 
 import { mergeFields, mergeLists } from './merge-fields';
 import { mergeOrder } from './merge-order';

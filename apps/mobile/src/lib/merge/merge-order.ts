@@ -2,7 +2,7 @@ import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
 
-import { listLiveRecordsInOrder, type SortedRecord } from '@/lib/snapshot-records';
+import { listLiveRecordsInOrder, type SortedRecord } from '@/lib/backup/snapshot-records';
 
 import { mapSides, type Sides } from './versions';
 

@@ -1,4 +1,4 @@
-import { areValuesEqual, indexById, isLive } from '@/lib/snapshot-records';
+import { areValuesEqual, indexById, isLive } from '@/lib/backup/snapshot-records';
 
 import { mapSides, type Sides, type Versions } from './versions';
 

@@ -1,4 +1,4 @@
-import { indexById, isLive } from '@/lib/snapshot-records';
+import { indexById, isLive } from '@/lib/backup/snapshot-records';
 
 import { mergeFields, mergeLists } from './merge-fields';
 import { mergeOrder } from './merge-order';

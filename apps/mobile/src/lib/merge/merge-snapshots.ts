@@ -1,6 +1,6 @@
 import type { Snapshot } from '@setlight/schema';
 
-import { normalizeRecords, type SnapshotRecords } from '@/lib/snapshot-records';
+import { normalizeRecords, type SnapshotRecords } from '@/lib/backup/snapshot-records';
 
 import { createConflictCopies, mergeJokes } from './merge-jokes';
 import { mergeSetLists, reinsertItemsOfDeletedJokes } from './merge-set-lists';

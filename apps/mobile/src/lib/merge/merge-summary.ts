@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { indexById, isLive } from '@/lib/snapshot-records';
+import { indexById, isLive } from '@/lib/backup/snapshot-records';
 
 import type { ConflictCopy } from './merge-jokes';
 import { isEdited, type MergeableRecord } from './merge-records';

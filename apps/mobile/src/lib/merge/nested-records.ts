@@ -1,7 +1,7 @@
 import type { Joke, PerformedJoke, SetList, SetListItem } from '@setlight/schema';
 import groupBy from 'lodash/groupBy';
 
-import { assignPositions, sortByPosition, type SnapshotRecords } from '@/lib/snapshot-records';
+import { assignPositions, sortByPosition, type SnapshotRecords } from '@/lib/backup/snapshot-records';
 
 export type NestedSetList = SetList & { items: SetListItem[] };
 export type NestedShow = SnapshotRecords['shows'][number] & { performedJokes: PerformedJoke[] };

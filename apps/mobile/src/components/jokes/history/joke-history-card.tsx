@@ -15,9 +15,9 @@ import type { JokeHistoryEntry } from '@/data/jokes/joke-history-queries';
 import { useJokeHistory } from '@/hooks/jokes/use-joke-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { formatFullDate } from '@/lib/dates';
-import { calculateMedianDurationSec, getRatingStreak } from '@/lib/joke-history';
+import { calculateMedianDurationSec, getRatingStreak } from '@/lib/jokes/joke-history';
+import { isUnnamedVenue } from '@/lib/shows/venue';
 import { formatCount } from '@/lib/text';
-import { isUnnamedVenue } from '@/lib/venue';
 
 import { MedianDurationRow } from './median-duration-row';
 import { RatingChart } from './rating-chart';

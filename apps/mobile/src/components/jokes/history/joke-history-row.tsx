@@ -15,8 +15,8 @@ import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import type { JokeHistoryEntry } from '@/data/jokes/joke-history-queries';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { formatFullDate } from '@/lib/dates';
-import { formatJokeDuration } from '@/lib/joke-duration';
-import { measureDurationSec } from '@/lib/joke-history';
+import { formatJokeDuration } from '@/lib/jokes/joke-duration';
+import { measureDurationSec } from '@/lib/jokes/joke-history';
 
 export function JokeHistoryRow({ jokeId, entry }: { jokeId: string; entry: JokeHistoryEntry }): ReactNode {
   const { pushScreen } = useScreenNavigation();

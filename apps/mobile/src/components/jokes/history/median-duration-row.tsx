@@ -9,7 +9,7 @@ import { Badge } from '@/components/ui/badge';
 import { Separator } from '@/components/ui/separator';
 import { TextButton } from '@/components/ui/text-button';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
-import { formatJokeDuration } from '@/lib/joke-duration';
+import { formatJokeDuration } from '@/lib/jokes/joke-duration';
 
 interface MedianDurationRowProps {
   medianDurationSec: number;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { RATING_LABELS } from '@/components/shows/rating';
 import { SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/ui/use-theme';
-import { getRecentRatings, type JokeResult } from '@/lib/joke-history';
+import { getRecentRatings, type JokeResult } from '@/lib/jokes/joke-history';
 
 const BAR_COUNT = 12;
 const CHART_HEIGHT = 36;

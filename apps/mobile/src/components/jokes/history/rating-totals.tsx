@@ -7,7 +7,7 @@ import { RATING_COLORS, RATING_LABELS } from '@/components/shows/rating';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { GUTTER, SPACING } from '@/constants/theme';
-import type { JokeResult } from '@/lib/joke-history';
+import type { JokeResult } from '@/lib/jokes/joke-history';
 import { formatInteger } from '@/lib/text';
 
 /** Renders nothing if `results` has no rating. */

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SheetActions } from '@/components/ui/sheet-actions';
 import type { JokeListState } from '@/hooks/jokes/use-joke-list-state';
 import { useCloseSheet } from '@/hooks/ui/use-sheet';
-import { JOKE_SORT_ORDERS, type JokeSortOrder } from '@/lib/joke-sort-order';
+import { JOKE_SORT_ORDERS, type JokeSortOrder } from '@/lib/jokes/joke-sort-order';
 
 export const SORT_ORDER_LABELS: Record<JokeSortOrder, string> = {
   manual: 'My order',

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SheetActions } from '@/components/ui/sheet-actions';
 import { useTopics } from '@/hooks/jokes/use-joke-queries';
 import { useCloseSheet } from '@/hooks/ui/use-sheet';
-import { suggestTopics, topicFormSchema } from '@/lib/topics';
+import { suggestTopics, topicFormSchema } from '@/lib/jokes/topics';
 
 interface AddTopicSheetProps {
   message?: string;

@@ -7,7 +7,7 @@ import { useController, type Control } from 'react-hook-form';
 import { BadgeButton } from '@/components/ui/badge-button';
 import { OptionButtonGroup } from '@/components/ui/option-button';
 import { useOpenSheet } from '@/hooks/ui/use-sheet';
-import { appendTopic } from '@/lib/topics';
+import { appendTopic } from '@/lib/jokes/topics';
 
 import { AddTopicSheet } from './add-topic-sheet';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { FormField } from '@/components/ui/form-field';
 import { OptionButton, OptionButtonGroup } from '@/components/ui/option-button';
 import { useTopics } from '@/hooks/jokes/use-joke-queries';
-import { getTopicKey } from '@/lib/topics';
+import { getTopicKey } from '@/lib/jokes/topics';
 
 interface TopicFilterProps {
   /** Undefined selects all topics. */

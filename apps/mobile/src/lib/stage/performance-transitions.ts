@@ -1,3 +1,5 @@
+import { MS_PER_SECOND, pauseStopwatch, resetStopwatch, resumeStopwatch } from '@/lib/jokes/stopwatch';
+
 import {
   getElapsedSec,
   getPerformanceStatus,
@@ -5,7 +7,6 @@ import {
   type PauseReason,
   type PerformanceSetup,
 } from './active-performance';
-import { MS_PER_SECOND, pauseStopwatch, resetStopwatch, resumeStopwatch } from './stopwatch';
 
 // ready -> running <-> paused, and either of those <-> stopped. Any other transition returns its input.
 

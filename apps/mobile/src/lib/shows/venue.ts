@@ -1,6 +1,6 @@
 import type { Show } from '@setlight/schema';
 
-import { normalizeSearchText } from './search-text';
+import { normalizeSearchText } from '@/lib/search-text';
 
 const MAX_SUGGESTION_COUNT = 8;
 

@@ -2,8 +2,8 @@ import type { Show } from '@setlight/schema';
 import dayjs from 'dayjs';
 import sumBy from 'lodash/sumBy';
 
-import { SECONDS_PER_MINUTE } from './duration';
-import { formatCount, formatInteger } from './text';
+import { SECONDS_PER_MINUTE } from '@/lib/duration';
+import { formatCount, formatInteger } from '@/lib/text';
 
 export interface ShowMonth<TShow> {
   /** The first instant of the month in the device's time zone. */

@@ -1,4 +1,4 @@
-import { SECONDS_PER_MINUTE } from './duration';
+import { SECONDS_PER_MINUTE } from '@/lib/duration';
 
 /** Formats as m:ss up to 99:59, the units in which a joke's duration is entered. */
 export function formatJokeDuration(durationSec: number): string {

@@ -1,6 +1,6 @@
 import type { PerformedJoke, Show } from '@setlight/schema';
 
-import { isInFuture } from './dates';
+import { isInFuture } from '@/lib/dates';
 
 type JokeResult = Pick<PerformedJoke, 'rating' | 'startSec'>;
 

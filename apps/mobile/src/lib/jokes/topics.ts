@@ -3,7 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 import unionBy from 'lodash/unionBy';
 import * as z from 'zod';
 
-import { normalizeSearchText } from './search-text';
+import { normalizeSearchText } from '@/lib/search-text';
 
 const MAX_SUGGESTION_COUNT = 12;
 

@@ -1,4 +1,5 @@
-import { normalizeSearchText } from './search-text';
+import { normalizeSearchText } from '@/lib/search-text';
+
 import { getVenueKey, type Venue } from './venue';
 
 /** Returns the venues whose name and city contain every word of `searchText`. */

@@ -1,6 +1,6 @@
 import { MAX_SET_LIST_NAME_LENGTH } from '@setlight/schema';
 
-import { truncateText } from './text';
+import { truncateText } from '@/lib/text';
 
 const DEFAULT_NAME = 'New set';
 const DEFAULT_NAME_PATTERN = new RegExp(`^${DEFAULT_NAME}( \\d+)?$`);

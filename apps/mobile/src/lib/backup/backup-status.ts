@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 
+import { formatDateTime, formatTime } from '@/lib/dates';
+
 import type { FailureReason } from './backup-error';
-import { formatDateTime, formatTime } from './dates';
 
 export type BackupStatus = 'inProgress' | 'queued' | 'neverBackedUp' | 'changed' | 'backedUp';
 

@@ -1,8 +1,9 @@
 import { showInputSchema } from '@setlight/schema';
 import * as z from 'zod';
 
+import { getStopwatchSec, stopwatchSchema } from '@/lib/jokes/stopwatch';
+
 import { waveformSchema } from './audio-levels';
-import { getStopwatchSec, stopwatchSchema } from './stopwatch';
 
 const performancePlanSchema = z.object({
   /** Null until a new show is stored. */
