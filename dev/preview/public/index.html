@@ -32,6 +32,9 @@
       select {
         outline: none;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       textarea {
         field-sizing: content;
       }

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StackHeader } from '@/components/navigation/stack-header';
 import { AppText } from '@/components/ui/app-text';
@@ -65,9 +65,11 @@ export function TrashScreen(): ReactNode {
         keyExtractor={(_item, index) => String(index)}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         ListHeaderComponent={
-          <AppText variant="secondary" color="foregroundMuted" style={styles.message}>
-            {RETENTION_MESSAGE}
-          </AppText>
+          <View style={styles.message}>
+            <AppText variant="secondary" color="foregroundMuted">
+              {RETENTION_MESSAGE}
+            </AppText>
+          </View>
         }
         renderItem={({ item }) => <TrashRow item={item} onUndelete={undeleteItem} onPurge={confirmItemPurge} />}
       />
