@@ -70,7 +70,7 @@ function NoShowsState({ onCreate }: { onCreate: () => void }): ReactNode {
       title="Log your first show."
       message="Every room you play, the set you did and how long you ran."
     >
-      <Button label="Log a show" icon={Plus} onPress={onCreate} />
+      <Button label="Log a show" onPress={onCreate} />
     </EmptyState>
   );
 }
