@@ -17,6 +17,7 @@ const logicProject = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/../../packages'],
   testRegex: '\\.test\\.ts$',
   testPathIgnorePatterns: ['/src/platform/'],
+  testEnvironment: '<rootDir>/test/environments/logic-environment.js',
   transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
   moduleNameMapper,
   setupFiles: ['<rootDir>/test/setup-storage.ts'],
@@ -42,6 +43,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+    testEnvironment: '<rootDir>/test/environments/platform-environment.js',
     resolver: 'react-native-reanimated/jest/resolver',
     transform: {
       '/apps/mobile/src/.*(?<!\\.test)\\.tsx?$': sourceTransformer,

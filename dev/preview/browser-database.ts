@@ -1,41 +1,34 @@
-import { drizzle } from 'drizzle-orm/sql-js';
+import type * as SqliteModule from '@sqlite.org/sqlite-wasm';
 import { get, set } from 'idb-keyval';
 import debounce from 'lodash/debounce';
-import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
-import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { openMigratedDatabase } from '@/data/database/database';
 import type { SqliteOrm } from '@/platform/services';
 
 import { documentFiles } from './browser-files';
 import { throwIfFailureRequested } from './simulated-failure';
+import { createMemoryOrm, openMemoryConnection } from '../fakes/memory-database';
 import { insertSampleLibrary } from '../sample-data/insert-sample-library';
 
 const STORAGE_KEY = 'database';
+// See metro.config.js.
+const SQLITE_MODULE_URL = '/sqlite-wasm/dist/index.mjs';
 
 // `?sample=NAME` fills a new database from dev/sample-data. It is read before the router rewrites the address.
 const sampleName = new URLSearchParams(window.location.search).get('sample');
 
-function saveDatabase(sqlite: SqlJsDatabase): void {
-  const foreignKeysSetting = sqlite.exec('PRAGMA foreign_keys')[0]?.values[0]?.[0];
-  void set(STORAGE_KEY, sqlite.export());
-  // export() reopens the connection, which resets its pragmas.
-  sqlite.run(`PRAGMA foreign_keys = ${Number(foreignKeysSetting)}`);
-}
-
-/** Opens sql.js, and copies the database to IndexedDB after each task that wrote to it. */
+/** Opens SQLite in memory, and copies the database to IndexedDB after each task that wrote to it. */
 export async function openBrowserDatabase(): Promise<SqliteOrm> {
   throwIfFailureRequested('database');
-  const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
+  const { default: initSqlite }: typeof SqliteModule = await import(/* @metro-ignore */ SQLITE_MODULE_URL);
+  const sqlite3 = await initSqlite();
   const savedBytes = await get<Uint8Array>(STORAGE_KEY);
-  const sqlite = new Database(savedBytes);
-  const scheduleSave = debounce(() => saveDatabase(sqlite), 0);
-  const orm = drizzle(sqlite, {
-    logger: {
-      logQuery: (query) => {
-        if (query.includes('from "set_lists"')) throwIfFailureRequested('query');
-        if (/^(insert|update|delete|commit)/i.test(query)) scheduleSave();
-      },
+  const connection = openMemoryConnection(sqlite3, savedBytes);
+  const scheduleSave = debounce(() => void set(STORAGE_KEY, sqlite3.capi.sqlite3_js_db_export(connection)), 0);
+  const orm = createMemoryOrm(connection, {
+    logQuery: (query) => {
+      if (query.includes('from "set_lists"')) throwIfFailureRequested('query');
+      if (/^(insert|update|delete|commit)/i.test(query)) scheduleSave();
     },
   });
 

@@ -1,5 +1,3 @@
-import initSqlJs from 'sql.js';
-
 // A double of expo-sqlite on real SQLite. Like the native code, an execution takes one step and is not reset.
 
 export const openStatements = new Set();
@@ -9,7 +7,7 @@ function wrapStatement(connection, statement) {
 
   function executeStatement(params, readRow) {
     statement.reset();
-    statement.bind(params);
+    if (params.length > 0) statement.bind(params);
     const rows = [];
     try {
       lastError = null;
@@ -19,7 +17,7 @@ function wrapStatement(connection, statement) {
       throw error;
     }
     return {
-      changes: connection.getRowsModified(),
+      changes: connection.changes(),
       getFirstSync: () => rows[0] ?? null,
       getAllSync: () => {
         while (rows.length > 0 && statement.step()) rows.push(readRow());
@@ -30,10 +28,10 @@ function wrapStatement(connection, statement) {
 
   openStatements.add(statement);
   return {
-    executeSync: (params) => executeStatement(params, () => statement.getAsObject()),
-    executeForRawResultSync: (params) => executeStatement(params, () => statement.get()),
+    executeSync: (params) => executeStatement(params, () => statement.get({})),
+    executeForRawResultSync: (params) => executeStatement(params, () => statement.get([])),
     finalizeSync: () => {
-      statement.free();
+      statement.finalize();
       openStatements.delete(statement);
       if (lastError) throw lastError;
     },
@@ -42,8 +40,7 @@ function wrapStatement(connection, statement) {
 
 export const expoSqliteDouble = {
   openDatabaseAsync: async () => {
-    const { Database } = await initSqlJs();
-    const connection = new Database();
+    const connection = new sqlite3.oo1.DB(':memory:');
     return { prepareSync: (sql) => wrapStatement(connection, connection.prepare(sql)) };
   },
 };

@@ -1,9 +1,6 @@
-import initSqlJs from 'sql.js';
-
 /** Returns the statements that read the user's records during `action`. */
 export async function recordQueries(action: () => Promise<unknown>) {
-  const { Database } = await initSqlJs();
-  const prepareSpy = jest.spyOn(Database.prototype, 'prepare');
+  const prepareSpy = jest.spyOn(sqlite3.oo1.DB.prototype, 'prepare');
   await action();
   const statements = prepareSpy.mock.calls.map(([statement]) => statement);
   prepareSpy.mockRestore();

@@ -1,14 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { sql } from 'drizzle-orm';
 
 import { openMigratedDatabase, type Database } from '@/data/database/database';
 
-import { openMemoryDatabase } from '../../../dev/fakes/memory-database';
+import { createMemoryOrm, openMemoryConnection } from '../../../dev/fakes/memory-database';
+
+declare global {
+  /** See environments/. */
+  const sqlite3: Sqlite3Static;
+}
 
 /** Real SQLite in memory, with the real migrations. */
 export function createTestDatabase(fileBytes?: Uint8Array) {
-  return openMigratedDatabase({ openDatabase: () => openMemoryDatabase(fileBytes), createUuid: randomUUID });
+  const orm = createMemoryOrm(openMemoryConnection(sqlite3, fileBytes));
+  return openMigratedDatabase({ openDatabase: async () => orm, createUuid: randomUUID });
 }
 
 /** Makes every later write fail, as on a full disk. */
