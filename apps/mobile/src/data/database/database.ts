@@ -16,12 +16,26 @@ export interface Database {
   transaction: { hasChanges: boolean } | null;
 }
 
+/** The check reads every child row, so `user_version` holds the migration count at which it last passed. */
+function checkForeignKeys(orm: SqliteOrm): void {
+  const migrationCount = migrations.journal.entries.length;
+  if (orm.get<{ user_version: number }>(sql`PRAGMA user_version`).user_version === migrationCount) return;
+
+  const violations = orm.all(sql`PRAGMA foreign_key_check`);
+  if (violations.length > 0) {
+    throw new Error(`foreign_key_check found ${violations.length} violations after migration`);
+  }
+  orm.run(sql.raw(`PRAGMA user_version = ${migrationCount}`));
+}
+
 export async function openMigratedDatabase(
   services: Pick<PlatformServices, 'openDatabase' | 'createUuid'>,
 ): Promise<Database> {
   const orm = await services.openDatabase();
   orm.get(sql`PRAGMA journal_mode = WAL`);
   orm.get(sql`PRAGMA busy_timeout = 5000`);
+  // In bytes. The write-ahead log would otherwise keep the size of the largest restore.
+  orm.get(sql`PRAGMA journal_size_limit = 8000000`);
   // In KiB. The default of 2,000 would make each search of a large library read from the file again.
   orm.run(sql`PRAGMA cache_size = -16000`);
 
@@ -29,10 +43,7 @@ export async function openMigratedDatabase(
   orm.run(sql`PRAGMA foreign_keys = OFF`);
   // The migrator uses only the dialect and session, which every synchronous driver has.
   await migrate(orm as ExpoSQLiteDatabase, migrations);
-  const violations = orm.all(sql`PRAGMA foreign_key_check`);
-  if (violations.length > 0) {
-    throw new Error(`foreign_key_check found ${violations.length} violations after migration`);
-  }
+  checkForeignKeys(orm);
   orm.run(sql`PRAGMA foreign_keys = ON`);
 
   return { orm, createUuid: services.createUuid, changeListeners: new Set(), transaction: null };
