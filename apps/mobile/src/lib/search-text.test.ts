@@ -12,6 +12,7 @@ it.each([
   ['“dog”', '"dog"'],
   ['wait… no—yes', 'wait... no-yes'],
   ['3\u00a0a.m.', '3 a.m.'],
+  ['a\0b\ufffe\uffff', 'ab'],
   ['100% _ 🎤', '100% _ 🎤'],
 ])('normalizes %j to %j', (text, expected) => {
   expect(normalizeSearchText(text)).toBe(expected);

@@ -1,4 +1,4 @@
-import { snapshotMetaSchema, tokenResponseSchema, type Snapshot, type SnapshotMeta } from '@setlight/schema';
+import { snapshotMetaSchema, tokenResponseSchema, type SnapshotMeta } from '@setlight/schema';
 import type { AxiosInstance, AxiosResponse } from 'axios';
 
 import { BackupError } from '@/lib/backup/backup-error';
@@ -22,7 +22,7 @@ export interface BackupApi {
   /** Resolves with null if the account has no Snapshot. */
   fetchSnapshot: (token: string) => Promise<{ json: string; revision: string } | null>;
   /** Resolves with null if the server's revision is not `baseRevision`. A null `baseRevision` expects no Snapshot. */
-  putSnapshot: (token: string, snapshot: Snapshot, baseRevision: string | null) => Promise<SnapshotMeta | null>;
+  putSnapshot: (token: string, snapshotJson: string, baseRevision: string | null) => Promise<SnapshotMeta | null>;
 }
 
 function parseRevision(response: AxiosResponse<string>): string {
@@ -36,14 +36,15 @@ export function createBackupApi(httpClient: AxiosInstance): BackupApi {
 
   return {
     requestCode: async (email) => {
-      await send({ method: 'POST', url: '/auth/request-code', body: { email }, successStatus: 204 });
+      await send({ method: 'POST', url: '/auth/request-code', json: JSON.stringify({ email }), successStatus: 204 });
     },
     verifyCode: async (email, code) => {
-      const response = await send({ method: 'POST', url: '/auth/verify', body: { email, code }, successStatus: 200 });
+      const json = JSON.stringify({ email, code });
+      const response = await send({ method: 'POST', url: '/auth/verify', json, successStatus: 200 });
       return parseResponseBody(response, tokenResponseSchema).token;
     },
     revokeToken: async (token) => {
-      await send({ method: 'POST', url: '/auth/sign-out', token, body: {}, successStatus: 204 });
+      await send({ method: 'POST', url: '/auth/sign-out', token, json: '{}', successStatus: 204 });
     },
     deleteAccount: async (token) => {
       await send({ method: 'DELETE', url: '/account', token, successStatus: 204 });
@@ -56,13 +57,13 @@ export function createBackupApi(httpClient: AxiosInstance): BackupApi {
       const response = await send({ ...SNAPSHOT_REQUEST, url: '/snapshot', token });
       return response.status === 404 ? null : { json: response.data, revision: parseRevision(response) };
     },
-    putSnapshot: async (token, snapshot, baseRevision) => {
+    putSnapshot: async (token, snapshotJson, baseRevision) => {
       const response = await send({
         method: 'PUT',
         url: '/snapshot',
         token,
         headers: baseRevision === null ? { 'If-None-Match': '*' } : { 'If-Match': `"${baseRevision}"` },
-        body: snapshot,
+        json: snapshotJson,
         successStatus: 200,
         expectedErrorCode: 'revision_mismatch',
       });

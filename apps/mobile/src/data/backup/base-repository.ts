@@ -1,24 +1,26 @@
 import { MAX_BASE_REVISION_COUNT, type Snapshot } from '@setlight/schema';
-import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 
 import type { Database } from '@/data/database/database';
-import { deleteDeviceState, readDeviceState, writeDeviceState } from '@/data/database/device-state';
-import { deviceState } from '@/data/database/tables';
+import {
+  deleteDeviceState,
+  readDeviceState,
+  writeDeviceState,
+  writeDeviceStateJson,
+} from '@/data/database/device-state';
 import { getChangeCount, runTransaction } from '@/data/database/transaction';
 import { areRecordsEqual } from '@/lib/backup/snapshot-records';
 
 import { readRecords } from './snapshot-queries';
 
 const BASE_KEY = 'backupBase';
-// Stored apart from BASE_KEY, so that an upload does not parse megabytes to learn the revision.
-const BASE_SNAPSHOT_KEY = 'backupBaseSnapshot';
 const UNCONFIRMED_UPLOAD_ID_KEY = 'backupUnconfirmedUploadId';
-const UNCONFIRMED_SNAPSHOT_KEY = 'backupUnconfirmedSnapshot';
 const CAN_REPLACE_CLOUD_KEY = 'backupCanReplaceCloud';
 
 const baseSchema = z.object({
   revision: z.string(),
+  /** The upload id of an uploaded Snapshot, or the revision of a downloaded one. */
+  snapshotId: z.string(),
   /** The `baseRevisions` of the next upload, after its own id. */
   lineage: z.array(z.string()),
   /** The change count at which the local records equalled the base's, or null if they never did. */
@@ -33,22 +35,41 @@ export interface CloudSnapshot {
   revision: string;
 }
 
+interface BaseIdentifiers {
+  snapshotId: string;
+  revision: string;
+  baseRevisions: string[];
+}
+
+// A Snapshot is megabytes long, so it has a key of its own that never changes: renaming a row would rewrite it.
+function getSnapshotKey(snapshotId: string): string {
+  return `backupSnapshot:${snapshotId}`;
+}
+
+function readStoredSnapshot(database: Database, snapshotId?: string | null): Snapshot | null {
+  return snapshotId ? readDeviceState(database, getSnapshotKey(snapshotId), storedSnapshotSchema) : null;
+}
+
+function deleteStoredSnapshot(database: Database, snapshotId?: string | null): void {
+  if (snapshotId) deleteDeviceState(database, getSnapshotKey(snapshotId));
+}
+
 /** The base is the last Snapshot that this device uploaded to the server or took from it. */
 export function readBase(database: Database): z.infer<typeof baseSchema> | null {
   return readDeviceState(database, BASE_KEY, baseSchema);
 }
 
 export function readBaseSnapshot(database: Database): Snapshot | null {
-  return readDeviceState(database, BASE_SNAPSHOT_KEY, storedSnapshotSchema);
+  return readStoredSnapshot(database, readBase(database)?.snapshotId);
 }
 
 function writeBaseRevision(
   database: Database,
-  { snapshot, revision }: CloudSnapshot,
+  { snapshotId, revision, baseRevisions }: BaseIdentifiers,
   changeCount: number | null,
 ): void {
-  const lineage = [revision, ...snapshot.baseRevisions].slice(0, MAX_BASE_REVISION_COUNT - 1);
-  writeDeviceState(database, BASE_KEY, { revision, lineage, changeCount });
+  const lineage = [revision, ...baseRevisions].slice(0, MAX_BASE_REVISION_COUNT - 1);
+  writeDeviceState(database, BASE_KEY, { revision, snapshotId, lineage, changeCount });
   deleteDeviceState(database, UNCONFIRMED_UPLOAD_ID_KEY);
   deleteDeviceState(database, CAN_REPLACE_CLOUD_KEY);
 }
@@ -56,24 +77,26 @@ function writeBaseRevision(
 /** Makes a downloaded Snapshot the base. The device then has changes only if `localRecords` differ from it. */
 export function adoptBase(
   database: Database,
-  cloudSnapshot: CloudSnapshot,
+  { snapshot, revision }: CloudSnapshot,
   localRecords = readRecords(database),
 ): void {
-  const isUnchanged = areRecordsEqual(localRecords, cloudSnapshot.snapshot);
+  const isUnchanged = areRecordsEqual(localRecords, snapshot);
   // An open transaction that changed records increments the change count when it commits.
   const changeCount = getChangeCount(database) + (database.transaction?.hasChanges ? 1 : 0);
+  const identifiers = { snapshotId: revision, revision, baseRevisions: snapshot.baseRevisions };
   runTransaction(database, () => {
-    writeBaseRevision(database, cloudSnapshot, isUnchanged ? changeCount : null);
-    writeDeviceState(database, BASE_SNAPSHOT_KEY, cloudSnapshot.snapshot);
-    deleteDeviceState(database, UNCONFIRMED_SNAPSHOT_KEY);
+    clearBase(database);
+    writeBaseRevision(database, identifiers, isUnchanged ? changeCount : null);
+    writeDeviceState(database, getSnapshotKey(revision), snapshot);
   });
 }
 
 export function clearBase(database: Database): void {
   runTransaction(database, () => {
-    for (const key of [BASE_KEY, BASE_SNAPSHOT_KEY, UNCONFIRMED_UPLOAD_ID_KEY, UNCONFIRMED_SNAPSHOT_KEY]) {
-      deleteDeviceState(database, key);
-    }
+    deleteStoredSnapshot(database, readBase(database)?.snapshotId);
+    deleteStoredSnapshot(database, readUnconfirmedUploadId(database));
+    deleteDeviceState(database, BASE_KEY);
+    deleteDeviceState(database, UNCONFIRMED_UPLOAD_ID_KEY);
   });
 }
 
@@ -89,7 +112,7 @@ export function readUnconfirmedUploadId(database: Database): string | null {
 }
 
 export function readUnconfirmedSnapshot(database: Database): Snapshot | null {
-  return readDeviceState(database, UNCONFIRMED_SNAPSHOT_KEY, storedSnapshotSchema);
+  return readStoredSnapshot(database, readUnconfirmedUploadId(database));
 }
 
 export function descendsFromUnconfirmedUpload(database: Database, { baseRevisions }: Snapshot): boolean {
@@ -97,21 +120,19 @@ export function descendsFromUnconfirmedUpload(database: Database, { baseRevision
   return uploadId !== null && baseRevisions.includes(uploadId);
 }
 
-export function writeUnconfirmedUpload(database: Database, uploadId: string, snapshot: Snapshot): void {
+export function writeUnconfirmedUpload(database: Database, uploadId: string, snapshotJson: string): void {
   runTransaction(database, () => {
+    deleteStoredSnapshot(database, readUnconfirmedUploadId(database));
     writeDeviceState(database, UNCONFIRMED_UPLOAD_ID_KEY, uploadId);
-    writeDeviceState(database, UNCONFIRMED_SNAPSHOT_KEY, snapshot);
+    writeDeviceStateJson(database, getSnapshotKey(uploadId), snapshotJson);
   });
 }
 
 /** Makes the unconfirmed upload, which was read at `changeCount`, the base. */
-export function confirmUpload(database: Database, cloudSnapshot: CloudSnapshot, changeCount: number): void {
-  const { orm } = database;
+export function confirmUpload(database: Database, identifiers: BaseIdentifiers, changeCount: number): void {
   runTransaction(database, () => {
-    writeBaseRevision(database, cloudSnapshot, changeCount);
-    deleteDeviceState(database, BASE_SNAPSHOT_KEY);
-    // Renamed, so that the Snapshot is not serialized again.
-    orm.update(deviceState).set({ key: BASE_SNAPSHOT_KEY }).where(eq(deviceState.key, UNCONFIRMED_SNAPSHOT_KEY)).run();
+    deleteStoredSnapshot(database, readBase(database)?.snapshotId);
+    writeBaseRevision(database, identifiers, changeCount);
   });
 }
 

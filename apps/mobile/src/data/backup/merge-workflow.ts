@@ -46,14 +46,15 @@ function findCommonAncestor(database: Database, remoteSnapshot: Snapshot): Snaps
 /** Merges `cloudSnapshot` into the local records and makes it the base, in one transaction. */
 export function mergeCloudSnapshot({ database, store }: BackupContext, cloudSnapshot: CloudSnapshot): void {
   runTransaction(database, () => {
+    const localSnapshot = readSnapshot(database, store.getState().deviceId);
     const { snapshot, summary } = mergeSnapshots({
       baseSnapshot: findCommonAncestor(database, cloudSnapshot.snapshot) ?? EMPTY_BASE,
-      localSnapshot: readSnapshot(database, store.getState().deviceId),
+      localSnapshot,
       remoteSnapshot: cloudSnapshot.snapshot,
       recordedShowIds: listRecordedShowIds(database),
       createUuid: database.createUuid,
     });
-    replaceRecords(database, snapshot);
+    replaceRecords(database, snapshot, localSnapshot);
     adoptBase(database, cloudSnapshot, snapshot);
     appendMergeSummary(database, summary);
   });

@@ -1,43 +1,62 @@
 import type { Database } from '@/data/database/database';
 import { inIdList } from '@/data/database/in-id-list';
-import { readRows } from '@/data/database/read-rows';
 import { jokes, performedJokes, setListItems, setLists, shows } from '@/data/database/tables';
-import { readJokes } from '@/data/jokes/joke-records';
 import { areValuesEqual, indexById, type SnapshotRecords } from '@/lib/backup/snapshot-records';
-
-import { readShows } from './snapshot-queries';
 
 type RecordTable = typeof jokes | typeof setLists | typeof setListItems | typeof shows | typeof performedJokes;
 
+function deleteOutdatedRows<T extends { id: string }>(
+  { orm }: Database,
+  table: RecordTable,
+  storedRecords: T[],
+  newRecords: T[],
+): { deletedIds: Set<string>; missingRecords: T[] } {
+  const missingRecords = indexById(newRecords);
+  const deletedIds = new Set<string>();
+  for (const record of storedRecords) {
+    if (areValuesEqual(record, missingRecords.get(record.id))) missingRecords.delete(record.id);
+    else deletedIds.add(record.id);
+  }
+  orm
+    .delete(table)
+    .where(inIdList(table.id, [...deletedIds]))
+    .run();
+  return { deletedIds, missingRecords: [...missingRecords.values()] };
+}
+
 /**
- * Deletes each stored record that `records` lacks or changes, and returns those of `records` that remain to be
+ * Deletes each of `storedRecords` that `records` lacks or changes, and returns those of `records` that remain to be
  * inserted. A merge usually changes a few records of thousands.
  */
-export function deleteOutdatedRecords(database: Database, records: SnapshotRecords): SnapshotRecords {
-  const { orm } = database;
+export function deleteOutdatedRecords(
+  database: Database,
+  storedRecords: SnapshotRecords,
+  records: SnapshotRecords,
+): SnapshotRecords {
+  const jokeResult = deleteOutdatedRows(database, jokes, storedRecords.jokes, records.jokes);
+  const setListResult = deleteOutdatedRows(database, setLists, storedRecords.setLists, records.setLists);
+  const showResult = deleteOutdatedRows(database, shows, storedRecords.shows, records.shows);
 
-  function deleteOutdatedRows<T extends { id: string }>(table: RecordTable, storedRecords: T[], newRecords: T[]): T[] {
-    const missingRecords = indexById(newRecords);
-    const outdatedIds: string[] = [];
-    for (const record of storedRecords) {
-      if (areValuesEqual(record, missingRecords.get(record.id))) missingRecords.delete(record.id);
-      else outdatedIds.push(record.id);
-    }
-    orm.delete(table).where(inIdList(table.id, outdatedIds)).run();
-    return [...missingRecords.values()];
-  }
+  // Deleting a parent has deleted its children too.
+  const remainingItems = storedRecords.items.filter(
+    (item) => !setListResult.deletedIds.has(item.setListId) && !jokeResult.deletedIds.has(item.jokeId),
+  );
+  const remainingPerformedJokes = storedRecords.performedJokes.filter(
+    ({ showId }) => !showResult.deletedIds.has(showId),
+  );
+  const itemResult = deleteOutdatedRows(database, setListItems, remainingItems, records.items);
+  const performedJokeResult = deleteOutdatedRows(
+    database,
+    performedJokes,
+    remainingPerformedJokes,
+    records.performedJokes,
+  );
 
-  const missingParents = {
-    jokes: deleteOutdatedRows(jokes, readJokes(database), records.jokes),
-    setLists: deleteOutdatedRows(setLists, readRows(database, orm.select().from(setLists)), records.setLists),
-    shows: deleteOutdatedRows(shows, readShows(database), records.shows),
-  };
-  // The children are read only now, because deleting a parent deletes them too.
-  const storedItems = readRows(database, orm.select().from(setListItems));
-  const storedPerformedJokes = readRows(database, orm.select().from(performedJokes));
   return {
-    ...missingParents,
-    items: deleteOutdatedRows(setListItems, storedItems, records.items),
-    performedJokes: deleteOutdatedRows(performedJokes, storedPerformedJokes, records.performedJokes),
+    jokes: jokeResult.missingRecords,
+    setLists: setListResult.missingRecords,
+    items: itemResult.missingRecords,
+    shows: showResult.missingRecords,
+    performedJokes: performedJokeResult.missingRecords,
   };
 }

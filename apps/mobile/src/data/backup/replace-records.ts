@@ -1,3 +1,4 @@
+import type { PerformedJoke } from '@setlight/schema';
 import { eq, getTableColumns, isNotNull } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
@@ -8,15 +9,17 @@ import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
 import { insertJokeRows } from '@/data/jokes/joke-rows';
+import { PERFORMED_JOKE_COLUMNS } from '@/data/shows/performed-joke-queries';
 import { normalizeRecords, type SnapshotRecords } from '@/lib/backup/snapshot-records';
 import { getVenueKey } from '@/lib/shows/venue';
 
 import { deleteOutdatedRecords } from './outdated-records';
+import { readRecords } from './snapshot-queries';
 
 /** The shows that have a recording on this device, with their child rows. */
 interface RecordedRows {
   shows: (typeof shows.$inferSelect)[];
-  performedJokes: (typeof performedJokes.$inferSelect)[];
+  performedJokes: PerformedJoke[];
   waveforms: (typeof waveforms.$inferSelect)[];
 }
 
@@ -24,7 +27,7 @@ function readRecordedRows(database: Database): RecordedRows {
   const { orm } = database;
   const hasRecording = isNotNull(shows.audioUri);
   const performedJokesQuery = orm
-    .select(getTableColumns(performedJokes))
+    .select(PERFORMED_JOKE_COLUMNS)
     .from(performedJokes)
     .innerJoin(shows, eq(shows.id, performedJokes.showId))
     .where(hasRecording);
@@ -69,13 +72,17 @@ function moveMissingShowsToTrash(database: Database, records: SnapshotRecords, r
 
 /**
  * Replaces every record atomically. Recordings stay attached by show id, and a recorded show that `records` lacks
- * moves to Trash with its recording.
+ * moves to Trash with its recording. `storedRecords` must be the records that the database holds now.
  */
-export function replaceRecords(database: Database, records: SnapshotRecords): void {
+export function replaceRecords(
+  database: Database,
+  records: SnapshotRecords,
+  storedRecords = readRecords(database),
+): void {
   runWrite(database, () => {
     const recordedRows = readRecordedRows(database);
     database.orm.delete(waveforms).run();
-    const missingRecords = deleteOutdatedRecords(database, normalizeRecords(records));
+    const missingRecords = deleteOutdatedRecords(database, storedRecords, normalizeRecords(records));
     insertRecords(database, missingRecords, recordedRows);
     moveMissingShowsToTrash(database, records, recordedRows);
     insertRows(database, waveforms, recordedRows.waveforms);

@@ -16,7 +16,8 @@ const REASONS_BY_ERROR_CODE: Partial<Record<ApiErrorCode, FailureReason>> = {
 export interface ApiRequest extends Pick<AxiosRequestConfig, 'method' | 'url'> {
   token?: string;
   headers?: Record<string, string>;
-  body?: object;
+  /** The serialized body. */
+  json?: string;
   successStatus: 200 | 204;
   /** An error that is returned as a response instead of being thrown. */
   expectedErrorCode?: ApiErrorCode;
@@ -32,7 +33,7 @@ export function parseResponseBody<T>(response: AxiosResponse<string>, schema: z.
 }
 
 async function sendWithDeadline(httpClient: AxiosInstance, request: ApiRequest): Promise<AxiosResponse<string>> {
-  const { method, url, token, headers, body } = request;
+  const { method, url, token, headers, json } = request;
   // iOS treats `timeout` as an idle timeout, so the deadline needs a signal too.
   const abortController = new AbortController();
   const deadlineTimer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
@@ -41,8 +42,10 @@ async function sendWithDeadline(httpClient: AxiosInstance, request: ApiRequest):
     return await httpClient.request({
       method,
       url,
-      data: body,
-      headers: { ...headers, Authorization: token && `Bearer ${token}` },
+      data: json,
+      // The default transform would parse `json` to validate it.
+      transformRequest: [],
+      headers: { ...headers, 'Content-Type': json && 'application/json', Authorization: token && `Bearer ${token}` },
       responseType: 'text',
       timeout: REQUEST_TIMEOUT_MS,
       signal: abortController.signal,

@@ -2,11 +2,12 @@ import { readFixture, readSnapshotFixture } from '@test/snapshot-fixture';
 import { createTestDatabase } from '@test/test-database';
 
 import { waveforms } from '@/data/database/tables';
+import { listJokes } from '@/data/jokes/joke-queries';
 import { findShow } from '@/data/shows/show-queries';
 import { parseSnapshot } from '@/lib/backup/parse-snapshot';
 
 import { loadBackupStore } from './backup-store';
-import { readBase } from './base-repository';
+import { readBase, readBaseSnapshot } from './base-repository';
 import { replaceRecords } from './replace-records';
 import { readRecords } from './snapshot-queries';
 
@@ -41,6 +42,18 @@ it('opens the base of a version 1 database', async () => {
   const database = await createTestDatabase(readFixture('database-v1.sqlite'));
 
   expect(readBase(database)).toMatchObject({ revision: 'eeeeeeee-0000-4000-8000-000000000003', changeCount: 1 });
+});
+
+it('opens the base Snapshot of a version 1 database', async () => {
+  const database = await createTestDatabase(readFixture('database-v1.sqlite'));
+
+  expect(readBaseSnapshot(database)).toEqual(readSnapshotFixture());
+});
+
+it('searches the index of a version 1 database', async () => {
+  const database = await createTestDatabase(readFixture('database-v1.sqlite'));
+
+  expect(listJokes(database, { searchText: 'tsa' })).toMatchObject([{ title: 'Airport bit' }]);
 });
 
 it('opens a version 1 backup state', async () => {

@@ -2,11 +2,11 @@ import type { Snapshot } from '@setlight/schema';
 import * as z from 'zod';
 
 import type { Database } from '@/data/database/database';
-import { readDeviceState, writeDeviceState } from '@/data/database/device-state';
+import { readDeviceState, writeDeviceState, writeDeviceStateJson } from '@/data/database/device-state';
 import { getChangeCount } from '@/data/database/transaction';
 import { validateSnapshot } from '@/lib/backup/parse-snapshot';
 
-import { readSnapshot } from './snapshot-queries';
+import { createSnapshotHeader, readSnapshotJson } from './snapshot-queries';
 
 const UNDO_SNAPSHOT_KEY = 'restoreUndoSnapshot';
 // Stored apart from the Snapshot, so that Settings does not parse it.
@@ -31,9 +31,9 @@ export function saveUndoSnapshot(database: Database, deviceId: string, { isUndo 
   const changeCount = getChangeCount(database);
   const hasOwnRecords = readDeviceState(database, RESTORED_CHANGE_COUNT_KEY, z.int()) !== changeCount;
   if (hasOwnRecords || isUndo) {
-    const snapshot = readSnapshot(database, deviceId);
-    writeDeviceState(database, UNDO_SNAPSHOT_KEY, snapshot);
-    writeDeviceState(database, UNDO_EXPORTED_AT_KEY, snapshot.exportedAt);
+    const header = createSnapshotHeader(deviceId);
+    writeDeviceStateJson(database, UNDO_SNAPSHOT_KEY, readSnapshotJson(database, header));
+    writeDeviceState(database, UNDO_EXPORTED_AT_KEY, header.exportedAt);
   }
 
   const isNewInstall = changeCount === 0;

@@ -15,7 +15,7 @@ import {
   type CloudSnapshot,
 } from './base-repository';
 import { mergeCloudSnapshot } from './merge-workflow';
-import { readSnapshot } from './snapshot-queries';
+import { createSnapshotHeader, readSnapshotJson } from './snapshot-queries';
 
 const MAX_RECONCILIATION_COUNT = 3;
 
@@ -33,13 +33,14 @@ async function attemptUpload({ database, api, store, waitUntilIdle }: BackupCont
   const changeCount = getChangeCount(database);
   // The server chooses the revision, so only an id of the device's own identifies an upload whose response is lost.
   const uploadId = database.createUuid();
-  const snapshot = readSnapshot(database, store.getState().deviceId, [uploadId, ...(base?.lineage ?? [])]);
-  writeUnconfirmedUpload(database, uploadId, snapshot);
+  const baseRevisions = [uploadId, ...(base?.lineage ?? [])];
+  const snapshotJson = readSnapshotJson(database, createSnapshotHeader(store.getState().deviceId, baseRevisions));
+  writeUnconfirmedUpload(database, uploadId, snapshotJson);
 
-  const meta = await api.putSnapshot(token, snapshot, base?.revision ?? null);
+  const meta = await api.putSnapshot(token, snapshotJson, base?.revision ?? null);
   if (meta === null) return false;
 
-  confirmUpload(database, { snapshot, revision: meta.revision }, changeCount);
+  confirmUpload(database, { snapshotId: uploadId, revision: meta.revision, baseRevisions }, changeCount);
   return true;
 }
 

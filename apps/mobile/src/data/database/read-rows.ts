@@ -3,18 +3,11 @@ import type { TypedQueryBuilder } from 'drizzle-orm/query-builders/query-builder
 
 import type { Database } from './database';
 
-/**
- * Like `query.all()`, for a long result of flat fields with no `mapWith` or `mode`. Each field arrives as one JSON
- * array, so that neither the native driver nor Drizzle converts the values one by one.
- */
-export function readRows<TRow>(database: Database, query: TypedQueryBuilder<object, TRow[]>): TRow[] {
-  const fieldNames = Object.keys(query._.selectedFields);
-  const columnList = sql.raw(fieldNames.map((name) => `"${name}"`).join(', '));
-  const arrayList = sql.raw(fieldNames.map((name) => `json_group_array("${name}") as "${name}"`).join(', '));
-  const [jsonByFieldName = {}] = database.orm.all<Record<string, string>>(
-    sql`with result (${columnList}) as ${query} select ${arrayList} from result`,
-  );
+interface RowsQuery<TRow> {
+  all: (placeholderValues?: Record<string, unknown>) => TRow[];
+}
 
+function parseRows(jsonByFieldName: Record<string, string> = {}): object[] {
   const rows: Record<string, unknown>[] = [];
   for (const [fieldName, json] of Object.entries(jsonByFieldName)) {
     const values: unknown[] = JSON.parse(json);
@@ -23,5 +16,25 @@ export function readRows<TRow>(database: Database, query: TypedQueryBuilder<obje
       row[fieldName] = values[index];
     }
   }
-  return rows as TRow[];
+  return rows;
+}
+
+/**
+ * Like `query.prepare()`, for a long result of flat fields with no `mapWith` or `mode`. Each field arrives as one JSON
+ * array, so that neither the native driver nor Drizzle converts the values one by one.
+ */
+export function prepareRowsQuery<TRow>({ orm }: Database, query: TypedQueryBuilder<object, TRow[]>): RowsQuery<TRow> {
+  const fieldNames = Object.keys(query._.selectedFields);
+  const columnList = sql.raw(fieldNames.map((name) => `"${name}"`).join(', '));
+  const arrayFields = fieldNames.map((name) => [name, sql.raw(`json_group_array("${name}")`).mapWith(String)] as const);
+  const arraysQuery = orm
+    .select(Object.fromEntries(arrayFields))
+    .from(sql`(with result (${columnList}) as ${query} select * from result)`)
+    .prepare();
+  return { all: (placeholderValues) => parseRows(arraysQuery.get(placeholderValues)) as TRow[] };
+}
+
+/** Like `query.all()`, for a query that `prepareRowsQuery` accepts. */
+export function readRows<TRow>(database: Database, query: TypedQueryBuilder<object, TRow[]>): TRow[] {
+  return prepareRowsQuery(database, query).all();
 }

@@ -44,7 +44,7 @@ export function moveSortedRecord(database: Database, table: SortedTable, { id, t
 export function renumberSortIndexes(database: Database, table: SortedTable): void {
   const ranked = database.orm
     .select({
-      id: table.id,
+      rowId: sql`rowid`.as('ranked_row_id'),
       newIndex: sql<number>`row_number() over (order by ${table.sortIndex}) - 1`.as('new_index'),
     })
     .from(table)
@@ -55,6 +55,6 @@ export function renumberSortIndexes(database: Database, table: SortedTable): voi
     .update(table)
     .set({ sortIndex: sql`${ranked.newIndex}` })
     .from(ranked)
-    .where(and(eq(table.id, ranked.id), ne(table.sortIndex, ranked.newIndex)))
+    .where(and(eq(sql`${table}.rowid`, ranked.rowId), ne(table.sortIndex, ranked.newIndex)))
     .run();
 }

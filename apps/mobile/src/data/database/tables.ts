@@ -1,4 +1,5 @@
 import type { JokeStatus, LengthMode, Rating } from '@setlight/schema';
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 // Timestamps are ISO 8601 strings in UTC.
@@ -9,30 +10,36 @@ const timestampColumns = {
 };
 
 /** Kept narrow, because lists read and reorders rewrite every row. The long text is in `jokeTexts`. */
-export const jokes = sqliteTable('jokes', {
-  id: text('id').primaryKey(),
-  title: text('title').notNull(),
-  /** The title after `normalizeSearchText`, because SQLite has no collation that ignores accents. */
-  titleKey: text('title_key').notNull(),
-  notesPreview: text('notes_preview').notNull(),
-  status: text('status').$type<JokeStatus>().notNull(),
-  durationSec: integer('duration_sec').notNull(),
-  sortIndex: integer('sort_index').notNull(),
-  ...timestampColumns,
-});
+export const jokes = sqliteTable(
+  'jokes',
+  {
+    /** Local to this database. It is declared, because VACUUM can change an implicit rowid. */
+    rowId: integer('row_id').primaryKey(),
+    id: text('id').notNull().unique(),
+    sortIndex: integer('sort_index').notNull(),
+    status: text('status').$type<JokeStatus>().notNull(),
+    durationSec: integer('duration_sec').notNull(),
+    title: text('title').notNull(),
+    /** The title after `normalizeSearchText`, because SQLite has no collation that ignores accents. */
+    titleKey: text('title_key').notNull(),
+    notesPreview: text('notes_preview').notNull(),
+    ...timestampColumns,
+  },
+  (table) => [index('jokes_deleted_at').on(table.deletedAt).where(isNotNull(table.deletedAt))],
+);
 
 export const jokeTexts = sqliteTable('joke_texts', {
-  jokeId: text('joke_id')
+  jokeRowId: integer('joke_row_id')
     .primaryKey()
-    .references(() => jokes.id, { onDelete: 'cascade' }),
+    .references(() => jokes.rowId, { onDelete: 'cascade' }),
   notes: text('notes').notNull(),
 });
 
-/** Apart from `jokeTexts`, because a search reads every row. */
+/** Triggers keep the FTS5 table `joke_search_index` equal to this one. */
 export const jokeSearchTexts = sqliteTable('joke_search_texts', {
-  jokeId: text('joke_id')
+  jokeRowId: integer('joke_row_id')
     .primaryKey()
-    .references(() => jokes.id, { onDelete: 'cascade' }),
+    .references(() => jokes.rowId, { onDelete: 'cascade' }),
   /** The title and notes after `normalizeSearchText`. */
   searchText: text('search_text').notNull(),
 });
@@ -40,17 +47,17 @@ export const jokeSearchTexts = sqliteTable('joke_search_texts', {
 export const jokeTopics = sqliteTable(
   'joke_topics',
   {
-    jokeId: text('joke_id')
+    jokeRowId: integer('joke_row_id')
       .notNull()
-      .references(() => jokes.id, { onDelete: 'cascade' }),
+      .references(() => jokes.rowId, { onDelete: 'cascade' }),
     /** `name` in lower case. */
     topicKey: text('topic_key').notNull(),
     name: text('name').notNull(),
     position: integer('position').notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.jokeId, table.topicKey] }),
-    index('joke_topics_topic_key_joke_id').on(table.topicKey, table.jokeId),
+    primaryKey({ columns: [table.jokeRowId, table.topicKey] }),
+    index('joke_topics_topic_key').on(table.topicKey, table.jokeRowId, table.name),
   ],
 );
 
@@ -128,11 +135,25 @@ export const performedJokes = sqliteTable(
     position: integer('position').notNull(),
     startSec: integer('start_sec'),
     rating: text('rating').$type<Rating>(),
+    /** The show's, or null while the show is deleted. Triggers write this column and the next. */
+    performedAt: text('performed_at'),
+    venueKey: text('venue_key'),
   },
   (table) => [
     uniqueIndex('performed_jokes_show_id_joke_id').on(table.showId, table.jokeId),
     index('performed_jokes_show_id_position').on(table.showId, table.position, table.startSec),
-    index('performed_jokes_joke_id_show_id').on(table.jokeId, table.showId),
+    // These cover a joke's history and a venue's.
+    index('performed_jokes_joke_id').on(
+      table.jokeId,
+      table.performedAt,
+      table.showId,
+      table.position,
+      table.startSec,
+      table.rating,
+    ),
+    index('performed_jokes_venue_key')
+      .on(table.venueKey, table.jokeId, table.performedAt)
+      .where(isNotNull(table.performedAt)),
   ],
 );
 

@@ -3,8 +3,11 @@ import { createShowWithResults } from '@test/joke-history-builders';
 import { FUTURE_TIMESTAMP } from '@test/show-builders';
 import { createTestDatabase } from '@test/test-database';
 
+import { replaceRecords } from '@/data/backup/replace-records';
+import { readRecords } from '@/data/backup/snapshot-queries';
 import type { Database } from '@/data/database/database';
-import { deleteShow } from '@/data/shows/show-repository';
+import { deleteShow, updateShow } from '@/data/shows/show-repository';
+import { undeleteShow } from '@/data/trash/undelete-records';
 import { measureDurationSec } from '@/lib/jokes/joke-history';
 
 import { listJokeHistory } from './joke-history-queries';
@@ -16,6 +19,8 @@ beforeEach(async () => {
   database = await createTestDatabase();
   jokeIds = createJokesWithTitles(database, ['A', 'B', 'C', 'D', 'E']);
 });
+
+afterEach(() => jest.useRealTimers());
 
 it('lists the shows of one joke, newest first', () => {
   const [jokeId, otherJokeId] = jokeIds;
@@ -58,4 +63,40 @@ it('measures within each show', () => {
   ]);
 
   expect(listJokeHistory(database, jokeId).map(measureDurationSec)).toEqual([90, null]);
+});
+
+it('lists a show again once it is undeleted', () => {
+  const show = createShowWithResults(database, [{ jokeId: jokeIds[0] }]);
+  deleteShow(database, show.id);
+
+  undeleteShow(database, show.id);
+
+  expect(listJokeHistory(database, jokeIds[0])).toMatchObject([{ id: show.id }]);
+});
+
+it('omits a show that was already deleted in a restored Snapshot', () => {
+  createShowWithResults(database, [{ jokeId: jokeIds[0] }]);
+  const records = readRecords(database);
+  records.shows[0].deletedAt = '2025-04-01T20:00:00.000Z';
+
+  replaceRecords(database, records);
+
+  expect(listJokeHistory(database, jokeIds[0])).toEqual([]);
+});
+
+it('omits a show that was moved to the future', () => {
+  const show = createShowWithResults(database, [{ jokeId: jokeIds[0] }]);
+
+  updateShow(database, show.id, { performedAt: FUTURE_TIMESTAMP });
+
+  expect(listJokeHistory(database, jokeIds[0])).toEqual([]);
+});
+
+it('lists an upcoming show once its time has passed', () => {
+  const show = createShowWithResults(database, [{ jokeId: jokeIds[0] }], { performedAt: FUTURE_TIMESTAMP });
+  listJokeHistory(database, jokeIds[0]);
+
+  jest.useFakeTimers({ now: Date.parse(FUTURE_TIMESTAMP) });
+
+  expect(listJokeHistory(database, jokeIds[0])).toMatchObject([{ id: show.id }]);
 });

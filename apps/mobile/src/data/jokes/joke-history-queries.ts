@@ -3,17 +3,18 @@ import { and, desc, eq, gt, max, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/data/database/database';
-import { readRows } from '@/data/database/read-rows';
+import { definePreparedQuery } from '@/data/database/prepared-query';
+import { prepareRowsQuery } from '@/data/database/read-rows';
 import { jokes, performedJokes, shows } from '@/data/database/tables';
-import { buildPastShowCondition } from '@/data/shows/past-show-condition';
+import { getCurrentTimestamp } from '@/data/database/timestamps';
+import { IS_IN_PAST_SHOW } from '@/data/shows/past-show-condition';
 import type { JokeResult } from '@/lib/jokes/joke-history';
 import type { Venue } from '@/lib/shows/venue';
 
 /** A show, with one joke's result there. */
 export type JokeHistoryEntry = Pick<Show, 'id' | 'performedAt' | 'audioUri'> & Venue & JokeResult;
 
-/** Lists the live, past shows that include the joke, newest first. */
-export function listJokeHistory(database: Database, jokeId: string): JokeHistoryEntry[] {
+const getHistoryQuery = definePreparedQuery((database) => {
   const { orm } = database;
   const laterJokes = alias(performedJokes, 'later_jokes');
   const nextStartSec = orm
@@ -37,17 +38,21 @@ export function listJokeHistory(database: Database, jokeId: string): JokeHistory
     })
     .from(performedJokes)
     .innerJoin(shows, eq(shows.id, performedJokes.showId))
-    .where(and(eq(performedJokes.jokeId, jokeId), buildPastShowCondition()))
-    .orderBy(desc(shows.performedAt), desc(shows.createdAt));
-  return readRows(database, query);
+    .where(and(eq(performedJokes.jokeId, sql.placeholder('jokeId')), IS_IN_PAST_SHOW))
+    .orderBy(desc(performedJokes.performedAt), desc(shows.createdAt));
+  return prepareRowsQuery(database, query);
+});
+
+/** Lists the live, past shows that include the joke, newest first. */
+export function listJokeHistory(database: Database, jokeId: string): JokeHistoryEntry[] {
+  return getHistoryQuery(database).all({ jokeId, now: getCurrentTimestamp() });
 }
 
-/** A subquery for a select from `jokes`: the date of the row's latest history entry, or null. */
+/** A subquery for a select from `jokes`: the date of the row's latest history entry at placeholder `now`, or null. */
 export function selectLastPerformedAt({ orm }: Database): SQL<string | null> {
   const lastPerformedAt = orm
-    .select({ performedAt: max(shows.performedAt) })
+    .select({ performedAt: max(performedJokes.performedAt) })
     .from(performedJokes)
-    .innerJoin(shows, eq(shows.id, performedJokes.showId))
-    .where(and(eq(performedJokes.jokeId, jokes.id), buildPastShowCondition()));
+    .where(and(eq(performedJokes.jokeId, jokes.id), IS_IN_PAST_SHOW));
   return sql`${lastPerformedAt}`;
 }

@@ -1,30 +1,19 @@
 import type { Joke, JokeStatus } from '@setlight/schema';
-import {
-  and,
-  asc,
-  between,
-  count,
-  countDistinct,
-  desc,
-  eq,
-  inArray,
-  isNull,
-  notInArray,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, asc, count, countDistinct, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { inIdList } from '@/data/database/in-id-list';
-import { readRows } from '@/data/database/read-rows';
+import { definePreparedQuery } from '@/data/database/prepared-query';
+import { prepareRowsQuery } from '@/data/database/read-rows';
 import { jokes, jokeTexts, jokeTopics, setListItems, setLists } from '@/data/database/tables';
+import { getCurrentTimestamp } from '@/data/database/timestamps';
 import type { JokeSortOrder } from '@/lib/jokes/joke-sort-order';
 import { NO_ROW_LIMIT } from '@/lib/row-limit';
-import { normalizeSearchText } from '@/lib/search-text';
 
+import { buildFilterCondition, resolveFilterValues, type JokeFilter } from './joke-filter';
 import { selectLastPerformedAt } from './joke-history-queries';
-import { buildSearchCondition } from './joke-search';
-import { selectJokeIdsWithTopic } from './topic-queries';
+
+export type { JokeFilter };
 
 export interface JokeSummary extends Pick<Joke, 'id' | 'title' | 'status' | 'durationSec'> {
   notesPreview: string;
@@ -32,46 +21,14 @@ export interface JokeSummary extends Pick<Joke, 'id' | 'title' | 'status' | 'dur
   lastPerformedAt?: string | null;
 }
 
-export interface JokeFilter {
-  searchText?: string;
-  status?: JokeStatus;
-  /** Matched ignoring case. */
-  topic?: string;
-  /** Omits longer jokes, and untimed ones. */
-  maxDurationSec?: number;
-  /** Omits the jokes of this set list, which leaves its available jokes. */
-  excludedSetListId?: string;
-}
-
 export type JokeCounts = Record<JokeStatus | 'all', number>;
 
-function buildFilterConditions(database: Database, filter: JokeFilter): SQL[] {
+const getListQuery = definePreparedQuery((database, placeholderNames: string[], sortOrder: JokeSortOrder) => {
   const { orm } = database;
-  const conditions = [isNull(jokes.deletedAt)];
-  if (filter.status) conditions.push(eq(jokes.status, filter.status));
-  if (filter.maxDurationSec !== undefined) conditions.push(between(jokes.durationSec, 1, filter.maxDurationSec));
-  if (filter.topic) conditions.push(inArray(jokes.id, selectJokeIdsWithTopic(database, filter.topic)));
-
-  const searchText = normalizeSearchText(filter.searchText ?? '').trim();
-  if (searchText) conditions.push(buildSearchCondition(database, searchText));
-
-  if (filter.excludedSetListId) {
-    const isInSetList = eq(setListItems.setListId, filter.excludedSetListId);
-    conditions.push(
-      notInArray(jokes.id, orm.select({ id: setListItems.jokeId }).from(setListItems).where(isInSetList)),
-    );
-  }
-  return conditions;
-}
-
-/** Lists the live jokes that match `filter`. Jokes that are equal in `sortOrder` keep the user's order. */
-export function listJokes(
-  database: Database,
-  filter: JokeFilter = {},
-  sortOrder: JokeSortOrder = 'manual',
-  rowLimit = NO_ROW_LIMIT,
-): JokeSummary[] {
-  const lastPerformedAt = selectLastPerformedAt(database).as('last_performed_at');
+  const isSortedByPerformance = sortOrder === 'lastPerformedAt';
+  const lastPerformedAt = (isSortedByPerformance ? selectLastPerformedAt(database) : sql<null>`null`).as(
+    'last_performed_at',
+  );
   const isUntimed = eq(jokes.durationSec, 0);
   const sortTerms: Record<JokeSortOrder, SQL[]> = {
     manual: [],
@@ -81,29 +38,54 @@ export function listJokes(
     lastPerformedAt: [asc(lastPerformedAt)],
   };
 
-  const query = database.orm
+  // Sorting row ids alone is several times faster when the last rows come first, as new jokes do.
+  const sortedJokes = orm
+    .select({ rowId: jokes.rowId, lastPerformedAt })
+    .from(jokes)
+    .where(buildFilterCondition(database, placeholderNames))
+    .orderBy(...sortTerms[sortOrder], jokes.sortIndex)
+    .limit(sql.placeholder('rowLimit'))
+    .as('sorted_jokes');
+
+  const query = orm
     .select({
       id: jokes.id,
       title: jokes.title,
       status: jokes.status,
       durationSec: jokes.durationSec,
       notesPreview: jokes.notesPreview,
-      ...(sortOrder === 'lastPerformedAt' && { lastPerformedAt }),
+      ...(isSortedByPerformance && { lastPerformedAt: sortedJokes.lastPerformedAt }),
     })
+    .from(sortedJokes)
+    // SQLite never reorders a cross join, so the rows keep the order of `sortedJokes`.
+    .crossJoin(jokes)
+    .where(eq(jokes.rowId, sortedJokes.rowId));
+  return prepareRowsQuery(database, query);
+});
+
+const getCountQuery = definePreparedQuery((database, placeholderNames: string[]) =>
+  database.orm
+    .select({ all: count(), solid: sql<number>`count(*) filter (where ${eq(jokes.status, 'solid')})` })
     .from(jokes)
-    .where(and(...buildFilterConditions(database, filter)))
-    .orderBy(...sortTerms[sortOrder], jokes.sortIndex)
-    .limit(rowLimit);
-  return readRows(database, query);
+    .where(buildFilterCondition(database, placeholderNames))
+    .prepare(),
+);
+
+/** Lists the live jokes that match `filter`. Jokes that are equal in `sortOrder` keep the user's order. */
+export function listJokes(
+  database: Database,
+  filter: JokeFilter = {},
+  sortOrder: JokeSortOrder = 'manual',
+  rowLimit = NO_ROW_LIMIT,
+): JokeSummary[] {
+  const values = resolveFilterValues(database, filter);
+  const query = getListQuery(database, Object.keys(values), sortOrder);
+  return query.all({ ...values, rowLimit, now: getCurrentTimestamp() });
 }
 
 export function countJokesByStatus(database: Database, filter: Omit<JokeFilter, 'status'> = {}): JokeCounts {
-  const { all = 0, solid = 0 } =
-    database.orm
-      .select({ all: count(), solid: sql<number>`count(*) filter (where ${eq(jokes.status, 'solid')})` })
-      .from(jokes)
-      .where(and(...buildFilterConditions(database, filter)))
-      .get() ?? {};
+  const values = resolveFilterValues(database, filter);
+  const { all = 0, solid = 0 } = getCountQuery(database, Object.keys(values)).get(values) ?? {};
   return { all, solid, working: all - solid };
 }
 
@@ -123,12 +105,17 @@ export function findJoke({ orm }: Database, id: string): Joke | null {
   const row = orm
     .select({ joke: jokes, notes: jokeTexts.notes })
     .from(jokes)
-    .innerJoin(jokeTexts, eq(jokeTexts.jokeId, jokes.id))
+    .innerJoin(jokeTexts, eq(jokeTexts.jokeRowId, jokes.rowId))
     .where(eq(jokes.id, id))
     .get();
   if (!row) return null;
 
-  const topicRows = orm.select().from(jokeTopics).where(eq(jokeTopics.jokeId, id)).orderBy(jokeTopics.position).all();
-  const { titleKey, notesPreview, ...columns } = row.joke;
+  const { rowId, titleKey, notesPreview, ...columns } = row.joke;
+  const topicRows = orm
+    .select()
+    .from(jokeTopics)
+    .where(eq(jokeTopics.jokeRowId, rowId))
+    .orderBy(jokeTopics.position)
+    .all();
   return { ...columns, notes: row.notes, topics: topicRows.map((topicRow) => topicRow.name) };
 }

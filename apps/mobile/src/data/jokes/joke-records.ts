@@ -1,26 +1,25 @@
 import type { Joke } from '@setlight/schema';
-import { eq, getTableColumns } from 'drizzle-orm';
-import groupBy from 'lodash/groupBy';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
-import { readRows } from '@/data/database/read-rows';
+import { readJsonValue, selectRowsJson } from '@/data/database/select-json';
 import { jokes, jokeTexts, jokeTopics } from '@/data/database/tables';
 
-/** Every joke, Trash included, with its notes and topics. */
-export function readJokes(database: Database): Joke[] {
-  const topicsQuery = database.orm
-    .select({ jokeId: jokeTopics.jokeId, name: jokeTopics.name })
+/** A subquery for every joke, Trash included, with its notes and topics. */
+export function selectJokesJson({ orm }: Database): SQL<Joke[]> {
+  const topicsJson = orm
+    .select({ json: sql`json_group_array(${jokeTopics.name} order by ${jokeTopics.position})` })
     .from(jokeTopics)
-    .orderBy(jokeTopics.position);
-  const topicsByJokeId = groupBy(readRows(database, topicsQuery), 'jokeId');
+    .where(eq(jokeTopics.jokeRowId, jokes.rowId));
 
-  const { titleKey, notesPreview, ...columns } = getTableColumns(jokes);
-  const query = database.orm
-    .select({ ...columns, notes: jokeTexts.notes })
+  const { rowId, titleKey, notesPreview, ...columns } = getTableColumns(jokes);
+  const query = orm
+    .select({ ...columns, notes: jokeTexts.notes, topics: sql<string[]>`${topicsJson}` })
     .from(jokes)
-    .innerJoin(jokeTexts, eq(jokeTexts.jokeId, jokes.id));
-  return readRows(database, query).map((joke) => ({
-    ...joke,
-    topics: topicsByJokeId[joke.id]?.map((topic) => topic.name) ?? [],
-  }));
+    .innerJoin(jokeTexts, eq(jokeTexts.jokeRowId, jokes.rowId));
+  return selectRowsJson(query, ['topics']);
+}
+
+export function readJokes(database: Database): Joke[] {
+  return readJsonValue(database, selectJokesJson(database));
 }

@@ -12,7 +12,7 @@ import { updateRecord } from '@/data/database/update-record';
 import { removeJokesFromAllSetLists } from '@/data/set-lists/joke-removal';
 import type { MoveRequest } from '@/lib/ordering';
 
-import { buildDerivedColumns, buildSearchRow, buildTopicRows, insertJokeRows } from './joke-rows';
+import { buildDerivedColumns, buildSearchText, buildTopicRows, insertJokeRows } from './joke-rows';
 
 export interface SetStatusRequest {
   jokeIds: readonly string[];
@@ -34,15 +34,26 @@ export function createJoke(database: Database, input: JokeInput): Joke {
   return joke;
 }
 
+function getRowId({ orm }: Database, id: string): number {
+  const row = orm.select({ rowId: jokes.rowId }).from(jokes).where(eq(jokes.id, id)).get();
+  if (!row) throw new Error(`No joke has id ${id}`);
+  return row.rowId;
+}
+
 export function updateJoke(database: Database, id: string, input: JokeInput): void {
   const { title, notes, status, durationSec, topics } = jokeInputSchema.parse(input);
-  const text = { id, title, notes };
+  const text = { title, notes };
   runWrite(database, () => {
     updateRecord(database, jokes, id, { title, status, durationSec, ...buildDerivedColumns(text) });
-    database.orm.update(jokeTexts).set({ notes }).where(eq(jokeTexts.jokeId, id)).run();
-    database.orm.update(jokeSearchTexts).set(buildSearchRow(text)).where(eq(jokeSearchTexts.jokeId, id)).run();
-    database.orm.delete(jokeTopics).where(eq(jokeTopics.jokeId, id)).run();
-    insertRows(database, jokeTopics, buildTopicRows({ id, topics }));
+    const rowId = getRowId(database, id);
+    database.orm.update(jokeTexts).set({ notes }).where(eq(jokeTexts.jokeRowId, rowId)).run();
+    database.orm
+      .update(jokeSearchTexts)
+      .set({ searchText: buildSearchText(text) })
+      .where(eq(jokeSearchTexts.jokeRowId, rowId))
+      .run();
+    database.orm.delete(jokeTopics).where(eq(jokeTopics.jokeRowId, rowId)).run();
+    insertRows(database, jokeTopics, buildTopicRows(rowId, topics));
   });
 }
 

@@ -1,16 +1,20 @@
 import type { Joke } from '@setlight/schema';
+import { max } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
 import { insertRows } from '@/data/database/insert-rows';
-import { jokes, jokeSearchTexts, jokeTexts, jokeTopics } from '@/data/database/tables';
+import { definePreparedQuery } from '@/data/database/prepared-query';
+import { jokes, jokeTexts, jokeTopics } from '@/data/database/tables';
 import { getTopicKey } from '@/lib/jokes/topics';
 import { normalizeSearchText } from '@/lib/search-text';
 import { getFirstLine, truncateText } from '@/lib/text';
 
+import { insertSearchRows } from './search-rows';
+
 // One line of the widest list column.
 const MAX_NOTES_PREVIEW_LENGTH = 120;
 
-type JokeText = Pick<Joke, 'id' | 'title' | 'notes'>;
+type JokeText = Pick<Joke, 'title' | 'notes'>;
 
 export function buildDerivedColumns({ title, notes }: JokeText): { titleKey: string; notesPreview: string } {
   return {
@@ -19,23 +23,36 @@ export function buildDerivedColumns({ title, notes }: JokeText): { titleKey: str
   };
 }
 
-export function buildSearchRow({ id, title, notes }: JokeText): typeof jokeSearchTexts.$inferInsert {
-  return { jokeId: id, searchText: normalizeSearchText(`${title}\n${notes}`) };
+export function buildSearchText({ title, notes }: JokeText): string {
+  return normalizeSearchText(`${title}\n${notes}`);
 }
 
-export function buildTopicRows(joke: Pick<Joke, 'id' | 'topics'>): (typeof jokeTopics.$inferInsert)[] {
-  return joke.topics.map((name, position) => ({ jokeId: joke.id, topicKey: getTopicKey(name), name, position }));
+export function buildTopicRows(jokeRowId: number, topics: string[]): (typeof jokeTopics.$inferInsert)[] {
+  return topics.map((name, position) => ({ jokeRowId, topicKey: getTopicKey(name), name, position }));
 }
+
+const getMaxRowIdQuery = definePreparedQuery(({ orm }) =>
+  orm
+    .select({ maxRowId: max(jokes.rowId) })
+    .from(jokes)
+    .prepare(),
+);
 
 /** Inserts complete records into the joke tables. The caller owns the transaction and the sort indexes. */
 export function insertJokeRows(database: Database, records: Joke[]): void {
-  const jokeRows = records.map((joke) => {
+  const firstRowId = (getMaxRowIdQuery(database).get()?.maxRowId ?? 0) + 1;
+  const jokeRows = records.map((joke, index) => {
     const { notes, topics, ...columns } = joke;
-    return { ...columns, ...buildDerivedColumns(joke) };
+    return { ...columns, ...buildDerivedColumns(joke), rowId: firstRowId + index };
   });
-  const textRows = records.map(({ id, notes }) => ({ jokeId: id, notes }));
+  const textRows = records.map(({ notes }, index) => ({ jokeRowId: firstRowId + index, notes }));
+  const searchRows = records.map((joke, index) => ({
+    jokeRowId: firstRowId + index,
+    searchText: buildSearchText(joke),
+  }));
+  const topicRows = records.flatMap(({ topics }, index) => buildTopicRows(firstRowId + index, topics));
   insertRows(database, jokes, jokeRows);
   insertRows(database, jokeTexts, textRows);
-  insertRows(database, jokeSearchTexts, records.map(buildSearchRow));
-  insertRows(database, jokeTopics, records.flatMap(buildTopicRows));
+  insertSearchRows(database, searchRows);
+  insertRows(database, jokeTopics, topicRows);
 }

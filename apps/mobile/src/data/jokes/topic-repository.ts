@@ -8,7 +8,7 @@ import { getNextUpdatedAt } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
 import { getTopicKey } from '@/lib/jokes/topics';
 
-import { selectJokeIdsWithTopic } from './topic-queries';
+import { selectJokeRowIdsWithTopic } from './topic-queries';
 
 export interface AddTopicRequest {
   jokeIds: readonly string[];
@@ -24,13 +24,17 @@ export interface AddTopicResult {
 export function addTopicToJokes(database: Database, { jokeIds, topic }: AddTopicRequest): AddTopicResult {
   const { orm } = database;
   const name = topicSchema.parse(topic);
-  const topicCount = orm.$count(jokeTopics, eq(jokeTopics.jokeId, jokes.id));
-  const lacksTopic = and(inIdList(jokes.id, jokeIds), notInArray(jokes.id, selectJokeIdsWithTopic(database, name)));
+  const topicKey = getTopicKey(name);
+  const topicCount = orm.$count(jokeTopics, eq(jokeTopics.jokeRowId, jokes.rowId));
+  const lacksTopic = and(
+    inIdList(jokes.id, jokeIds),
+    notInArray(jokes.rowId, selectJokeRowIdsWithTopic(database, topicKey)),
+  );
   const acceptsTopic = and(lacksTopic, lt(topicCount, MAX_TOPIC_COUNT));
   const newTopicRows = orm
     .select({
-      jokeId: jokes.id,
-      topicKey: sql`${getTopicKey(name)}`.as('topic_key'),
+      jokeRowId: jokes.rowId,
+      topicKey: sql`${topicKey}`.as('topic_key'),
       name: sql`${name}`.as('name'),
       position: topicCount.as('position'),
     })

@@ -2,8 +2,9 @@ import type { Joke, SetList, SetListItem } from '@setlight/schema';
 import { eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/data/database/database';
-import { inIdList } from '@/data/database/in-id-list';
-import { readRows } from '@/data/database/read-rows';
+import { inJsonArray } from '@/data/database/in-id-list';
+import { definePreparedQuery } from '@/data/database/prepared-query';
+import { prepareRowsQuery } from '@/data/database/read-rows';
 import { jokes, setListItems, setLists } from '@/data/database/tables';
 import { NO_ROW_LIMIT } from '@/lib/row-limit';
 
@@ -13,32 +14,41 @@ export interface SetListSummary extends SetList {
   jokes: Pick<Joke, 'id' | 'title' | 'status' | 'durationSec'>[];
 }
 
-/** Lists the live set lists in the user's order. */
-export function listSetLists(database: Database, rowLimit = NO_ROW_LIMIT): SetList[] {
+const getSetListsQuery = definePreparedQuery((database) => {
   const query = database.orm.select().from(setLists).where(isNull(setLists.deletedAt)).orderBy(setLists.sortIndex);
-  return readRows(database, query.limit(rowLimit));
-}
+  return prepareRowsQuery(database, query.limit(sql.placeholder('rowLimit')));
+});
 
-/** Lists the live set lists with their jokes. SQLite aggregates the jokes, which is faster than reading a row for each. */
-export function listSetListSummaries(database: Database, rowLimit = NO_ROW_LIMIT): SetListSummary[] {
-  const listedSetLists = listSetLists(database, rowLimit);
-  const setListIds = listedSetLists.map((setList) => setList.id);
+// SQLite aggregates the jokes, which is faster than reading a row for each.
+const getSetListJokesQuery = definePreparedQuery(({ orm }) => {
   const jokeJson = sql`json_object('id', ${jokes.id}, 'title', ${jokes.title}, 'status', ${jokes.status}, 'durationSec', ${jokes.durationSec})`;
-  const query = database.orm
+  const jokeLists = orm
     .select({
       setListId: setListItems.setListId,
-      jokesJson: sql<string>`json_group_array(${jokeJson} order by ${setListItems.position})`,
+      jokesJson: sql`json_group_array(${jokeJson} order by ${setListItems.position})`.as('jokes_json'),
     })
     .from(setListItems)
     .innerJoin(jokes, eq(jokes.id, setListItems.jokeId))
-    .where(inIdList(setListItems.setListId, setListIds))
-    .groupBy(setListItems.setListId);
-  const jsonBySetListId = new Map(readRows(database, query).map((row) => [row.setListId, row.jokesJson]));
+    .where(inJsonArray(setListItems.setListId, sql.placeholder('idsJson')))
+    .groupBy(setListItems.setListId)
+    .as('joke_lists');
+  return orm
+    .select({ json: sql<string>`json_group_object(${jokeLists.setListId}, json(${jokeLists.jokesJson}))` })
+    .from(jokeLists)
+    .prepare();
+});
 
-  return listedSetLists.map((setList) => ({
-    ...setList,
-    jokes: JSON.parse(jsonBySetListId.get(setList.id) ?? '[]'),
-  }));
+/** Lists the live set lists in the user's order. */
+export function listSetLists(database: Database, rowLimit = NO_ROW_LIMIT): SetList[] {
+  return getSetListsQuery(database).all({ rowLimit });
+}
+
+/** Lists the live set lists with their jokes. */
+export function listSetListSummaries(database: Database, rowLimit = NO_ROW_LIMIT): SetListSummary[] {
+  const listedSetLists = listSetLists(database, rowLimit);
+  const row = getSetListJokesQuery(database).get({ idsJson: JSON.stringify(listedSetLists.map(({ id }) => id)) });
+  const jokesBySetListId: Record<string, SetListSummary['jokes']> = JSON.parse(row?.json ?? '{}');
+  return listedSetLists.map((setList) => ({ ...setList, jokes: jokesBySetListId[setList.id] ?? [] }));
 }
 
 /** Returns the set list, live or deleted, or null if it is purged or never existed. */

@@ -1,9 +1,6 @@
-import { and, isNull, lte, type SQL } from 'drizzle-orm';
+import { lte, sql } from 'drizzle-orm';
 
-import { shows } from '@/data/database/tables';
-import { getCurrentTimestamp } from '@/data/database/timestamps';
+import { performedJokes } from '@/data/database/tables';
 
-/** Matches the shows that count in a joke's or a venue's history. */
-export function buildPastShowCondition(): SQL | undefined {
-  return and(isNull(shows.deletedAt), lte(shows.performedAt, getCurrentTimestamp()));
-}
+/** Matches the performed jokes that count in a history: their show is live and not later than placeholder `now`. */
+export const IS_IN_PAST_SHOW = lte(performedJokes.performedAt, sql.placeholder('now'));

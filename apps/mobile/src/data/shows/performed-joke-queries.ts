@@ -9,11 +9,16 @@ export interface PerformedJokeSummary extends PerformedJoke {
   jokeDurationSec: number | null;
 }
 
+const { performedAt, venueKey, ...recordColumns } = getTableColumns(performedJokes);
+
+/** Selects a `PerformedJoke`, without the columns that are copied from its show. */
+export const PERFORMED_JOKE_COLUMNS = recordColumns;
+
 /** Lists the show's jokes in order. Each has its current title, or the stored copy once it is purged. */
 export function listPerformedJokes(database: Database, showId: string): PerformedJokeSummary[] {
   return database.orm
     .select({
-      ...getTableColumns(performedJokes),
+      ...PERFORMED_JOKE_COLUMNS,
       title: sql<string>`coalesce(${jokes.title}, ${performedJokes.title})`,
       jokeDurationSec: sql<number | null>`iif(${jokes.deletedAt} is null, ${jokes.durationSec}, null)`,
     })

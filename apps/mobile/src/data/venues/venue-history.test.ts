@@ -3,7 +3,7 @@ import { createTestDatabase } from '@test/test-database';
 
 import type { Database } from '@/data/database/database';
 import { removeJokeFromSetList } from '@/data/set-lists/set-list-item-repository';
-import { createShow, deleteShow } from '@/data/shows/show-repository';
+import { createShow, deleteShow, updateShow } from '@/data/shows/show-repository';
 
 import { getVenueHistory } from './venue-history';
 
@@ -64,6 +64,14 @@ it('keeps a joke that left the set list after the show', () => {
   const { setList, jokeIds } = createShowWithJokes(database, ['A']);
 
   removeJokeFromSetList(database, { setListId: setList.id, jokeId: jokeIds[0] });
+
+  expect(Object.keys(getVenueHistory(database, VENUE))).toEqual(jokeIds);
+});
+
+it('counts a show whose venue was edited to this one', () => {
+  const { show, jokeIds } = createShowWithJokes(database, ['A'], { venueName: 'Corner Tap' });
+
+  updateShow(database, show.id, VENUE);
 
   expect(Object.keys(getVenueHistory(database, VENUE))).toEqual(jokeIds);
 });

@@ -31,7 +31,9 @@ export function countSnapshotRecords({ jokes, setLists, shows }: SnapshotRecords
 }
 
 export function indexById<T extends { id: string }>(records: readonly T[]): Map<string, T> {
-  return new Map(records.map((record) => [record.id, record]));
+  const recordsById = new Map<string, T>();
+  records.forEach((record) => recordsById.set(record.id, record));
+  return recordsById;
 }
 
 function isObject(value: unknown): value is Record<string, unknown> {
@@ -43,14 +45,15 @@ export function areValuesEqual(first: unknown, second: unknown, ignoredFields: r
   if (first === second) return true;
   if (!isObject(first) || !isObject(second)) return false;
 
-  const fieldNames = Object.keys(first);
-  if (fieldNames.length !== Object.keys(second).length) return false;
-  return fieldNames.every(
-    (name) =>
-      first[name] === second[name] ||
-      ignoredFields.includes(name) ||
-      areValuesEqual(first[name], second[name], ignoredFields),
-  );
+  // A merge compares every record several times, so this allocates nothing.
+  for (const name in first) {
+    if (first[name] === second[name] || ignoredFields.includes(name)) continue;
+    if (!areValuesEqual(first[name], second[name], ignoredFields)) return false;
+  }
+  for (const name in second) {
+    if (!(name in first)) return false;
+  }
+  return true;
 }
 
 function areCollectionsEqual(first: { id: string }[], second: { id: string }[]): boolean {
