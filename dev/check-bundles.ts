@@ -6,7 +6,7 @@ import { MOBILE_DIRECTORY } from './expo-cli';
 // Source map paths start at the repository root.
 const ENTRY_SOURCE = '/apps/mobile/index.tsx';
 const DEVELOPMENT_SOURCE_PATTERN =
-  /^\/(dev|e2e|bench|apps\/mobile\/test)\/|\/node_modules\/(sql\.js|react-native-web)\/|\.test\.tsx?$/;
+  /^\/(dev|e2e|bench|apps\/mobile\/test)\/|\/node_modules\/(@sqlite\.org|react-native-web)\/|\.test\.tsx?$/;
 // Metro bundles a whole entry point, so one import from a large library's root can add megabytes.
 const MAX_BYTECODE_BYTES = 7_800_000;
 
