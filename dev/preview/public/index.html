@@ -20,11 +20,8 @@
       /* A covered screen keeps its layout, as on a phone. A list whose rows measure 0 would mount rows without end. */
       #root div[style*='display: none'] {
         display: flex !important;
-
-        &,
-        * {
-          visibility: hidden !important;
-        }
+        visibility: hidden;
+        content-visibility: hidden;
       }
       /* Native inputs have no focus ring or frame, and a multiline one grows with its text. */
       input,
@@ -50,25 +47,27 @@
         background: Canvas;
         color: CanvasText;
       }
-      /* A switch of a phone's size. Its children are the track, the thumb and an invisible input. */
+      /*
+       * A switch of a phone's size: its frame, track and thumb. With a combinator after `:has()`, each new element
+       * would restyle the whole page.
+       */
       div:has(> input[role='switch']) {
         width: 51px !important;
         height: 31px !important;
-
-        > :nth-child(1) {
-          height: 100%;
-          border-radius: 16px !important;
-        }
-        > :nth-child(2) {
-          left: 0;
-          width: 27px !important;
-          height: 27px !important;
-          margin: 2px !important;
-          background: white !important;
-        }
-        &:has(:checked) > :nth-child(2) {
-          left: 20px;
-        }
+      }
+      div:has(+ div + input[role='switch']) {
+        height: 100%;
+        border-radius: 16px !important;
+      }
+      div:has(+ input[role='switch']) {
+        left: 0;
+        width: 27px !important;
+        height: 27px !important;
+        margin: 2px !important;
+        background: white !important;
+      }
+      div:has(+ input[role='switch']:checked) {
+        left: 20px;
       }
       /* The stand-ins for the mail composer, the share sheet and the print dialog. */
       dialog {
