@@ -1,6 +1,6 @@
 import type { Joke } from '@setlight/schema';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import Animated, {
   FadeIn,
   LayoutAnimationConfig,
@@ -21,27 +21,36 @@ interface SetTimelineProps {
   isAnimated?: boolean;
 }
 
+function AnimatedPositionView({ style, children }: ViewProps): ReactNode {
+  const transition = useReducedMotion() ? undefined : POSITION_TRANSITION;
+  return (
+    <Animated.View entering={FadeIn} style={[style, transition]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 /** Decorative: the text around it gives the same facts. */
 export function SetTimeline({ items, targetLengthSec, isAnimated = false }: SetTimelineProps): ReactNode {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
-  const transition = isAnimated && !isMotionReduced ? POSITION_TRANSITION : undefined;
   const { segments, targetPercent } = calculateTimelineLayout(items, targetLengthSec);
+
+  // A list of set lists mounts hundreds of segments, and a plain view costs a fraction of an animated one.
+  const PositionedView = isAnimated ? AnimatedPositionView : View;
 
   return (
     <LayoutAnimationConfig skipEntering>
       <View aria-hidden style={styles.track}>
         {segments.map(({ item, leftPercent, widthPercent }) => (
-          <Animated.View
+          <PositionedView
             key={item.id}
-            entering={isAnimated ? FadeIn : undefined}
-            style={[styles.segment, { left: `${leftPercent}%`, width: `${widthPercent}%` }, transition]}
+            style={[styles.segment, { left: `${leftPercent}%`, width: `${widthPercent}%` }]}
           >
             <View style={[styles.fill, styles[item.status], item.durationSec === 0 && styles.untimed]} />
             <View style={styles.spacer} />
-          </Animated.View>
+          </PositionedView>
         ))}
-        {targetPercent !== null && <Animated.View style={[styles.tick, { left: `${targetPercent}%` }, transition]} />}
+        {targetPercent !== null && <PositionedView style={[styles.tick, { left: `${targetPercent}%` }]} />}
       </View>
     </LayoutAnimationConfig>
   );

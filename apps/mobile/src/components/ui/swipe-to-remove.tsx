@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import noop from 'lodash/noop';
+import { useRef, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -27,24 +28,27 @@ interface SwipeToRemoveProps {
 
 /** A row that is removed by a leftward swipe or by a screen-reader action. */
 export function SwipeToRemove({ actionLabel, onRemove, children }: SwipeToRemoveProps): ReactNode {
-  const [swipeable, setSwipeable] = useState<SwipeableMethods | null>(null);
+  const swipeableRef = useRef<SwipeableMethods>(null);
 
-  function removeRow(): void {
-    onRemove().catch(() => swipeable?.close());
+  function handleSwipe(): void {
+    onRemove().catch(() => swipeableRef.current?.close());
   }
 
   return (
     <ReanimatedSwipeable
-      ref={setSwipeable}
+      ref={swipeableRef}
       rightThreshold={REMOVAL_DISTANCE}
       dragOffsetFromLeft={RIGHTWARD_ACTIVATION_DISTANCE}
       overshootRight={false}
       animationOptions={SPRING_CONFIG}
       renderRightActions={(_progress, translation) => <RemoveIndicator translation={translation} />}
       onSwipeableWillOpen={playCommitFeedback}
-      onSwipeableOpen={removeRow}
+      onSwipeableOpen={handleSwipe}
     >
-      {children({ accessibilityActions: [{ name: 'remove', label: actionLabel }], onAccessibilityAction: removeRow })}
+      {children({
+        accessibilityActions: [{ name: 'remove', label: actionLabel }],
+        onAccessibilityAction: () => onRemove().catch(noop),
+      })}
     </ReanimatedSwipeable>
   );
 }
