@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from 'expo-router';
 import isEqual from 'lodash/isEqual';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useForm, useWatch, type DefaultValues, type UseFormReturn } from 'react-hook-form';
 
 import {
@@ -79,7 +79,9 @@ export function useDraftForm<TValues extends FormValues>(options: DraftFormOptio
     void submitForm();
   }
 
-  const allowRemoval = usePreventRemove(hasChanges && !isLeaving, ({ repeat }) => {
+  // Deferred, because the guard re-renders the navigator, which would delay the first keystroke.
+  const isGuarded = useDeferredValue(hasChanges);
+  const allowRemoval = usePreventRemove(isGuarded && !isLeaving, ({ repeat }) => {
     function resumeNavigation(): void {
       endSession();
       repeat();
