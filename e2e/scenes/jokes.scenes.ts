@@ -100,3 +100,11 @@ defineScene('draft-restored', {
     await tapControl(page, /Unsaved bit$/);
   },
 });
+defineScene('jokes-progress-bar', {
+  url: '/?sample=typical',
+  arrange: async (page) => {
+    // The paused clock suspends the press, but not the bar's animation.
+    await page.clock.pauseAt(await page.evaluate(() => Date.now()));
+    await tapControl(page, 'Reorder');
+  },
+});

@@ -7,6 +7,9 @@ jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-na
 // expo-router's testing library replaces Reanimated with this module.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
+// On a device, it runs as soon as the JavaScript thread is free, without waiting for a timer.
+globalThis.requestIdleCallback = (callback) => Promise.resolve().then(callback);
+
 // React retries a render that throws, so a broken component is visible only through console.error.
 const consoleErrors: string[] = [];
 console.error = (...values) => consoleErrors.push(format(...values));

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast-host';
 import { createQueryClient } from '@/hooks/database/query-client';
@@ -24,6 +25,7 @@ export function RootProviders({ children }: { children: ReactNode }): ReactNode 
                   <SheetHost>{children}</SheetHost>
                 </StartupLoader>
               </ToastHost>
+              <ProgressBar />
             </AppearanceProvider>
           </QueryClientProvider>
         </KeyboardProvider>

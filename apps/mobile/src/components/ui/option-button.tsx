@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { playSelectionFeedback } from '@/hooks/ui/haptics';
+import { runWithProgress } from '@/hooks/ui/progress';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 
 import { AppText } from './app-text';
@@ -21,7 +22,7 @@ export function OptionButton({ label, isSelected = false, onPress, style }: Opti
 
   function handlePress(): void {
     playSelectionFeedback();
-    onPress();
+    runWithProgress(onPress);
   }
 
   return (

@@ -6,6 +6,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
+import { runWithProgress } from '@/hooks/ui/progress';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 import { useReportInteraction } from '@/hooks/ui/use-user-activity';
 
@@ -35,8 +36,11 @@ export function SearchInput({ label, searchText, onSearch, style }: SearchInputP
   const scheduleSearch = useMemo(
     () =>
       debounce((newText: string) => {
-        onSearch(newText);
-        setPendingText(null);
+        runWithProgress(() => {
+          onSearch(newText);
+          // Text that was typed since stays pending.
+          setPendingText((currentText) => (currentText === newText ? null : currentText));
+        });
       }, SEARCH_DELAY_MS),
     [onSearch],
   );

@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { JokeSummary } from '@/data/jokes/joke-queries';
 import { playDragFeedback } from '@/hooks/ui/haptics';
+import { runWithProgress } from '@/hooks/ui/progress';
 import type { Point } from '@/lib/set-lists/drag-geometry';
 
 import type { DropTarget } from './use-drop-target';
@@ -50,7 +51,7 @@ export function useJokeDrag({ containerRef, dropTarget, onDrop }: JokeDragOption
 
   function handleDrop(joke: JokeSummary, index: number): void {
     playDragFeedback();
-    onDrop(joke, index);
+    runWithProgress(() => onDrop(joke, index));
   }
 
   function updateDrag({ absoluteX, absoluteY }: DragEvent): void {

@@ -1,0 +1,40 @@
+import { observable } from '@legendapp/state';
+import { useValue } from '@legendapp/state/react';
+
+import { waitForNextPaint } from './next-paint';
+
+const IDLE_OPTIONS = { timeout: 100 };
+
+const activeWorkCount$ = observable(0);
+
+function startWork(): void {
+  activeWorkCount$.set((count) => count + 1);
+}
+
+function endWork(): void {
+  activeWorkCount$.set((count) => count - 1);
+}
+
+function endWorkAfterRender(): void {
+  void waitForNextPaint().then(() => requestIdleCallback(endWork, IDLE_OPTIONS));
+}
+
+/** Keeps `ProgressBar` mounted until the current task, and the render that it causes, have finished. */
+export function extendProgress(): void {
+  startWork();
+  endWorkAfterRender();
+}
+
+/** Mounts `ProgressBar`, then runs `action` in a task of its own. Use it for input that can cause a long render. */
+export function runWithProgress(action: () => void): void {
+  startWork();
+  // Unlike a timer, an idle callback does not wait for the next frame on a device.
+  requestIdleCallback(() => {
+    endWorkAfterRender();
+    action();
+  }, IDLE_OPTIONS);
+}
+
+export function useIsWorkInProgress(): boolean {
+  return useValue(() => activeWorkCount$.get() > 0);
+}
