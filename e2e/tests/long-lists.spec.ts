@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getControl, getVisibleText, tapControl } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { addJoke } from '../support/jokes';
+import { getCenter, startTouch } from '../support/touch';
 
 const WHEEL_DISTANCE = 1_000_000;
 
@@ -37,4 +38,26 @@ test('lists jokes that are added in succession', async ({ page }) => {
   for (const title of ['First', 'Second', 'Third']) await addJoke(page, { title });
 
   await expect(getVisibleText(page, /^(First|Second|Third)$/)).toHaveCount(3);
+});
+
+test('lists a joke that is added after scrolling', async ({ page }) => {
+  await getControl(page, 'Reorder').waitFor();
+  await scrollToEnd(page);
+
+  await addJoke(page, { title: 'First' });
+
+  await expect(getVisibleText(page, 'First')).toBeInViewport();
+});
+
+test('keeps the rows that a drag has scrolled past mounted', async ({ page }) => {
+  await tapControl(page, 'Reorder');
+  const getHandle = (position: number) => page.locator(`[aria-valuetext="${position} of 5000"]`);
+  const startPoint = await getCenter(getHandle(1));
+  const touch = await startTouch(page, startPoint);
+  await touch.moveTo(await getCenter(getHandle(2)));
+
+  await touch.moveTo({ x: startPoint.x, y: page.viewportSize()!.height - 10 });
+  await getHandle(90).waitFor({ timeout: 60_000 });
+
+  await expect(getHandle(25)).toBeAttached();
 });

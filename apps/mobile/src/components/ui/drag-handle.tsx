@@ -9,7 +9,7 @@ import { playDragFeedback } from '@/hooks/ui/haptics';
 
 import { Icon } from './icon';
 
-interface DragHandleProps {
+export interface DragHandleProps {
   itemLabel: string;
   index: number;
   itemCount: number;

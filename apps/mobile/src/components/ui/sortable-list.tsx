@@ -1,22 +1,22 @@
 import { useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import type { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useComposedEventHandler, useSharedValue } from 'react-native-reanimated';
 import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list';
 
 import { playDragFeedback } from '@/hooks/ui/haptics';
+import { runWithProgress } from '@/hooks/ui/progress';
+import { useDragWindowSize } from '@/hooks/ui/use-drag-window-size';
 import { useReportInteraction } from '@/hooks/ui/use-user-activity';
 import type { MoveRequest } from '@/lib/ordering';
 
-import { DragHandle } from './drag-handle';
 import { SortableRow } from './sortable-row';
 
 const DRAGGED_ROW_ANIMATIONS = { opacity: 1, transform: [{ scale: 1.03 }] };
 // The pan cancels taps and swipes when it activates, so it needs as much movement as a scroll does.
 const DRAG_ACTIVATION_DISTANCE = 10;
-// Small batches keep the list responsive while it fills its window, which must be large: a dragged row that leaves
-// the window is unmounted.
-const ROWS_PER_BATCH = 4;
+// Small batches keep the list responsive while it fills its window.
+const ROWS_PER_BATCH = 3;
 
 interface SortableListProps<T> extends Omit<ReorderableListProps<T>, 'data' | 'renderItem' | 'onReorder'> {
   ref?: Ref<FlatList<T>>;
@@ -34,6 +34,7 @@ export function SortableList<T extends { id: string }>({
   getItemLabel,
   renderItem,
   onMove,
+  onScroll,
   ...listProps
 }: SortableListProps<T>): ReactNode {
   const draggedIndex = useSharedValue<number | null>(null);
@@ -47,6 +48,9 @@ export function SortableList<T extends { id: string }>({
       .onTouchesCancelled(() => isTouchActive.set(false)),
   );
 
+  const { windowSize, handleScroll, resetWindowSize } = useDragWindowSize(draggedIndex);
+  const composedScrollHandler = useComposedEventHandler([handleScroll, onScroll ?? null]);
+
   useReportInteraction(true);
 
   // Read through a ref, so that a change to `items` re-renders only the rows that it affects.
@@ -59,6 +63,7 @@ export function SortableList<T extends { id: string }>({
   function handleDragStart({ index }: { index: number }): void {
     'worklet';
     draggedIndex.set(index);
+    resetWindowSize();
   }
 
   function handleDragEnd(): void {
@@ -71,12 +76,16 @@ export function SortableList<T extends { id: string }>({
     const targetItem = itemsRef.current[toIndex];
     if (!item || !targetItem || item === targetItem) return;
     playDragFeedback();
-    onMove({ id: item.id, targetId: targetItem.id });
+    runWithProgress(() => {
+      onMove({ id: item.id, targetId: targetItem.id });
+      resetWindowSize();
+    });
   }
 
   return (
     <ReorderableList
       keyboardShouldPersistTaps="handled"
+      windowSize={windowSize}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       // Without it, FlatList re-renders every row whenever it renders.
       strictMode
@@ -86,25 +95,22 @@ export function SortableList<T extends { id: string }>({
       // @ts-expect-error -- The list takes a Gesture.Pan() builder, whose type gesture-handler 3 renamed.
       panGesture={panGesture}
       cellAnimations={DRAGGED_ROW_ANIMATIONS}
+      onScroll={composedScrollHandler}
       onDragStart={handleDragStart}
       onDragEnd={handleDragEnd}
       onReorder={({ from, to }) => moveByIndex(from, to)}
-      renderItem={({ item, index }) => {
-        const dragHandle = (
-          <DragHandle
-            itemLabel={getItemLabel(item)}
-            index={index}
-            itemCount={itemCount}
-            isTouchActive={isTouchActive}
-            onMove={moveByIndex}
-          />
-        );
-        return (
-          <SortableRow index={index} draggedIndex={draggedIndex}>
-            {renderItem(item, dragHandle, index)}
-          </SortableRow>
-        );
-      }}
+      renderItem={({ item, index }) => (
+        <SortableRow
+          item={item}
+          itemLabel={getItemLabel(item)}
+          index={index}
+          itemCount={itemCount}
+          draggedIndex={draggedIndex}
+          isTouchActive={isTouchActive}
+          renderItem={renderItem}
+          onMove={moveByIndex}
+        />
+      )}
     />
   );
 }

@@ -18,6 +18,7 @@ export function useAppendScroll(listRef: RefObject<FlatList | null>): AppendScro
 
   function requestScroll(jokeId: string): void {
     pendingJokeIdRef.current = jokeId;
+    listRef.current?.scrollToEnd();
   }
 
   function clearRequest(): void {
