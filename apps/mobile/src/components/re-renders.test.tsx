@@ -10,8 +10,10 @@ import { Gesture, State } from 'react-native-gesture-handler';
 
 import * as jokeQueries from '@/data/jokes/joke-queries';
 
+import { JokeRowContent } from './jokes/joke-row-content';
 import { JokeDragSource } from './set-lists/joke-drag-source';
 import { DragHandle } from './ui/drag-handle';
+import { Touchable } from './ui/touchable';
 
 const TITLES = ['Airport', 'Banking', 'Camping', 'Dentist'];
 const ROW_HEIGHT = 72;
@@ -69,6 +71,35 @@ async function openJokes() {
   createJokesWithTitles(testContext.database, TITLES);
   await renderApp(testContext);
 }
+
+it('re-renders only the row of the joke that was saved', async () => {
+  await openJokes();
+  await pressControl(/^Airport/);
+  await enterText('Title', 'Airport security');
+  jest.mocked(JokeRowContent).mockClear();
+
+  await pressControl('Save');
+
+  expect(jest.mocked(JokeRowContent).mock.calls.map(([props]) => props.joke.title)).toEqual(['Airport security']);
+});
+
+it('re-renders no row when a new joke is started', async () => {
+  await openJokes();
+
+  expect(await recordRenders(() => pressControl('New joke'))).not.toContain('JokeRowContent');
+});
+
+it('re-renders only the checkbox that is toggled', async () => {
+  await openJokes();
+  await pressControl('Sort and filter');
+  await pressControl('Select bits');
+  jest.mocked(Touchable).mockClear();
+
+  await pressControl(/^Banking/, 'checkbox');
+
+  const checkboxCalls = jest.mocked(Touchable).mock.calls.filter(([props]) => props.role === 'checkbox');
+  expect(checkboxCalls.map(([props]) => props['aria-label'])).toEqual([expect.stringMatching(/^Banking/)]);
+});
 
 describe('a keystroke in the notes', () => {
   beforeEach(async () => {
@@ -142,17 +173,13 @@ describe('in reorder mode', () => {
     expect(listSpy).not.toHaveBeenCalled();
   });
 
-  it('re-renders only the rows that a drop moves, and the next one', async () => {
+  it('re-renders only the rows that a drop moves', async () => {
     await dragFirstRow();
     jest.mocked(DragHandle).mockClear();
 
     await dropRow();
 
-    expect(jest.mocked(DragHandle).mock.calls.map(([props]) => props.itemLabel)).toEqual([
-      'Banking',
-      'Airport',
-      'Camping',
-    ]);
+    expect(jest.mocked(DragHandle).mock.calls.map(([props]) => props.itemLabel)).toEqual(['Banking', 'Airport']);
   });
 });
 

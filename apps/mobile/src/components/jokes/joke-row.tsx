@@ -15,8 +15,8 @@ interface JokeRowProps {
   joke: JokeSummary;
   /** Makes the row a checkbox. */
   isSelected?: boolean;
-  onPress: () => void;
-  onLongPress: () => void;
+  onPress: (jokeId: string) => void;
+  onLongPress: (jokeId: string) => void;
 }
 
 export function JokeRow({ joke, isSelected, onPress, onLongPress }: JokeRowProps): ReactNode {
@@ -29,8 +29,8 @@ export function JokeRow({ joke, isSelected, onPress, onLongPress }: JokeRowProps
         aria-label={getJokeLabel(joke)}
         accessibilityHint={getJokeCaption(joke)}
         isRepeatable={isCheckbox}
-        onPress={onPress}
-        onLongPress={onLongPress}
+        onPress={() => onPress(joke.id)}
+        onLongPress={() => onLongPress(joke.id)}
         style={styles.row}
       >
         {isCheckbox && <SelectionMark isSelected={isSelected} />}

@@ -1,5 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { SortableTabHeader } from '@/components/navigation/sortable-tab-header';
 import { Button } from '@/components/ui/button';
@@ -16,13 +16,10 @@ export function JokesScreen(): ReactNode {
   const { pushScreen } = useScreenNavigation();
   const countsQuery = useJokeCounts({});
   const listState = useJokeListState();
-  const [libraryKey, setLibraryKey] = useState(0);
 
   function openNewJoke(): void {
-    listState.changeMode('browse');
-    // The filter or the scroll offset could hide the new joke. Remounting resets the offset.
-    listState.clearFilter();
-    setLibraryKey(libraryKey + 1);
+    // The filter or the scroll offset could hide the new joke.
+    listState.resetList();
     pushScreen('/jokes/new');
   }
 
@@ -45,7 +42,7 @@ export function JokesScreen(): ReactNode {
         onDone={() => listState.changeMode('browse')}
       />
       <QueryContent query={countsQuery}>
-        {(counts) => (counts.all === 0 ? emptyState : <JokeLibrary key={libraryKey} listState={listState} />)}
+        {(counts) => (counts.all === 0 ? emptyState : <JokeLibrary listState={listState} />)}
       </QueryContent>
     </Screen>
   );

@@ -8,6 +8,8 @@ import {
 import { useIsFocused } from 'expo-router';
 
 import type { Database } from '@/data/database/database';
+import { extendProgress, runWithProgress } from '@/hooks/ui/progress';
+import { NO_ROW_LIMIT } from '@/lib/row-limit';
 
 import { getDatabaseQueryKey } from './query-client';
 import { useDatabase } from './use-database';
@@ -20,27 +22,33 @@ function useFocusedQuery<T>(options: UseQueryOptions<T>): UseQueryResult<T> {
   return useQuery({ ...options, placeholderData: keepPreviousData, subscribed: isFocused });
 }
 
-function waitForNextTask(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /**
  * Runs `read` now and after every write. `key` must contain each value that `read` depends on.
  * A screen that is not focused runs no query until it is focused again.
  */
 export function useDatabaseQuery<T>(key: QueryKey, read: (database: Database) => T): UseQueryResult<T> {
   const database = useDatabase();
-  return useFocusedQuery({ queryKey: getDatabaseQueryKey(key), queryFn: () => read(database) });
+  return useFocusedQuery({
+    queryKey: getDatabaseQueryKey(key),
+    queryFn: () => {
+      extendProgress();
+      return read(database);
+    },
+  });
 }
 
 /** `useDatabaseQuery` for thousands of rows. `read` gets its own task, so that it does not delay a transition. */
-export function useLongListQuery<T>(key: QueryKey, read: (database: Database) => T): UseQueryResult<T> {
+export function useLongListQuery<T>(
+  key: QueryKey,
+  rowLimit: number,
+  read: (database: Database) => T,
+): UseQueryResult<T> {
   const database = useDatabase();
   return useFocusedQuery({
     queryKey: getDatabaseQueryKey(key),
-    queryFn: () => waitForNextTask().then(() => read(database)),
+    queryFn: () => new Promise<void>(runWithProgress).then(() => read(database)),
     gcTime: LONG_LIST_GC_TIME_MS,
-    // Comparing every row costs more than re-rendering the mounted ones.
-    structuralSharing: false,
+    // Comparing thousands of rows costs more than re-rendering the mounted ones.
+    structuralSharing: rowLimit !== NO_ROW_LIMIT,
   });
 }

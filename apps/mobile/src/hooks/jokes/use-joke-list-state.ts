@@ -11,12 +11,16 @@ export interface JokeListState extends RowLimitState {
   filter: { searchText: string; status?: JokeStatus; topic?: string };
   sortOrder: JokeSortOrder;
   mode: JokeListMode;
+  /** Changes whenever the list must return to its first row. */
+  scrollResetKey: string;
   setSearchText: (searchText: string) => void;
   setStatus: (status: JokeStatus | undefined) => void;
   setTopic: (topic: string | undefined) => void;
   clearFilter: () => void;
   changeSortOrder: (sortOrder: JokeSortOrder) => void;
   changeMode: (mode: JokeListMode) => void;
+  /** Returns to the first row of the unfiltered list, in the browse mode. */
+  resetList: () => void;
 }
 
 /** The filter, sort order and mode of the Jokes list. In the reorder mode, the sort order is always manual. */
@@ -26,6 +30,7 @@ export function useJokeListState(): JokeListState {
   const [topic, setTopic] = useState<string>();
   const [sortOrder, setSortOrder] = usePreference('jokeSortOrder');
   const [mode, setMode] = useState<JokeListMode>('browse');
+  const [resetCount, setResetCount] = useState(0);
   const { rowLimit, removeRowLimit } = useRowLimit();
 
   function clearFilter(): void {
@@ -46,11 +51,18 @@ export function useJokeListState(): JokeListState {
     setMode(newMode);
   }
 
+  function resetList(): void {
+    clearFilter();
+    setMode('browse');
+    setResetCount((count) => count + 1);
+  }
+
   const filter = { searchText, status, topic };
   return {
     filter,
     sortOrder,
     mode,
+    scrollResetKey: JSON.stringify([filter, sortOrder, resetCount]),
     rowLimit,
     removeRowLimit,
     setSearchText,
@@ -59,5 +71,6 @@ export function useJokeListState(): JokeListState {
     clearFilter,
     changeSortOrder,
     changeMode,
+    resetList,
   };
 }

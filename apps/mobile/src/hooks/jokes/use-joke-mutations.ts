@@ -10,14 +10,12 @@ import {
   type SetStatusRequest,
 } from '@/data/jokes/joke-repository';
 import { addTopicToJokes, type AddTopicRequest, type AddTopicResult } from '@/data/jokes/topic-repository';
-import { getDatabaseQueryKey } from '@/hooks/database/query-client';
-import { runWithoutRefetch } from '@/hooks/database/query-invalidation';
 import {
   useBulkDatabaseMutation,
   useDatabaseMutation,
   type DatabaseMutation,
 } from '@/hooks/database/use-database-mutation';
-import { useMoveMutation } from '@/hooks/database/use-move-mutation';
+import { useLongListMoveMutation } from '@/hooks/database/use-move-mutation';
 import type { MoveRequest } from '@/lib/ordering';
 
 import { getJokeListKey } from './use-joke-queries';
@@ -44,9 +42,5 @@ export function useDeleteJokes(): DatabaseMutation<readonly string[]> {
 
 /** `filter` identifies the displayed list, which is reordered without waiting for the write. */
 export function useMoveJoke(filter: JokeFilter): (request: MoveRequest) => void {
-  const listKey = getJokeListKey(filter, 'manual');
-  const displayedList = { queryKey: getDatabaseQueryKey(listKey), exact: true };
-  return useMoveMutation(listKey, (database, request) =>
-    runWithoutRefetch(displayedList, () => moveJoke(database, request)),
-  );
+  return useLongListMoveMutation(getJokeListKey(filter, 'manual'), moveJoke);
 }

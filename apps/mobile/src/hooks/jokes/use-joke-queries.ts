@@ -35,7 +35,7 @@ export function useJokeList(
   sortOrder: JokeSortOrder,
   rowLimit: number,
 ): UseQueryResult<JokeSummary[]> {
-  return useLongListQuery(getJokeListKey(filter, sortOrder, rowLimit), (database) =>
+  return useLongListQuery(getJokeListKey(filter, sortOrder, rowLimit), rowLimit, (database) =>
     listJokes(database, filter, sortOrder, rowLimit),
   );
 }

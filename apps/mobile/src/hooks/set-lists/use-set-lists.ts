@@ -12,7 +12,7 @@ import {
 import { runWithoutRefetch } from '@/hooks/database/query-invalidation';
 import { useDatabaseMutation, type DatabaseMutation } from '@/hooks/database/use-database-mutation';
 import { useDatabaseQuery, useLongListQuery } from '@/hooks/database/use-database-query';
-import { useMoveMutation } from '@/hooks/database/use-move-mutation';
+import { useLongListMoveMutation } from '@/hooks/database/use-move-mutation';
 import { getAvailableJokesQueryFilters } from '@/hooks/jokes/use-joke-queries';
 import type { MoveRequest } from '@/lib/ordering';
 import { NO_ROW_LIMIT } from '@/lib/row-limit';
@@ -22,7 +22,7 @@ function getSummariesKey(rowLimit: number): QueryKey {
 }
 
 export function useSetListSummaries(rowLimit: number): UseQueryResult<SetListSummary[]> {
-  return useLongListQuery(getSummariesKey(rowLimit), (database) => listSetListSummaries(database, rowLimit));
+  return useLongListQuery(getSummariesKey(rowLimit), rowLimit, (database) => listSetListSummaries(database, rowLimit));
 }
 
 export function useSetList(id: string): UseQueryResult<SetList | null> {
@@ -44,7 +44,7 @@ export function useUpdateSetList(id: string): DatabaseMutation<Partial<SetListIn
 }
 
 export function useMoveSetList(): (request: MoveRequest) => void {
-  return useMoveMutation(getSummariesKey(NO_ROW_LIMIT), moveSetList);
+  return useLongListMoveMutation(getSummariesKey(NO_ROW_LIMIT), moveSetList);
 }
 
 export function useDeleteSetList(): DatabaseMutation<string> {

@@ -18,7 +18,7 @@ export function useShows(
   searchText: string,
   rowLimit: number,
 ): UseQueryResult<{ shows: ShowSummary[]; searchText: string }> {
-  return useLongListQuery(['shows', searchText, rowLimit], (database) => ({
+  return useLongListQuery(['shows', searchText, rowLimit], rowLimit, (database) => ({
     shows: listShows(database, searchText, rowLimit),
     searchText,
   }));

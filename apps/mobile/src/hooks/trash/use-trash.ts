@@ -10,9 +10,10 @@ import {
 } from '@/hooks/database/use-database-mutation';
 import { useLongListQuery } from '@/hooks/database/use-database-query';
 import { useServices } from '@/hooks/platform/use-services';
+import { NO_ROW_LIMIT } from '@/lib/row-limit';
 
 export function useTrashItems(): UseQueryResult<TrashItem[]> {
-  return useLongListQuery(['trashItems'], listTrashItems);
+  return useLongListQuery(['trashItems'], NO_ROW_LIMIT, listTrashItems);
 }
 
 export function useUndeleteTrashItem(): DatabaseMutation<TrashItem> {

@@ -17,16 +17,16 @@ import { SortableJokeList } from './sortable-joke-list';
 
 /** The list of jokes, under the controls that filter and sort it. */
 export function JokeLibrary({ listState }: { listState: JokeListState }): ReactNode {
-  const { filter, sortOrder, mode, changeMode } = listState;
+  const { filter, sortOrder, mode, scrollResetKey, changeMode } = listState;
   const jokesQuery = useJokeList(filter, sortOrder, listState.rowLimit);
   const moveJoke = useMoveJoke(filter);
   const selection = useJokeSelection(jokesQuery.data);
-  const scrollResetKey = JSON.stringify([filter, sortOrder]);
+  const { selectOnly } = selection;
   const scrollAnchor = useScrollAnchor(scrollResetKey);
   const [rowHeight, setRowHeight] = useState(ESTIMATED_JOKE_ROW_HEIGHT);
 
   function startSelecting(jokeIds: string[]): void {
-    selection.selectOnly(jokeIds);
+    selectOnly(jokeIds);
     changeMode('select');
   }
 

@@ -7,6 +7,7 @@ import type { JokeSelection } from '@/hooks/jokes/use-joke-selection';
 import type { ScrollAnchor } from '@/hooks/jokes/use-scroll-anchor';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { playCommitFeedback } from '@/hooks/ui/haptics';
+import { runWithProgress } from '@/hooks/ui/progress';
 import { useScrollBottomPadding } from '@/hooks/ui/use-scroll-bottom-padding';
 
 interface JokeListProps {
@@ -34,17 +35,19 @@ export function JokeList({
   const scrollBottomPadding = useScrollBottomPadding();
   // The selection toolbar already keeps the list above the tab bar.
   const paddingBottom = selection ? 0 : scrollBottomPadding;
+  // Unlike `selection`, it keeps its identity, so that selecting a row re-renders no other.
+  const toggleJoke = selection?.toggleJoke;
 
   function handlePress(jokeId: string): void {
-    if (selection) selection.toggleJoke(jokeId);
+    if (toggleJoke) toggleJoke(jokeId);
     else pushScreen(`/jokes/${jokeId}`);
   }
 
   // A row keeps this handler in both modes. Without one, the release of the long press would count as a press.
   function handleLongPress(jokeId: string): void {
     playCommitFeedback();
-    if (selection) selection.toggleJoke(jokeId);
-    else onStartSelecting([jokeId]);
+    if (toggleJoke) toggleJoke(jokeId);
+    else runWithProgress(() => onStartSelecting([jokeId]));
   }
 
   return (
@@ -62,8 +65,8 @@ export function JokeList({
         <JokeRow
           joke={item}
           isSelected={selection?.isSelected(item.id)}
-          onPress={() => handlePress(item.id)}
-          onLongPress={() => handleLongPress(item.id)}
+          onPress={handlePress}
+          onLongPress={handleLongPress}
         />
       )}
     />
