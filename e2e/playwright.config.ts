@@ -21,5 +21,6 @@ export default defineConfig({
   projects: [
     { name: 'tests', testDir: 'tests' },
     { name: 'screenshots', testDir: 'scenes', testMatch: '*.scenes.ts' },
+    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.bench.ts', workers: 1, timeout: 0 },
   ],
 });

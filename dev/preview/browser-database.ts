@@ -14,8 +14,12 @@ const STORAGE_KEY = 'database';
 // See metro.config.js.
 const SQLITE_MODULE_URL = '/sqlite-wasm/dist/index.mjs';
 
-// `?sample=NAME` fills a new database from dev/sample-data. It is read before the router rewrites the address.
-const sampleName = new URLSearchParams(window.location.search).get('sample');
+// Read before the router rewrites the address.
+const searchParams = new URLSearchParams(window.location.search);
+// `?sample=NAME` fills a new database from dev/sample-data.
+const sampleName = searchParams.get('sample');
+// `?database=memory` omits the copy to IndexedDB, which a device does not make and a trace must not include.
+const isPersistent = searchParams.get('database') !== 'memory';
 
 /** Opens SQLite in memory, and copies the database to IndexedDB after each task that wrote to it. */
 export async function openBrowserDatabase(): Promise<SqliteOrm> {
@@ -28,7 +32,7 @@ export async function openBrowserDatabase(): Promise<SqliteOrm> {
   const orm = createMemoryOrm(connection, {
     logQuery: (query) => {
       if (query.includes('from "set_lists"')) throwIfFailureRequested('query');
-      if (/^(insert|update|delete|commit)/i.test(query)) scheduleSave();
+      if (isPersistent && /^(insert|update|delete|commit)/i.test(query)) scheduleSave();
     },
   });
 

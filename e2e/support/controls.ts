@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-type Role = Parameters<Page['getByRole']>[0];
+export type Role = Parameters<Page['getByRole']>[0];
 
 // The app counts two taps on one control within 400 ms as a double tap.
 const DOUBLE_TAP_INTERVAL_MS = 450;
