@@ -52,3 +52,28 @@ it('suspends work in progress until the user is idle', async () => {
 
   expect(events).toEqual(['idle', 'resumed']);
 });
+
+it.each([
+  ['foreground', 1],
+  ['background', 0],
+])('in the %s, displays progress %i times before work resumes', async (appState, expectedCount) => {
+  const { scheduler } = await createForegroundScheduler('idle');
+  const displayProgress = jest.fn();
+  scheduler.setProgressHandler(displayProgress);
+  await scheduler.handleAppStateChange(appState);
+
+  await scheduler.waitUntilIdle();
+
+  expect(displayProgress).toHaveBeenCalledTimes(expectedCount);
+});
+
+it('keeps work suspended if an editor opens while progress is being displayed', async () => {
+  const { scheduler } = await createForegroundScheduler('idle');
+  scheduler.setProgressHandler(() => scheduler.setUserActivity('editing'));
+  const resumeWork = jest.fn();
+
+  void scheduler.waitUntilIdle().then(resumeWork);
+  await new Promise(setImmediate);
+
+  expect(resumeWork).not.toHaveBeenCalled();
+});

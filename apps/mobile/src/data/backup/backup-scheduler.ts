@@ -13,6 +13,8 @@ export interface BackupScheduler {
   handleAppStateChange: (appState: 'foreground' | 'background') => Promise<void>;
   /** Runs the work for `trigger` now, or defers it until the user is idle and resolves at once. */
   handleTrigger: (trigger: BackupTrigger) => Promise<void>;
+  /** `waitUntilIdle` awaits `displayProgress` in the foreground, because the work that follows it blocks the thread. */
+  setProgressHandler: (displayProgress: () => Promise<void>) => void;
   waitUntilIdle: () => Promise<void>;
   isMergeAllowed: () => boolean;
 }
@@ -24,6 +26,7 @@ export function createBackupScheduler(
   const activity$ = observable<UserActivity>('idle');
   const isInForeground$ = observable(false);
   const deferredTriggers = new Set<BackupTrigger>();
+  let displayProgress: (() => Promise<void>) | undefined;
 
   function isIdle(): boolean {
     // An editor receives no input in the background, but a performance continues.
@@ -42,6 +45,13 @@ export function createBackupScheduler(
     return runDeferredTriggers();
   }
 
+  async function waitUntilIdle(): Promise<void> {
+    do {
+      await when(isIdle);
+      if (isInForeground$.peek()) await displayProgress?.();
+    } while (!isIdle());
+  }
+
   return {
     isInForeground$,
     setUserActivity: (activity) => {
@@ -55,9 +65,10 @@ export function createBackupScheduler(
       return handleTrigger(appState);
     },
     handleTrigger,
-    waitUntilIdle: async () => {
-      await when(isIdle);
+    setProgressHandler: (handler) => {
+      displayProgress = handler;
     },
+    waitUntilIdle,
     isMergeAllowed: () => activity$.peek() === 'idle' && readActivePerformance(database) === null,
   };
 }

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { useAppStateChange } from '@/hooks/platform/use-app-state-change';
 import { useServices } from '@/hooks/platform/use-services';
+import { displayProgress } from '@/hooks/ui/progress';
 import { useUserActivity } from '@/hooks/ui/use-user-activity';
 
 import { useBackupController } from './use-backup-controller';
@@ -12,6 +13,8 @@ export function useBackupTriggers(): void {
   const { scheduler } = useBackupController();
   const { networkMonitor } = useServices();
   const activity = useUserActivity();
+
+  useEffect(() => scheduler.setProgressHandler(displayProgress), [scheduler]);
 
   useEffect(() => {
     void scheduler.setUserActivity(activity);

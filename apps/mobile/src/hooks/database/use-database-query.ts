@@ -8,7 +8,7 @@ import {
 import { useIsFocused } from 'expo-router';
 
 import type { Database } from '@/data/database/database';
-import { extendProgress, runWithProgress } from '@/hooks/ui/progress';
+import { displayProgress, extendProgress } from '@/hooks/ui/progress';
 import { NO_ROW_LIMIT } from '@/lib/row-limit';
 
 import { getDatabaseQueryKey } from './query-client';
@@ -46,7 +46,7 @@ export function useLongListQuery<T>(
   const database = useDatabase();
   return useFocusedQuery({
     queryKey: getDatabaseQueryKey(key),
-    queryFn: () => new Promise<void>(runWithProgress).then(() => read(database)),
+    queryFn: () => displayProgress().then(() => read(database)),
     gcTime: LONG_LIST_GC_TIME_MS,
     // Comparing thousands of rows costs more than re-rendering the mounted ones.
     structuralSharing: rowLimit !== NO_ROW_LIMIT,

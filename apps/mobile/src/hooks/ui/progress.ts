@@ -35,6 +35,11 @@ export function runWithProgress(action: () => void): void {
   }, IDLE_OPTIONS);
 }
 
+/** `runWithProgress` for the code that follows an `await`. */
+export function displayProgress(): Promise<void> {
+  return new Promise((resolve) => runWithProgress(resolve));
+}
+
 export function useIsWorkInProgress(): boolean {
   return useValue(() => activeWorkCount$.get() > 0);
 }
