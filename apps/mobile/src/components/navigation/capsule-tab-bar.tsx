@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
-import { runWithProgress } from '@/hooks/ui/progress';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 
 import { BottomFade } from './bottom-fade';
@@ -26,7 +25,7 @@ export function CapsuleTabBar({ state, emitter, navigateToTab, bottomOffset }: C
 
   function selectTab(routeKey: string): void {
     emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
-    runWithProgress(() => navigateToTab(routeKey));
+    navigateToTab(routeKey);
   }
 
   return (

@@ -3,7 +3,6 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { playSelectionFeedback } from '@/hooks/ui/haptics';
-import { runWithProgress } from '@/hooks/ui/progress';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 
 import { AppText } from './app-text';
@@ -22,7 +21,7 @@ export function OptionButton({ label, isSelected = false, onPress, style }: Opti
 
   function handlePress(): void {
     playSelectionFeedback();
-    runWithProgress(onPress);
+    onPress();
   }
 
   return (

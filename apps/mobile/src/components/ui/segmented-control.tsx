@@ -3,7 +3,6 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { playSelectionFeedback } from '@/hooks/ui/haptics';
-import { runWithProgress } from '@/hooks/ui/progress';
 import { createStylesHook } from '@/hooks/ui/use-theme';
 
 import { AppText } from './app-text';
@@ -34,7 +33,7 @@ export function SegmentedControl<TValue extends string>({
   function selectValue(newValue: TValue): void {
     if (newValue === value) return;
     playSelectionFeedback();
-    runWithProgress(() => onChange(newValue));
+    onChange(newValue);
   }
 
   return (

@@ -6,7 +6,7 @@ import { useDoubleTapGuard } from '@/hooks/ui/use-double-tap-guard';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress: () => void;
-  /** Handles each tap at once, as a toggle or a stepper must. By default a double tap counts once. */
+  /** Accepts taps in quick succession, as a toggle or a stepper must. By default a double tap counts once. */
   isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -15,18 +15,13 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 /** The base of every control: a button role, pressed and disabled states, double-tap protection and progress. */
 export function Touchable({ onPress, isRepeatable = false, disabled, style, ...props }: TouchableProps): ReactNode {
   const runGuarded = useDoubleTapGuard();
-
-  function handlePress(): void {
-    if (isRepeatable) onPress();
-    else runGuarded(() => runWithProgress(onPress));
-  }
-
+  const handlePress = (): void => runWithProgress(onPress);
   return (
     <Pressable
       role="button"
       {...props}
       disabled={disabled}
-      onPress={handlePress}
+      onPress={() => (isRepeatable ? handlePress() : runGuarded(handlePress))}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );
