@@ -1,7 +1,9 @@
 import { createBackedUpContext } from '@test/backup-app';
 import { createJokesWithTitles } from '@test/builders';
 import { advanceTime, createTestContext, emitAppState, enterText, pressControl, renderApp } from '@test/render-app';
+import { countIndexSegments } from '@test/search-index';
 import { fireEvent, screen } from '@testing-library/react-native';
+import times from 'lodash/times';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { listJokes } from '@/data/jokes/joke-queries';
@@ -95,4 +97,21 @@ describe('automatic backup', () => {
 
     expect(transport).toHaveBeenCalledTimes(1);
   });
+});
+
+it.each([
+  ['/', true],
+  ['/jokes/new', false],
+  ['/stage?mode=timer', false],
+])('on entering the background at %s, compacts the search index: %s', async (url, isCompactionExpected) => {
+  const testContext = await createTestContext();
+  createJokesWithTitles(
+    testContext.database,
+    times(50, (index) => `Joke ${index}`),
+  );
+  await renderApp(testContext, url);
+
+  await emitAppState('background');
+
+  expect(countIndexSegments(testContext.database) === 1).toBe(isCompactionExpected);
 });

@@ -9,7 +9,7 @@ import { getTopicKey } from '@/lib/jokes/topics';
 import { normalizeSearchText } from '@/lib/search-text';
 import { getFirstLine, truncateText } from '@/lib/text';
 
-import { insertSearchRows } from './search-rows';
+import { insertSearchRows } from './search-index';
 
 // One line of the widest list column.
 const MAX_NOTES_PREVIEW_LENGTH = 120;
