@@ -4,11 +4,10 @@ const MAX_TAP_DISTANCE = 10;
 
 const style = document.createElement('style');
 style.textContent = `
-  /* A sortable list turns off touch scrolling as a whole, and restyles every row to do so. Only its handles should. */
-  [style*='touch-action: none']:has([aria-label^='Reorder ']) {
-    touch-action: pan-y !important;
-    overflow-y: auto !important;
-  }
+  /* A drag selects no text. */
+  #root { user-select: none; }
+  /* A sortable list's pan turns off touch scrolling in the whole list, where only its handles should. */
+  [style*='touch-action: none']:has([aria-label^='Reorder ']) { touch-action: auto !important; }
   [aria-label^='Reorder '] { touch-action: none; }
   /* A downward drag moves a sheet unless its content can scroll that way. */
   [role='dialog'] > * { container-type: scroll-state; }

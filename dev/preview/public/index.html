@@ -6,6 +6,7 @@
     <link rel="icon" href="data:," />
     <title>Setlight preview</title>
     <style>
+      /* Put no combinator after `:has()` or `[style]`: Chromium would restyle whole lists on every tap and drag. */
       html,
       body,
       #root {
@@ -47,10 +48,7 @@
         background: Canvas;
         color: CanvasText;
       }
-      /*
-       * A switch of a phone's size: its frame, track and thumb. With a combinator after `:has()`, each new element
-       * would restyle the whole page.
-       */
+      /* A switch of a phone's size: its frame, track and thumb. */
       div:has(> input[role='switch']) {
         width: 51px !important;
         height: 31px !important;
@@ -85,8 +83,7 @@
         background: white;
       }
       /* The toast containers' SafeAreaView: a phone pads it only where it overlaps an unsafe area. */
-      [style*='justify-content: flex-end; flex-direction: column'] > div,
-      [style*='flex-direction: column-reverse'] > div {
+      div:has(> div > [role='status']) {
         padding: 0 !important;
       }
     </style>
