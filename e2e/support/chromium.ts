@@ -11,6 +11,8 @@ export const CHROMIUM_ARGUMENTS = [
   '--disable-sync',
   '--disable-lcd-text',
   '--font-render-hinting=none',
+  // V8 would compact the heap on a timer, which a trace would count as the app's work.
+  '--js-flags=--no-memory-reducer',
 ];
 
 export function findChromiumPath() {

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { fillField, tapControl } from './controls';
 
@@ -9,8 +9,14 @@ export async function composeExportMail(page: Page, recipient: string) {
   await tapControl(page, 'Write the e-mail');
 }
 
-/** Reads a file from the preview's mail composer or share sheet. */
-export async function readAttachment(page: Page, name: RegExp) {
+/** Saves a file from the preview's mail composer or share sheet, and returns its path. */
+export async function downloadAttachment(page: Page, name: RegExp) {
   const [download] = await Promise.all([page.waitForEvent('download'), tapControl(page, name, 'link')]);
-  return readFile(await download.path(), 'utf8');
+  const filePath = test.info().outputPath(download.suggestedFilename());
+  await download.saveAs(filePath);
+  return filePath;
+}
+
+export async function readAttachment(page: Page, name: RegExp) {
+  return readFile(await downloadAttachment(page, name), 'utf8');
 }
