@@ -42,6 +42,8 @@ async function emitBackground(page: Page) {
 async function suspendNextSave(page: Page) {
   await page.clock.pauseAt(await page.evaluate(() => Date.now()));
   await page.evaluate(() => {
+    // The paused clock must not suspend the press as well.
+    window.requestIdleCallback = (callback) => queueMicrotask(callback);
     let nowMs = Date.now();
     Date.now = () => (nowMs += 100);
   });

@@ -6,7 +6,7 @@
     <link rel="icon" href="data:," />
     <title>Setlight preview</title>
     <style>
-      /* Put no combinator after `:has()` or `[style]`: Chromium would restyle whole lists on every tap and drag. */
+      /* Select no element by an ancestor's `:has()` or `[style]`: each tap and drag would restyle whole lists. */
       html,
       body,
       #root {
@@ -83,7 +83,7 @@
         background: white;
       }
       /* The toast containers' SafeAreaView: a phone pads it only where it overlaps an unsafe area. */
-      div:has(> div > [role='status']) {
+      div:has(> [style*='opacity'] > [role='status']) {
         padding: 0 !important;
       }
     </style>
