@@ -4,10 +4,8 @@ const MAX_TAP_DISTANCE = 10;
 
 const style = document.createElement('style');
 style.textContent = `
-  /* A drag selects no text. */
-  #root { user-select: none; }
   /* A sortable list's pan turns off touch scrolling in the whole list, where only its handles should. */
-  [style*='touch-action: none']:has([aria-label^='Reorder ']) { touch-action: auto !important; }
+  [style*='touch-action']:has([aria-label^='Reorder ']) { touch-action: pan-y !important; }
   [aria-label^='Reorder '] { touch-action: none; }
   /* A downward drag moves a sheet unless its content can scroll that way. */
   [role='dialog'] > * { container-type: scroll-state; }

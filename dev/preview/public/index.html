@@ -86,6 +86,10 @@
       div:has(> [style*='opacity'] > [role='status']) {
         padding: 0 !important;
       }
+      [style*='justify-content: flex-end; flex-direction: column']:has(> :empty),
+      [style*='flex-direction: column-reverse']:has(> :empty) {
+        display: none;
+      }
     </style>
   </head>
   <body>
