@@ -5,6 +5,9 @@ import { areValuesEqual, indexById, type SnapshotRecords } from '@/lib/backup/sn
 
 type RecordTable = typeof jokes | typeof setLists | typeof setListItems | typeof shows | typeof performedJokes;
 
+// One new joke changes the sort index of every other, which must not rewrite their text and its search index.
+const IGNORED_FIELDS = ['sortIndex'];
+
 function deleteOutdatedRows<T extends { id: string }>(
   { orm }: Database,
   table: RecordTable,
@@ -14,7 +17,7 @@ function deleteOutdatedRows<T extends { id: string }>(
   const missingRecords = indexById(newRecords);
   const deletedIds = new Set<string>();
   for (const record of storedRecords) {
-    if (areValuesEqual(record, missingRecords.get(record.id))) missingRecords.delete(record.id);
+    if (areValuesEqual(record, missingRecords.get(record.id), IGNORED_FIELDS)) missingRecords.delete(record.id);
     else deletedIds.add(record.id);
   }
   orm
@@ -26,7 +29,7 @@ function deleteOutdatedRows<T extends { id: string }>(
 
 /**
  * Deletes each of `storedRecords` that `records` lacks or changes, and returns those of `records` that remain to be
- * inserted. A merge usually changes a few records of thousands.
+ * inserted. A merge usually changes a few records of thousands. The caller saves the sort indexes.
  */
 export function deleteOutdatedRecords(
   database: Database,

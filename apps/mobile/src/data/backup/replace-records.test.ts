@@ -5,6 +5,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Database } from '@/data/database/database';
 import { listJokes } from '@/data/jokes/joke-queries';
+import { createEmptySetList } from '@/data/set-lists/set-list-repository';
 
 import { replaceRecords } from './replace-records';
 import { readRecords } from './snapshot-queries';
@@ -48,4 +49,33 @@ it('writes only the change count if no record differs', () => {
   replaceRecords(database, readSnapshotFixture());
 
   expect(countWrittenRows() - rowCountBefore).toBe(1);
+});
+
+function swapFirstSortIndexes(records: { sortIndex: number; deletedAt: string | null }[]) {
+  const [first, second] = records.filter((record) => record.deletedAt === null);
+  [first.sortIndex, second.sortIndex] = [second.sortIndex, first.sortIndex];
+}
+
+describe.each(['jokes', 'setLists'] as const)('if two %s have only changed their order', (collectionName) => {
+  let records;
+
+  beforeEach(() => {
+    createEmptySetList(database);
+    records = readRecords(database);
+    swapFirstSortIndexes(records[collectionName]);
+  });
+
+  it('saves the new order', () => {
+    replaceRecords(database, records);
+
+    expect(readRecords(database)[collectionName]).toEqual(records[collectionName]);
+  });
+
+  it('writes only their two rows and the change count', () => {
+    const rowCountBefore = countWrittenRows();
+
+    replaceRecords(database, records);
+
+    expect(countWrittenRows() - rowCountBefore).toBe(3);
+  });
 });

@@ -4,7 +4,8 @@ import { eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import type { Database } from '@/data/database/database';
 import { insertRows } from '@/data/database/insert-rows';
 import { readRows } from '@/data/database/read-rows';
-import { performedJokes, setListItems, setLists, shows, waveforms } from '@/data/database/tables';
+import { saveSortIndexes } from '@/data/database/sort-indexes';
+import { jokes, performedJokes, setListItems, setLists, shows, waveforms } from '@/data/database/tables';
 import { getCurrentTimestamp } from '@/data/database/timestamps';
 import { runWrite } from '@/data/database/transaction';
 import { updateRecord } from '@/data/database/update-record';
@@ -82,7 +83,10 @@ export function replaceRecords(
   runWrite(database, () => {
     const recordedRows = readRecordedRows(database);
     database.orm.delete(waveforms).run();
-    const missingRecords = deleteOutdatedRecords(database, storedRecords, normalizeRecords(records));
+    const newRecords = normalizeRecords(records);
+    const missingRecords = deleteOutdatedRecords(database, storedRecords, newRecords);
+    saveSortIndexes(database, jokes, newRecords.jokes);
+    saveSortIndexes(database, setLists, newRecords.setLists);
     insertRecords(database, missingRecords, recordedRows);
     moveMissingShowsToTrash(database, records, recordedRows);
     insertRows(database, waveforms, recordedRows.waveforms);

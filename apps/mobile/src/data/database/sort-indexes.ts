@@ -40,6 +40,21 @@ export function moveSortedRecord(database: Database, table: SortedTable, { id, t
     .run();
 }
 
+/** Gives each stored row the `sortIndex` of the one of `records` that has its id, in one statement. */
+export function saveSortIndexes(
+  database: Database,
+  table: SortedTable,
+  records: readonly { id: string; sortIndex: number }[],
+): void {
+  const indexesJson = JSON.stringify(records.map(({ id, sortIndex }) => [id, sortIndex]));
+  database.orm
+    .update(table)
+    .set({ sortIndex: sql`pair.value ->> 1` })
+    .from(sql`jsonb_each(${indexesJson}) as pair`)
+    .where(sql`${table.id} = pair.value ->> 0 and ${table.sortIndex} <> pair.value ->> 1`)
+    .run();
+}
+
 /** Closes the gaps that deleted rows leave. */
 export function renumberSortIndexes(database: Database, table: SortedTable): void {
   const ranked = database.orm
