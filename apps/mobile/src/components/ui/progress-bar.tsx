@@ -8,13 +8,12 @@ import { createStylesHook } from '@/hooks/ui/use-theme';
 // The UI thread runs the animation, so it starts and advances while JavaScript is blocked.
 const GROW_ANIMATION: CSSAnimationProperties = {
   animationName: css.keyframes({
-    from: { opacity: 0, transform: [{ scaleX: 0 }] },
-    '10%': { opacity: 1, transform: [{ scaleX: 0.4 }] },
+    from: { opacity: 1, transform: [{ scaleX: 0.15 }] },
     to: { opacity: 1, transform: [{ scaleX: 0.95 }] },
   }),
   animationDelay: 100,
   animationDuration: 3_000,
-  animationTimingFunction: 'ease-in-out',
+  animationTimingFunction: 'ease-out',
   animationFillMode: 'forwards',
 };
 

@@ -1,11 +1,19 @@
 import { observable } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
+import once from 'lodash/once';
 
 import { waitForNextPaint } from './next-paint';
 
-const IDLE_OPTIONS = { timeout: 100 };
+const IDLE_TIMEOUT_MS = 100;
 
 const activeWorkCount$ = observable(0);
+
+/** A timer alone would wait for the next frame, and React Native adds 10 s to an idle callback's own timeout. */
+function runWhenIdle(action: () => void): void {
+  const runOnce = once(action);
+  requestIdleCallback(runOnce);
+  setTimeout(runOnce, IDLE_TIMEOUT_MS);
+}
 
 function startWork(): void {
   activeWorkCount$.set((count) => count + 1);
@@ -16,7 +24,7 @@ function endWork(): void {
 }
 
 function endWorkAfterRender(): void {
-  void waitForNextPaint().then(() => requestIdleCallback(endWork, IDLE_OPTIONS));
+  void waitForNextPaint().then(() => runWhenIdle(endWork));
 }
 
 /** Keeps `ProgressBar` mounted until the current task, and the render that it causes, have finished. */
@@ -28,11 +36,10 @@ export function extendProgress(): void {
 /** Mounts `ProgressBar`, then runs `action` in a task of its own. Use it for input that can cause a long render. */
 export function runWithProgress(action: () => void): void {
   startWork();
-  // Unlike a timer, an idle callback does not wait for the next frame on a device.
-  requestIdleCallback(() => {
+  runWhenIdle(() => {
     endWorkAfterRender();
     action();
-  }, IDLE_OPTIONS);
+  });
 }
 
 /** `runWithProgress` for the code that follows an `await`. */
