@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { AutomaticBackup } from '@/components/backup/automatic-backup';
-import { SearchIndexMaintenance } from '@/components/jokes/search-index-maintenance';
 import { CrashScreen, RootCrashScreen } from '@/components/navigation/crash-screen';
 import { RootNavigator } from '@/components/navigation/root-navigator';
 import { RootProviders } from '@/components/navigation/root-providers';
@@ -19,7 +18,6 @@ export default function RootLayout(): ReactNode {
     <RootProviders>
       <RootNavigator />
       <AutomaticBackup />
-      <SearchIndexMaintenance />
     </RootProviders>
   );
 }

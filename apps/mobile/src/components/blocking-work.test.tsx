@@ -8,6 +8,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { listJokes } from '@/data/jokes/joke-queries';
 import { deleteJokes } from '@/data/jokes/joke-repository';
+import { CHANGES_PER_COMPACTION } from '@/data/jokes/search-index';
 import { listTrashItems } from '@/data/trash/trash-queries';
 
 const AUTO_BACKUP_INTERVAL_MS = 600_000;
@@ -107,7 +108,7 @@ it.each([
   const testContext = await createTestContext();
   createJokesWithTitles(
     testContext.database,
-    times(50, (index) => `Joke ${index}`),
+    times(CHANGES_PER_COMPACTION, (index) => `Joke ${index}`),
   );
   await renderApp(testContext, url);
 

@@ -8,8 +8,11 @@ import { useUserActivity } from '@/hooks/ui/use-user-activity';
 
 import { useBackupController } from './use-backup-controller';
 
-/** Reports the current screen, the app's state and reconnections to the backup scheduler. Call it once, at the root. */
-export function useBackupTriggers(): void {
+/**
+ * Reports the current screen, the app's state and reconnections to the backup scheduler. Call it once, at the root.
+ * `runMaintenance` follows the backup in the background, unless an editor or the stage is open.
+ */
+export function useBackupTriggers(runMaintenance: () => void): void {
   const { scheduler } = useBackupController();
   const { networkMonitor } = useServices();
   const activity = useUserActivity();
@@ -26,8 +29,13 @@ export function useBackupTriggers(): void {
     return networkMonitor.subscribeToReconnect(() => void scheduler.handleTrigger('reconnect'));
   }, [scheduler, networkMonitor]);
 
+  async function handleBackground(): Promise<void> {
+    await scheduler.handleAppStateChange('background');
+    if (scheduler.isMergeAllowed() && !scheduler.isInForeground$.peek()) runMaintenance();
+  }
+
   useAppStateChange((status) => {
-    if (status === 'background') void scheduler.handleAppStateChange('background');
+    if (status === 'background') void handleBackground();
     if (status === 'active' && !scheduler.isInForeground$.peek()) void scheduler.handleAppStateChange('foreground');
   });
 }
