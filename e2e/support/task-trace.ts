@@ -50,6 +50,8 @@ function summarizeTrace(events: TraceEvent[]): TaskDurations {
   const tasks = events.filter(
     (event) => event.name === 'RunTask' && mainThreads.some(({ pid, tid }) => event.pid === pid && event.tid === tid),
   );
+  if (!tasks.some((task) => task.tdur)) throw new Error('The trace has no main-thread task with a CPU time');
+
   const lacksProgress = (task: TraceEvent) => marks.findLast((mark) => mark.ts < task.ts)?.name !== 'progress-start';
   const getLongestMs = (candidates: TraceEvent[]) => Math.max(...candidates.map((task) => task.tdur ?? 0)) / 1_000;
   return { longestMs: getLongestMs(tasks), longestWithoutProgressMs: getLongestMs(tasks.filter(lacksProgress)) };
