@@ -5,7 +5,7 @@ import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import times from 'lodash/times';
 
-import { listRecordedShowIds, readRecords } from '@/data/backup/snapshot-queries';
+import { listRecordedShowIds, readRecords, readSnapshot } from '@/data/backup/snapshot-queries';
 
 import { listRequestRoutes } from '../backup-device';
 import { createTestDatabase } from '../test-database';
@@ -79,7 +79,9 @@ function expectEqualRecords({ devices }: ModelState) {
 }
 
 function expectNothingLost({ devices, requiredLines, recordedShowIds }: ModelState) {
-  const snapshot = snapshotSchema.parse(devices[0].controller.readSnapshot());
+  const snapshot = snapshotSchema.parse(
+    readSnapshot(devices[0].database, devices[0].controller.state$.deviceId.peek()),
+  );
   expect(difference([...requiredLines], listLiveLines(snapshot))).toEqual([]);
   expect(devices.map(({ database }) => new Set(listRecordedShowIds(database)))).toEqual(recordedShowIds);
 }

@@ -1,5 +1,4 @@
 import { observable, type Observable } from '@legendapp/state';
-import type { Snapshot } from '@setlight/schema';
 
 import { subscribeToChanges } from '@/data/database/transaction';
 import { createExclusiveRunner } from '@/lib/concurrency';
@@ -19,7 +18,6 @@ import {
 import { adoptBase, hasChangesSinceBase, type CloudSnapshot } from './base-repository';
 import { deleteMergeSummary, mergeCloudSnapshot, readMergeSummary } from './merge-workflow';
 import { prepareCloudRestore, restoreSnapshot, type RestoreCandidate } from './restore-workflow';
-import { readSnapshot } from './snapshot-queries';
 import { readUndoExportedAt } from './undo-repository';
 
 interface BackupDependencies extends Pick<BackupContext, 'database' | 'api' | 'tokenStore' | 'networkMonitor'> {
@@ -51,7 +49,6 @@ export interface BackupController {
   mergeCloudSnapshot: (cloudSnapshot: CloudSnapshot) => Promise<void>;
   markQueueAnnounced: () => Promise<void>;
   markMergeAnnounced: () => void;
-  readSnapshot: () => Snapshot;
   prepareCloudRestore: () => Promise<RestoreCandidate>;
   restoreSnapshot: (candidate: RestoreCandidate) => Promise<void>;
 }
@@ -122,7 +119,6 @@ export async function createBackupController(dependencies: BackupDependencies): 
       deleteMergeSummary(database);
       liveState$.mergeSummary.set(null);
     },
-    readSnapshot: () => readSnapshot(database, store.getState().deviceId),
     prepareCloudRestore: () => runOperation(() => prepareCloudRestore(context)),
     restoreSnapshot: (candidate) => runOperation(() => restoreSnapshot(context, candidate)),
   };

@@ -22,6 +22,7 @@ import { deleteShow } from '@/data/shows/show-repository';
 import { purgeTrashItems } from '@/data/trash/purge-records';
 
 import { buildRestoreCandidate } from './restore-workflow';
+import { readSnapshot } from './snapshot-queries';
 
 let phone: TestDevice;
 let tablet: TestDevice;
@@ -210,7 +211,7 @@ describe('Combine', () => {
   });
 
   it('keeps the newer cloud notes after a restore of an older Snapshot', async () => {
-    const olderSnapshot = phone.controller.readSnapshot();
+    const olderSnapshot = readSnapshot(phone.database, phone.controller.state$.deviceId.peek());
     writeNotes(phone, 'Newer');
     await phone.controller.backUpNow();
     await phone.controller.restoreSnapshot(buildRestoreCandidate(phone.database, olderSnapshot));

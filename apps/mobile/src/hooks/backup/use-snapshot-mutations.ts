@@ -30,7 +30,8 @@ export function useMergeCloudSnapshot(): BackupMutation<CloudSnapshot> {
 
 export function useShareSnapshotFile(): BackupMutation {
   const services = useServices();
-  return useBackupMutation((controller) => shareSnapshotFile(services, controller.readSnapshot()));
+  const database = useDatabase();
+  return useBackupMutation(({ state$ }) => shareSnapshotFile(services, database, state$.deviceId.peek()));
 }
 
 export function usePrepareCloudRestore(): BackupMutation<void, RestoreCandidate> {
