@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import type { JokeFilter } from '@/data/jokes/joke-queries';
+import type { JokeFilter } from '@/data/jokes/joke-filter';
 import { useCloseSheet } from '@/hooks/ui/use-sheet';
 import { formatDuration } from '@/lib/duration';
 

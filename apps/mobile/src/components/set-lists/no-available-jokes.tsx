@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import type { JokeFilter } from '@/data/jokes/joke-queries';
+import type { JokeFilter } from '@/data/jokes/joke-filter';
 import { useScreenNavigation } from '@/hooks/navigation/use-screen-navigation';
 import { formatDuration } from '@/lib/duration';
 

@@ -21,9 +21,13 @@ export interface JokeFilter {
   excludedSetListId?: string;
 }
 
+export type PlaceholderName = 'status' | 'maxDurationSec' | 'topicKey' | 'excludedSetListId' | 'rowIdsJson';
+
+type FilterValues = Partial<Record<PlaceholderName, string | number>>;
+
 /** Returns the placeholder value of each condition that `filter` sets. */
-export function resolveFilterValues(database: Database, filter: JokeFilter): Record<string, unknown> {
-  const values: Record<string, unknown> = {};
+export function resolveFilterValues(database: Database, filter: JokeFilter): FilterValues {
+  const values: FilterValues = {};
   if (filter.status) values.status = filter.status;
   if (filter.maxDurationSec !== undefined) values.maxDurationSec = filter.maxDurationSec;
   if (filter.topic) values.topicKey = getTopicKey(filter.topic);
@@ -34,14 +38,18 @@ export function resolveFilterValues(database: Database, filter: JokeFilter): Rec
   return values;
 }
 
-/** Matches the live jokes that pass a filter. `placeholderNames` are the keys of its `resolveFilterValues`. */
-export function buildFilterCondition(database: Database, placeholderNames: string[]): SQL | undefined {
+export function listPlaceholderNames(values: FilterValues): PlaceholderName[] {
+  return Object.keys(values) as PlaceholderName[];
+}
+
+/** Matches the live jokes that pass the condition of each of `placeholderNames`. */
+export function buildFilterCondition(database: Database, placeholderNames: PlaceholderName[]): SQL | undefined {
   const excludedRowIds = database.orm
     .select({ rowId: jokes.rowId })
     .from(setListItems)
     .innerJoin(jokes, eq(jokes.id, setListItems.jokeId))
     .where(eq(setListItems.setListId, sql.placeholder('excludedSetListId')));
-  const conditions: Record<string, SQL> = {
+  const conditions: Record<PlaceholderName, SQL> = {
     status: eq(jokes.status, sql.placeholder('status')),
     maxDurationSec: between(jokes.durationSec, 1, sql.placeholder('maxDurationSec')),
     topicKey: inArray(jokes.rowId, selectJokeRowIdsWithTopic(database, sql.placeholder('topicKey'))),

@@ -7,7 +7,8 @@ import type { Database } from '@/data/database/database';
 import { deleteSetList } from '@/data/set-lists/set-list-repository';
 import type { JokeSortOrder } from '@/lib/jokes/joke-sort-order';
 
-import { countJokesByStatus, countSetListsWithJokes, findJoke, listJokes, type JokeFilter } from './joke-queries';
+import type { JokeFilter } from './joke-filter';
+import { countJokesByStatus, countSetListsWithJokes, findJoke, listJokes } from './joke-queries';
 import { createJoke, deleteJoke, setJokeDuration, updateJoke } from './joke-repository';
 
 let database: Database;

@@ -10,10 +10,14 @@ import { getCurrentTimestamp } from '@/data/database/timestamps';
 import type { JokeSortOrder } from '@/lib/jokes/joke-sort-order';
 import { NO_ROW_LIMIT } from '@/lib/row-limit';
 
-import { buildFilterCondition, resolveFilterValues, type JokeFilter } from './joke-filter';
+import {
+  buildFilterCondition,
+  listPlaceholderNames,
+  resolveFilterValues,
+  type JokeFilter,
+  type PlaceholderName,
+} from './joke-filter';
 import { selectLastPerformedAt } from './joke-history-queries';
-
-export type { JokeFilter };
 
 export interface JokeSummary extends Pick<Joke, 'id' | 'title' | 'status' | 'durationSec'> {
   notesPreview: string;
@@ -23,7 +27,7 @@ export interface JokeSummary extends Pick<Joke, 'id' | 'title' | 'status' | 'dur
 
 export type JokeCounts = Record<JokeStatus | 'all', number>;
 
-const getListQuery = definePreparedQuery((database, placeholderNames: string[], sortOrder: JokeSortOrder) => {
+const getListQuery = definePreparedQuery((database, placeholderNames: PlaceholderName[], sortOrder: JokeSortOrder) => {
   const { orm } = database;
   const isSortedByPerformance = sortOrder === 'lastPerformedAt';
   const lastPerformedAt = (isSortedByPerformance ? selectLastPerformedAt(database) : sql<null>`null`).as(
@@ -63,7 +67,7 @@ const getListQuery = definePreparedQuery((database, placeholderNames: string[], 
   return prepareRowsQuery(database, query);
 });
 
-const getCountQuery = definePreparedQuery((database, placeholderNames: string[]) =>
+const getCountQuery = definePreparedQuery((database, placeholderNames: PlaceholderName[]) =>
   database.orm
     .select({ all: count(), solid: sql<number>`count(*) filter (where ${eq(jokes.status, 'solid')})` })
     .from(jokes)
@@ -79,13 +83,13 @@ export function listJokes(
   rowLimit = NO_ROW_LIMIT,
 ): JokeSummary[] {
   const values = resolveFilterValues(database, filter);
-  const query = getListQuery(database, Object.keys(values), sortOrder);
+  const query = getListQuery(database, listPlaceholderNames(values), sortOrder);
   return query.all({ ...values, rowLimit, now: getCurrentTimestamp() });
 }
 
 export function countJokesByStatus(database: Database, filter: Omit<JokeFilter, 'status'> = {}): JokeCounts {
   const values = resolveFilterValues(database, filter);
-  const { all = 0, solid = 0 } = getCountQuery(database, Object.keys(values)).get(values) ?? {};
+  const { all = 0, solid = 0 } = getCountQuery(database, listPlaceholderNames(values)).get(values) ?? {};
   return { all, solid, working: all - solid };
 }
 

@@ -10,7 +10,7 @@ import { NO_ROW_LIMIT } from '@/lib/row-limit';
 
 export type SetListItemSummary = Omit<SetListItem, 'setListId'> & Pick<Joke, 'title' | 'status' | 'durationSec'>;
 
-export interface SetListSummary extends SetList {
+export interface SetListSummary extends Omit<SetList, 'sortIndex'> {
   jokes: Pick<Joke, 'id' | 'title' | 'status' | 'durationSec'>[];
 }
 

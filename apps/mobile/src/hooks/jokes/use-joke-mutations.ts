@@ -1,6 +1,6 @@
 import type { Joke } from '@setlight/schema';
 
-import type { JokeFilter } from '@/data/jokes/joke-queries';
+import type { JokeFilter } from '@/data/jokes/joke-filter';
 import {
   deleteJoke,
   deleteJokes,

@@ -1,6 +1,7 @@
 import type { Joke } from '@setlight/schema';
 import type { QueryFilters, QueryKey, UseQueryResult } from '@tanstack/react-query';
 
+import type { JokeFilter } from '@/data/jokes/joke-filter';
 import { listJokeHistory, type JokeHistoryEntry } from '@/data/jokes/joke-history-queries';
 import {
   countJokesByStatus,
@@ -8,7 +9,6 @@ import {
   findJoke,
   listJokes,
   type JokeCounts,
-  type JokeFilter,
   type JokeSummary,
 } from '@/data/jokes/joke-queries';
 import { listTopics, type TopicSummary } from '@/data/jokes/topic-queries';

@@ -18,6 +18,7 @@ export function useAppendScroll(listRef: RefObject<FlatList | null>): AppendScro
 
   function requestScroll(jokeId: string): void {
     pendingJokeIdRef.current = jokeId;
+    // A row that is appended outside the list's window does not change the content size.
     listRef.current?.scrollToEnd();
   }
 

@@ -45,7 +45,7 @@ export function areValuesEqual(first: unknown, second: unknown, ignoredFields: r
   if (first === second) return true;
   if (!isObject(first) || !isObject(second)) return false;
 
-  // A merge compares every record several times, so this allocates nothing.
+  // A merge compares every record several times, so this builds no array of keys.
   for (const name in first) {
     if (first[name] === second[name] || ignoredFields.includes(name)) continue;
     if (!areValuesEqual(first[name], second[name], ignoredFields)) return false;
