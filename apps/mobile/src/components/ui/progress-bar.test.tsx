@@ -1,8 +1,9 @@
 import { createJokesWithTitles } from '@test/builders';
 import { advanceTime, createTestContext, pressControl, renderApp } from '@test/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as jokeQueries from '@/data/jokes/joke-queries';
+import { displayProgress } from '@/hooks/ui/progress';
 
 function queryProgressBar() {
   return screen.container.queryAll((element) => element.props.role === 'progressbar')[0] ?? null;
@@ -51,6 +52,27 @@ it('mounts before a row is moved', async () => {
   });
 
   expect(queryProgressBar()).toBeOnTheScreen();
+});
+
+describe('with a request in progress', () => {
+  let rejectRequest;
+
+  beforeEach(() => act(() => displayProgress(new Promise((_resolve, reject) => (rejectRequest = reject)))));
+
+  afterEach(() => rejectRequest());
+
+  it('stays mounted', async () => {
+    await advanceTime(5_000);
+
+    expect(queryProgressBar()).toBeOnTheScreen();
+  });
+
+  it('unmounts after the request fails', async () => {
+    rejectRequest();
+    await advanceTime(500);
+
+    expect(queryProgressBar()).not.toBeOnTheScreen();
+  });
 });
 
 it('unmounts once the work has finished', async () => {

@@ -58,8 +58,8 @@ export async function createBackupController(dependencies: BackupDependencies): 
   const { database, storage } = dependencies;
   const store = await loadBackupStore(storage, database.createUuid);
   const scheduler = createBackupScheduler(database, runTrigger);
-  const { waitUntilIdle, isMergeAllowed } = scheduler;
-  const context: BackupContext = { ...dependencies, store, waitUntilIdle, isMergeAllowed };
+  const { displayProgress, waitUntilIdle, isMergeAllowed } = scheduler;
+  const context: BackupContext = { ...dependencies, store, displayProgress, waitUntilIdle, isMergeAllowed };
   const runExclusively = createExclusiveRunner();
   const liveState$ = observable<LiveBackupState>(readLiveState());
   subscribeToChanges(database, () => liveState$.hasChanges.set(true));

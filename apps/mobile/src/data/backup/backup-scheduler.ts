@@ -6,6 +6,9 @@ import type { UserActivity } from '@/lib/user-activity';
 
 import type { BackupTrigger } from './backup-queue';
 
+/** Resolves once progress is displayed, and keeps it displayed until `work` settles. */
+export type ProgressHandler = (work?: Promise<unknown>) => Promise<void>;
+
 /** Decides when automatic backup work may run. No function rejects. */
 export interface BackupScheduler {
   isInForeground$: ObservableBoolean;
@@ -13,8 +16,10 @@ export interface BackupScheduler {
   handleAppStateChange: (appState: 'foreground' | 'background') => Promise<void>;
   /** Runs the work for `trigger` now, or defers it until the user is idle and resolves at once. */
   handleTrigger: (trigger: BackupTrigger) => Promise<void>;
-  /** `waitUntilIdle` awaits `displayProgress` in the foreground, because the work that follows it blocks the thread. */
-  setProgressHandler: (displayProgress: () => Promise<void>) => void;
+  setProgressHandler: (handler: ProgressHandler) => void;
+  /** Calls the handler, in the foreground only. */
+  displayProgress: ProgressHandler;
+  /** Also displays progress, because the work that follows it blocks the thread. */
   waitUntilIdle: () => Promise<void>;
   isMergeAllowed: () => boolean;
 }
@@ -26,7 +31,7 @@ export function createBackupScheduler(
   const activity$ = observable<UserActivity>('idle');
   const isInForeground$ = observable(false);
   const deferredTriggers = new Set<BackupTrigger>();
-  let displayProgress: (() => Promise<void>) | undefined;
+  let progressHandler: ProgressHandler | undefined;
 
   function isIdle(): boolean {
     // An editor receives no input in the background, but a performance continues.
@@ -45,10 +50,14 @@ export function createBackupScheduler(
     return runDeferredTriggers();
   }
 
+  async function displayProgress(work?: Promise<unknown>): Promise<void> {
+    if (isInForeground$.peek()) await progressHandler?.(work);
+  }
+
   async function waitUntilIdle(): Promise<void> {
     do {
       await when(isIdle);
-      if (isInForeground$.peek()) await displayProgress?.();
+      await displayProgress();
     } while (!isIdle());
   }
 
@@ -66,8 +75,9 @@ export function createBackupScheduler(
     },
     handleTrigger,
     setProgressHandler: (handler) => {
-      displayProgress = handler;
+      progressHandler = handler;
     },
+    displayProgress,
     waitUntilIdle,
     isMergeAllowed: () => activity$.peek() === 'idle' && readActivePerformance(database) === null,
   };

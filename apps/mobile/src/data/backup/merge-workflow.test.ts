@@ -56,6 +56,16 @@ it('merges at a 412 and uploads the result', async () => {
   expect(listCloudTitles(phone)).toEqual(['A', 'Phone', 'Tablet']);
 });
 
+it('displays progress for the download that precedes an automatic merge', async () => {
+  await backUpNewJoke(tablet, 'Tablet');
+  const displayProgress = jest.fn();
+  phone.controller.scheduler.setProgressHandler(displayProgress);
+
+  await enterForeground(phone);
+
+  await expect(displayProgress.mock.calls[0][0]).resolves.toMatchObject({ json: expect.stringContaining('Tablet') });
+});
+
 it('uploads nothing after a 412 if the merge leaves no local change', async () => {
   await backUpNewJoke(tablet, 'Tablet');
 

@@ -21,7 +21,10 @@ const MAX_RECONCILIATION_COUNT = 3;
 
 /** Resolves with null if the account has no Snapshot. */
 export async function downloadSnapshot(context: BackupContext, token: string): Promise<CloudSnapshot | null> {
-  const response = await context.api.fetchSnapshot(token);
+  const request = context.api.fetchSnapshot(token);
+  // Receiving a large Snapshot blocks the thread too.
+  void context.displayProgress(request);
+  const response = await request;
   await context.waitUntilIdle();
   return response && { snapshot: parseSnapshot(response.json), revision: response.revision };
 }

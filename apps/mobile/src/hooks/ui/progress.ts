@@ -42,8 +42,12 @@ export function runWithProgress(action: () => void): void {
   });
 }
 
-/** `runWithProgress` for the code that follows an `await`. */
-export function displayProgress(): Promise<void> {
+/** `runWithProgress` for the code that follows an `await`. The bar also stays mounted until `work` settles. */
+export function displayProgress(work?: Promise<unknown>): Promise<void> {
+  if (work) {
+    startWork();
+    work.then(endWorkAfterRender, endWorkAfterRender);
+  }
   return new Promise((resolve) => runWithProgress(resolve));
 }
 
