@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { TypedQueryBuilder } from 'drizzle-orm/query-builders/query-builder';
 
 import type { Database } from './database';
+import { defineResultTable } from './result-table';
 
 interface RowsQuery<TRow> {
   all: (placeholderValues?: Record<string, unknown>) => TRow[];
@@ -24,12 +25,11 @@ function parseRows(jsonByFieldName: Record<string, string> = {}): object[] {
  * array, so that neither the native driver nor Drizzle converts the values one by one.
  */
 export function prepareRowsQuery<TRow>({ orm }: Database, query: TypedQueryBuilder<object, TRow[]>): RowsQuery<TRow> {
-  const fieldNames = Object.keys(query._.selectedFields);
-  const columnList = sql.raw(fieldNames.map((name) => `"${name}"`).join(', '));
+  const { fieldNames, withClause } = defineResultTable(query);
   const arrayFields = fieldNames.map((name) => [name, sql.raw(`json_group_array("${name}")`).mapWith(String)] as const);
   const arraysQuery = orm
     .select(Object.fromEntries(arrayFields))
-    .from(sql`(with result (${columnList}) as ${query} select * from result)`)
+    .from(sql`(${withClause} select * from result)`)
     .prepare();
   return { all: (placeholderValues) => parseRows(arraysQuery.get(placeholderValues)) as TRow[] };
 }

@@ -2,19 +2,19 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { TypedQueryBuilder } from 'drizzle-orm/query-builders/query-builder';
 
 import type { Database } from './database';
+import { defineResultTable } from './result-table';
 
 /** A subquery for the rows of `query` as one JSON array. The fields in `jsonFieldNames` hold JSON themselves. */
 export function selectRowsJson<TRow>(
   query: TypedQueryBuilder<object, TRow[]>,
   jsonFieldNames: string[] = [],
 ): SQL<TRow[]> {
-  const fieldNames = Object.keys(query._.selectedFields);
-  const columnList = sql.raw(fieldNames.map((name) => `"${name}"`).join(', '));
+  const { fieldNames, withClause } = defineResultTable(query);
   const entries = fieldNames.map(
     (name) => `'${name}', ${jsonFieldNames.includes(name) ? `json("${name}")` : `"${name}"`}`,
   );
   const rowJson = sql.raw(`json_object(${entries.join(', ')})`);
-  return sql`(with result (${columnList}) as ${query} select json_group_array(${rowJson}) from result)`;
+  return sql`(${withClause} select json_group_array(${rowJson}) from result)`;
 }
 
 export function readJsonText({ orm }: Database, expression: SQL): string {
