@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, getControl, tapControl } from '../support/controls';
+import { emitVisibilityState, fillField, getControl, tapControl } from '../support/controls';
 import { defineScene } from '../support/scenes';
 import { advanceClock, runRecorder, runTimer, startTouchOnDigits, stopTimer, tapDigits } from '../support/stage';
 
@@ -31,13 +31,6 @@ async function startJokes(page: Page, jokeCount: number) {
   for (let index = 0; index < jokeCount; index++) await tapControl(page, /^(I’m on|Next bit)$/);
 }
 
-async function emitBackground(page: Page) {
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
-}
-
 /** Suspends the next save partway: `Date.now()` advances until the save yields, and its timeout never fires. */
 async function suspendNextSave(page: Page) {
   await page.clock.pauseAt(await page.evaluate(() => Date.now()));
@@ -66,7 +59,7 @@ definePerformScene('stage-recording-over-target', 'twelveJokes', async (page) =>
 });
 definePerformScene('stage-recording-interrupted', 'typical', async (page) => {
   await runRecorder(page, 92);
-  await emitBackground(page);
+  await emitVisibilityState(page, 'hidden');
 });
 definePerformScene('stage-recording-signal-lost', 'silentMicrophone', (page) => runRecorder(page, 92));
 definePerformScene('stage-recording-saving', 'typical', async (page) => {

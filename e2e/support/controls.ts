@@ -43,3 +43,11 @@ export async function restartApp(page: Page) {
   await page.waitForTimeout(PERSISTENCE_DELAY_MS);
   await page.goto('/');
 }
+
+/** Moves the app to the background or the foreground. */
+export function emitVisibilityState(page: Page, visibilityState: DocumentVisibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
